@@ -1,0 +1,93 @@
+// These work on the engine's system and on the API's state alike, so the app can ask them about a
+// state with pending changes laid over it.
+
+const AT_TARGET_C = 0.5;
+const WRONG_MODE_C = 2;
+const STATUS_OF_DEMAND = { heat: 'heating', cool: 'cooling', air: 'air' };
+
+/** 'heat' or 'cool' if the room is at least `marginC` from its target on that side, else null. */
+function needOf({ ambientC, targetC }, marginC) {
+  if (ambientC === null || targetC === null) return null;
+  if (targetC - ambientC >= marginC) return 'heat';
+  return ambientC - targetC >= marginC ? 'cool' : null;
+}
+
+const canServe = (mode, need) => mode === need || mode === 'auto' || mode === null;
+
+function inferredDemand(system, zone) {
+  const need = needOf(zone, AT_TARGET_C);
+  return need && canServe(system.mode, need) ? need : null;
+}
+
+const faultsOver = (system, zone) =>
+  system.faults.filter(
+    (fault) => fault.severity === 'fault' && (fault.zone === null || fault.zone === zone.index),
+  );
+
+/** 'heat' or 'cool' if the zone is asking for it, whether or not it gets any; else null. */
+export function callOf(system, zone) {
+  if (!system.power || !zone.on || !zone.reported) return null;
+  if (zone.demand === 'heat' || zone.demand === 'cool') return zone.demand;
+  const unitCannotSay = zone.demand === undefined || faultsOver(system, zone).length > 0;
+  return unitCannotSay ? inferredDemand(system, zone) : null;
+}
+
+const outletsClosed = (zone) =>
+  zone.outlets.length > 0 && zone.outlets.every((outlet) => outlet.outputPct === 0);
+
+function statusWithoutDemand(system, zone) {
+  const untold = zone.demand === undefined;
+  const movesAirOnly = zone.targetC === null || system.mode === 'fan' || system.mode === 'dry';
+  if (movesAirOnly && untold) return 'air';
+  if (zone.targetC !== null && zone.ambientC === null) return 'noReading';
+  if (movesAirOnly) return 'idle';
+  const wanted = inferredDemand(system, zone);
+  if (wanted && untold) return STATUS_OF_DEMAND[wanted];
+  if (wanted) return system.resting ? 'resting' : 'idle';
+  return needOf(zone, WRONG_MODE_C) ? 'wrongMode' : 'atTarget';
+}
+
+/** Why the zone is or is not getting air. */
+export function zoneStatus(system, zone) {
+  if (!zone.reported) return 'unreported';
+  const faults = faultsOver(system, zone);
+  const unitStopped = faults.some((fault) => fault.code === 'E03');
+  if (zone.spill && system.power && !unitStopped) return 'spill';
+  if (!zone.on) return 'off';
+  if (!system.power) return 'waitingForPower';
+  if (unitStopped || (faults.length > 0 && !zone.demand)) return 'fault';
+  if (system.type === 'floor_gen2' && zone.valveOpen === false) return 'valveClosed';
+  if (outletsClosed(zone)) return 'outletsClosed';
+  return STATUS_OF_DEMAND[zone.demand] ?? statusWithoutDemand(system, zone);
+}
+
+const WORKING = ['heating', 'cooling', 'air'];
+
+/** What the whole system is doing, and for how many zones. */
+export function systemStatus(system) {
+  const statuses = system.zones.map((zone) => zoneStatus(system, zone));
+  const calling = statuses.filter((status) => WORKING.includes(status)).length;
+  const doing = [...WORKING, 'fault', 'resting'].find((status) => statuses.includes(status));
+  return { status: system.power ? (doing ?? 'idle') : 'off', calling };
+}
+
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
+function openPoints(zone) {
+  if (zone.spill) return sum(zone.outlets.map((outlet) => outlet.positionPct ?? outlet.outputPct));
+  const open = zone.on && zone.reported && zone.valveOpen !== false;
+  return open ? sum(zone.outlets.map((outlet) => outlet.outputPct)) : 0;
+}
+
+/** Each zone's share of the open outlets, in percent, by zone id. Duct sizes are not known. */
+export function airShares(zones) {
+  const total = sum(zones.map(openPoints));
+  return Object.fromEntries(
+    zones.map((zone) => [zone.id, total ? Math.round((100 * openPoints(zone)) / total) : 0]),
+  );
+}
+
+export const meanOutput = (outlets) =>
+  outlets.length
+    ? Math.round(sum(outlets.map((outlet) => outlet.outputPct)) / outlets.length)
+    : null;

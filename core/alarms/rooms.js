@@ -1,0 +1,56 @@
+import { callOf } from '../air.js';
+import { clear, clearDetection, isActive, raiseDetection } from './lifecycle.js';
+import { frost, overheating } from './rules/extremes.js';
+import { noReading } from './rules/no-reading.js';
+import { notResponding } from './rules/not-responding.js';
+import { stuckSensor } from './rules/stuck-sensor.js';
+import { suddenDrop } from './rules/sudden-drop.js';
+
+/**
+ * A rule is `(memory, room) => ({memory, alarm})`. Its memory is its own, stored with the zone, and
+ * undefined at first. `alarm` is the evidence to raise it, false to clear it, or absent to leave it.
+ */
+const RULES = Object.entries({
+  Z01: noReading,
+  Z02: stuckSensor,
+  Z03: notResponding,
+  Z04: suddenDrop,
+  Z05: frost,
+  Z06: overheating,
+});
+
+function watchRoom(turn, zone, elapsed) {
+  const { system, offsetAt } = turn;
+  const room = {
+    ambientC: zone.ambientC,
+    targetC: zone.targetC,
+    call: callOf(system, zone),
+    lastGood: { ambientC: zone.watch.goodC, at: zone.watch.goodAt },
+    onFloor: system.type !== 'ducted',
+    elapsed,
+    now: turn.now,
+    offsetAt,
+  };
+  for (const [code, rule] of RULES) {
+    const { memory, alarm } = rule(zone.watch[code], room);
+    zone.watch[code] = memory;
+    if (alarm) raiseDetection(turn, code, zone.id, alarm);
+    else if (alarm === false) clearDetection(turn, code, zone.id);
+  }
+}
+
+function retireRoom(turn, zone) {
+  zone.watch = {};
+  for (const alarm of turn.system.alarms) {
+    if (alarm.zoneId === zone.id && alarm.origin === 'server' && isActive(alarm))
+      clear(turn, alarm);
+  }
+}
+
+/** Runs on each report. `elapsed` leaves out time in which the unit could not be heard. */
+export function watchRooms(turn, elapsed) {
+  for (const zone of turn.system.zones) {
+    if (zone.retired) retireRoom(turn, zone);
+    else watchRoom(turn, zone, elapsed);
+  }
+}

@@ -1,0 +1,27 @@
+import { severityOfFault } from './catalogue.js';
+import { clear, isActive, raise, sameCause } from './lifecycle.js';
+
+/** Makes the unit's alarms match the faults in its report. */
+export function watchFaults(turn, reportedFaults) {
+  const { system } = turn;
+  const causes = [];
+  system.faults = [];
+  for (const fault of reportedFaults) {
+    const zone = system.zones.find(({ index }) => index === fault.zone);
+    const cause = {
+      origin: 'unit',
+      code: fault.code,
+      zoneId: zone?.id ?? null,
+      severity: severityOfFault(fault),
+      evidence: { text: fault.message },
+    };
+    if (causes.some((other) => sameCause(other, cause))) continue;
+    causes.push(cause);
+    system.faults.push({ code: cause.code, zone: fault.zone, severity: cause.severity });
+  }
+  for (const alarm of system.alarms) {
+    const ended = alarm.origin === 'unit' && !causes.some((cause) => sameCause(cause, alarm));
+    if (ended && isActive(alarm)) clear(turn, alarm);
+  }
+  for (const cause of causes) raise(turn, cause);
+}

@@ -1,0 +1,95 @@
+import { noteAnswer, noteTimeout } from '../alarms/unit-link.js';
+import { COMMAND_TIMEOUT, NO_ANSWER_MESSAGE } from '../limits.js';
+import { MINUTE } from '../time.js';
+import { logActivity } from './activity.js';
+import { honourIntents } from './overrides.js';
+import { settingsIn, valueIn } from './settings.js';
+import { zoneByIndex } from './turn.js';
+
+// Equipment can be slow to show a write that began just inside its deadline.
+const LATE_EFFECT = 2 * MINUTE;
+const MAX_LAPSED = 32;
+
+/** `intents` say, per zone index, what follows once it is confirmed: a timer, or the schedule. */
+export function sendCommand(turn, { kind, payload, source, set, intents = [], expiresAt }) {
+  const { system, now } = turn;
+  const { boot, uptimeMs, seenAt } = system.link;
+  const deadline = Math.min(now + COMMAND_TIMEOUT, expiresAt ?? Infinity);
+  const id = turn.newId();
+  const command = {
+    id,
+    systemId: system.id,
+    kind,
+    payload,
+    source,
+    status: 'sent',
+    createdAt: now,
+    deadline,
+    set,
+    intents,
+  };
+  system.commands = [...system.commands, command];
+  turn.effects.messages.push({
+    v: 1,
+    id,
+    boot,
+    notAfterUptimeMs: uptimeMs + deadline - seenAt,
+    set,
+  });
+  return command;
+}
+
+function finish(turn, command, reason) {
+  const { system } = turn;
+  const { set, intents, deadline, ...kept } = command;
+  system.commands = system.commands.filter((open) => open !== command);
+  turn.effects.commands.push(
+    reason
+      ? { ...kept, status: 'failed', reason }
+      : { ...kept, status: 'confirmed', revision: system.revision },
+  );
+  const notes = intents.filter((intent) => intent.field);
+  logActivity(turn, command.source, [...settingsIn(set), ...notes], reason);
+}
+
+export function expireCommands(turn) {
+  const { system, now } = turn;
+  for (const command of system.commands.filter(({ deadline }) => deadline <= now)) {
+    finish(turn, command, NO_ANSWER_MESSAGE);
+    noteTimeout(turn, command);
+    const lapse = { set: command.set, until: command.deadline + LATE_EFFECT };
+    system.lapsed = [...system.lapsed, lapse].slice(-MAX_LAPSED);
+  }
+}
+
+export function takeResult(turn, { id, ok, reason }) {
+  const command = turn.system.commands.find((open) => open.id === id);
+  if (!command) return;
+  noteAnswer(turn);
+  finish(turn, command, ok ? null : (reason ?? 'The unit refused the change'));
+  if (command.source === 'app') {
+    if (ok) honourIntents(turn, command);
+  } else {
+    settleDebts(turn, command);
+  }
+}
+
+// A debt that arose after the command left is a new one, and stays.
+function settleDebts(turn, command) {
+  for (const { index } of command.set.zones) {
+    const zone = zoneByIndex(turn.system, index);
+    if (zone.owed?.commandId === command.id) zone.owed = null;
+  }
+}
+
+/** Whether a command of ours, open or lately timed out, accounts for a changed setting. */
+export const wasCommanded = (commands, setting) =>
+  commands.some((command) => valueIn(command.set, setting) === setting.value);
+
+/** Called after a report, so that one which ends a long silence is still explained. */
+export function forgetLapsed({ system, now }) {
+  system.lapsed = system.lapsed.filter((lapse) => lapse.until > now);
+}
+
+export const hasOpenCommand = (system, zone) =>
+  system.commands.some((command) => command.set.zones?.some(({ index }) => index === zone.index));

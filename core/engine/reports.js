@@ -1,0 +1,97 @@
+import { watchRooms } from '../alarms/rooms.js';
+import { watchFaults } from '../alarms/unit-faults.js';
+import { noteReport } from '../alarms/unit-link.js';
+import { isOffline } from '../connection.js';
+import { logActivity } from './activity.js';
+import { forgetLapsed, takeResult, wasCommanded } from './commands.js';
+import { overrideZone } from './overrides.js';
+import { oweSchedule, retryOwedNow } from './owed.js';
+import { takeSample } from './samples.js';
+import { settingsIn, valueIn } from './settings.js';
+import { zoneByIndex } from './turn.js';
+import { mergeZones } from './zones.js';
+
+const EQUIPMENT_FIELDS = [
+  'type',
+  'supportsModeControl',
+  'hasFancoil',
+  'modes',
+  'power',
+  'mode',
+  'fancoilSpeed',
+  'resting',
+];
+
+const isStale = (link, report) =>
+  report.boot === link.previousBoot || (report.boot === link.boot && report.seq < link.seq);
+
+function changesIn(system, report) {
+  return settingsIn(report).filter((setting) => {
+    const before = valueIn(system, setting);
+    return before != null && before !== setting.value;
+  });
+}
+
+/** Returns how much of the time since the last report counts towards alarms. */
+function moveLink({ system: { link }, now, watchingSince }, report) {
+  const since = Math.max(link.seenAt, watchingSince);
+  const elapsed = isOffline(link.seenAt, now) ? 0 : Math.max(0, now - since);
+  if (report.boot !== link.boot) link.previousBoot = link.boot;
+  link.boot = report.boot;
+  link.seq = report.seq;
+  link.uptimeMs = report.uptimeMs;
+  link.seenAt = now;
+  link.watchedMs += elapsed;
+  return elapsed;
+}
+
+function takeRestart(turn, changes) {
+  logActivity(turn, 'unit', [{ field: 'restarted', value: true }, ...changes]);
+  for (const zone of turn.system.zones) oweSchedule(turn, zone);
+}
+
+function takeUnanswered(turn, changes) {
+  const { system } = turn;
+  const unasked = changes.filter((setting) => !wasCommanded(system.commands, setting));
+  const late = unasked.filter((setting) => wasCommanded(system.lapsed, setting));
+  const atWall = unasked.filter((setting) => !late.includes(setting));
+  if (late.length) logActivity(turn, 'unit', [{ field: 'late', value: true }, ...late]);
+  if (atWall.length) logActivity(turn, 'wall', atWall);
+  // Many thermostats keep a target for each mode, so one that moves with the mode is nobody's choice.
+  const modeChanged = changes.some(({ field }) => field === 'mode' || field === 'power');
+  for (const { zone: index, field } of atWall) {
+    if (field === 'on' || (field === 'targetC' && !modeChanged)) {
+      overrideZone(zoneByIndex(system, index), { switched: field === 'on' });
+    }
+  }
+  for (const { zone: index, field, value } of late) {
+    if (field === 'on' && !value) zoneByIndex(system, index).timerUntil = null;
+  }
+}
+
+function takeState(turn, report) {
+  const { system, now } = turn;
+  const restarted = system.link.boot !== null && report.boot !== system.link.boot;
+  const returned = restarted || isOffline(system.link.seenAt, now);
+  const changes = changesIn(system, report);
+
+  noteReport(turn, { restarted });
+  const elapsed = moveLink(turn, report);
+  for (const field of EQUIPMENT_FIELDS) system[field] = report[field];
+  mergeZones(turn, report.zones);
+
+  if (restarted) takeRestart(turn, changes);
+  else if (changes.length) takeUnanswered(turn, changes);
+  if (returned) retryOwedNow(turn);
+  forgetLapsed(turn);
+
+  watchFaults(turn, report.faults);
+  watchRooms(turn, elapsed);
+  takeSample(turn);
+}
+
+/** A report as `readReport` returns it. The unit is the truth: only this changes what is shown. */
+export function takeReport(turn, { report }) {
+  if (!isStale(turn.system.link, report)) takeState(turn, report);
+  if (report.result) takeResult(turn, report.result);
+}
