@@ -8,6 +8,7 @@ export const MAX_PRESETS = 8;
 export const MAX_SLOTS_PER_DAY = 4;
 export const MAX_NAME_LENGTH = 30;
 export const MAX_MESSAGE_BYTES = 64 * 1024;
+export const PAGE_SIZE = 50;
 
 export const TARGET_RANGE = { minC: 10, maxC: 30, stepC: 0.5 };
 export const OUTLET_STEP = 10;
