@@ -1,0 +1,54 @@
+import { Manrope_400Regular } from '@expo-google-fonts/manrope/400Regular';
+import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
+import { Manrope_600SemiBold } from '@expo-google-fonts/manrope/600SemiBold';
+import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { useFonts } from 'expo-font';
+import { useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider, useDispatch, useSelector } from 'react-redux';
+import { AppFrame } from './components/shell/AppFrame';
+import { RootNavigator } from './navigation/RootNavigator';
+import { restoreSession } from './store/sessionActions';
+import { themes } from './theme';
+
+const FONTS = {
+  Manrope_400Regular,
+  Manrope_500Medium,
+  Manrope_600SemiBold,
+  Manrope_700Bold,
+  MaterialDesignIcons,
+};
+
+function ThemedApp() {
+  const dispatch = useDispatch();
+  const phoneScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+  const choice = useSelector((state) => state.preferences.theme);
+  const restored = useSelector((state) => state.session.mode !== 'starting');
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+
+  useEffect(() => {
+    dispatch(restoreSession());
+  }, [dispatch]);
+
+  return (
+    <PaperProvider theme={themes[choice === 'system' ? phoneScheme : choice]}>
+      <AppFrame>{restored && (fontsLoaded || fontError) ? <RootNavigator /> : null}</AppFrame>
+    </PaperProvider>
+  );
+}
+
+export default function App({ store }) {
+  return (
+    <Provider store={store}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <ThemedApp />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+}

@@ -1,0 +1,52 @@
+import { list, record } from '@hvac-zone-control/core';
+import { WEEKDAYS } from '../../helpers/timeWords';
+import { Chip } from '../ui/buttons';
+import { FormDialog } from '../ui/dialogs';
+import { Problem, errorOf } from '../ui/Field';
+import { Row } from '../ui/layout';
+import { Words } from '../ui/Words';
+
+const schema = record({ weekdays: list(undefined, 'weekdays').min(1, 'Choose at least one day') });
+
+function DayChip({ form, day }) {
+  const { weekdays } = form.values;
+  const chosen = weekdays.includes(day.value);
+  const toggled = chosen
+    ? weekdays.filter((weekday) => weekday !== day.value)
+    : [...weekdays, day.value];
+  return (
+    <Chip
+      role="checkbox"
+      aria-checked={chosen}
+      chosen={chosen}
+      onPress={() => form.setFieldValue('weekdays', toggled)}
+    >
+      {day.name}
+    </Chip>
+  );
+}
+
+export function CopyDayDialog({ day, onCopy, onClose }) {
+  return (
+    <FormDialog
+      title={`Copy ${day.name} to`}
+      submitLabel="Copy"
+      schema={schema}
+      initialValues={{ weekdays: [] }}
+      onSubmit={({ weekdays }) => onCopy(weekdays)}
+      onClose={onClose}
+    >
+      {(form) => (
+        <>
+          <Row wrap>
+            {WEEKDAYS.filter((other) => other !== day).map((other) => (
+              <DayChip key={other.value} form={form} day={other} />
+            ))}
+          </Row>
+          <Words tone="caption">Their own slots are replaced.</Words>
+          <Problem>{errorOf(form, 'weekdays')}</Problem>
+        </>
+      )}
+    </FormDialog>
+  );
+}

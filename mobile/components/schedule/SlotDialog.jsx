@@ -1,0 +1,61 @@
+import { readTypedTarget, slotFormSchema, temperatureDigits } from '@hvac-zone-control/core';
+import { View } from 'react-native';
+import { FormDialog } from '../ui/dialogs';
+import { Field, Problem, errorOf } from '../ui/Field';
+import { Fill, Row } from '../ui/layout';
+import { Words } from '../ui/Words';
+import { TimeInput } from './TimeInput';
+
+function TimeField({ form, name, label }) {
+  return (
+    <View>
+      <Row>
+        <Fill>
+          <Words>{label}</Words>
+        </Fill>
+        <TimeInput
+          label={label}
+          value={form.values[name]}
+          onChange={(clock) => form.setFieldValue(name, clock)}
+        />
+      </Row>
+      <Problem>{errorOf(form, name)}</Problem>
+    </View>
+  );
+}
+
+/** Adds or edits `slot`, among the `others` of its day. */
+export function SlotDialog({ title, slot, others, unit, onSave, onClose }) {
+  const shown = temperatureDigits(slot.targetC, unit);
+  const save = ({ start, end, target }) =>
+    onSave({
+      weekday: slot.weekday,
+      start,
+      end,
+      // A target that was not touched stays, though its Fahrenheit number may stand for another too.
+      targetC: target === shown ? slot.targetC : readTypedTarget(target, unit),
+    });
+  return (
+    <FormDialog
+      title={title}
+      schema={slotFormSchema(others, unit)}
+      initialValues={{ start: slot.start, end: slot.end, target: shown }}
+      onSubmit={save}
+      onClose={onClose}
+    >
+      {(form) => (
+        <>
+          <TimeField form={form} name="start" label="Start" />
+          <TimeField form={form} name="end" label="End" />
+          <Field
+            form={form}
+            name="target"
+            label={`Target (°${unit})`}
+            inputMode="decimal"
+            selectTextOnFocus
+          />
+        </>
+      )}
+    </FormDialog>
+  );
+}

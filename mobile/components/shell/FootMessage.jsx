@@ -1,0 +1,39 @@
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
+import { undo } from '../../store/controlActions';
+import { messageDismissed } from '../../store/messagesSlice';
+import { radius, size, space } from '../../theme';
+
+const SHOWN_FOR = 8000;
+
+export function FootMessage() {
+  const dispatch = useDispatch();
+  const message = useSelector((state) => state.messages.foot);
+  if (!message) return null;
+  return (
+    <Snackbar
+      key={message.id}
+      visible
+      duration={SHOWN_FOR}
+      onDismiss={() => dispatch(messageDismissed(message.id))}
+      action={
+        message.undo && {
+          label: 'Undo',
+          contentStyle: styles.undo,
+          onPress: () => dispatch(undo(message.undo)),
+        }
+      }
+      wrapperStyle={styles.place}
+      style={styles.bar}
+    >
+      {message.text}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { bottom: size.tabBar + space.tight, maxWidth: size.column, alignSelf: 'center' },
+  bar: { borderRadius: radius.inset },
+  undo: { minHeight: size.touch },
+});

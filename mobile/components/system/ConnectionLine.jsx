@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+import { CONNECTION } from '../../helpers/statusWords';
+import { usePalette } from '../../hooks/usePalette';
+import { Row } from '../ui/layout';
+import { Words } from '../ui/Words';
+
+const SKY_DOTS = { online: 'onlineFill', fault: 'faultFill' };
+
+export function ConnectionLine({ connection, detail, onSky }) {
+  const palette = usePalette();
+  const { label, tone } = CONNECTION[connection];
+  const dot = onSky ? (SKY_DOTS[connection] ?? 'onSky') : tone;
+  return (
+    <Row>
+      <View style={[styles.dot, { backgroundColor: palette[dot] }]} />
+      <Words kind="caption" tone={onSky ? 'onSky' : 'caption'} style={styles.words}>
+        {label} · {detail}
+      </Words>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 8, height: 8, borderRadius: 4 },
+  words: { flexShrink: 1 },
+});

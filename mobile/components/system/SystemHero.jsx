@@ -1,0 +1,58 @@
+import { countOf, systemStatus, zoneStatus } from '@hvac-zone-control/core';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { SYSTEM_STATUS } from '../../helpers/statusWords';
+import { age } from '../../helpers/timeWords';
+import { useSystem } from '../../hooks/useSystem';
+import { Fill, Row } from '../ui/layout';
+import { Words } from '../ui/Words';
+import { ConnectionLine } from './ConnectionLine';
+import { House } from './House';
+
+const LIT = { heating: 'accentFill', cooling: 'coolingFill', air: 'coolingFill' };
+
+function windowOf(system, zone, live) {
+  if (!zone.on || !system.power) return 'windowOff';
+  return (live && LIT[zoneStatus(system, zone)]) || 'windowIdle';
+}
+
+function sceneOf({ system, connection, canControl }) {
+  const { status, calling } = systemStatus(system);
+  const offline = connection === 'offline';
+  const doing = `${calling} of ${countOf(system.zones.length, 'zone')} calling`;
+  return {
+    title: offline ? 'Offline' : SYSTEM_STATUS[status],
+    note: offline ? 'Last known state' : status === 'fault' ? 'By a fault' : doing,
+    windows: system.zones.map((zone) => windowOf(system, zone, canControl)).join(' '),
+  };
+}
+
+function DataAge({ systemId }) {
+  const line = useSystem(systemId, ({ system, connection, now }) => ({
+    connection,
+    detail: age(system.lastSeenAt, now),
+  }));
+  return line ? <ConnectionLine {...line} onSky /> : null;
+}
+
+export function SystemHero({ systemId }) {
+  const scene = useSystem(systemId, sceneOf);
+  const { width } = useWindowDimensions();
+  if (!scene) return null;
+  return (
+    <Row style={styles.hero}>
+      <Fill style={styles.words}>
+        <DataAge systemId={systemId} />
+        <Words kind="title" tone="onSky" maxFontSizeMultiplier={1.2}>
+          {scene.title}
+        </Words>
+        <Words tone="onSky">{scene.note}</Words>
+      </Fill>
+      <House windows={scene.windows} width={Math.min(192, width - 206)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'flex-end', minHeight: 152 },
+  words: { alignSelf: 'flex-start', gap: 4, paddingTop: 4, paddingBottom: 48 },
+});

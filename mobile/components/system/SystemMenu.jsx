@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectReadOnly } from '../../store/selectors';
+import { editSystem } from '../../store/systemActions';
+import { MenuButton, NameDialog } from '../ui/dialogs';
+
+export function SystemMenu({ systemId, name }) {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const readOnly = useSelector(selectReadOnly);
+  const rename = (onClose) => (
+    <NameDialog
+      title="Rename system"
+      name={name}
+      onSave={(typed) => dispatch(editSystem(systemId, { name: typed }))}
+      onClose={onClose}
+    />
+  );
+  const items = [
+    { label: 'Rename', icon: 'pencil-outline', disabled: readOnly, dialog: rename },
+    {
+      label: 'Alarms',
+      icon: 'bell-outline',
+      onPress: () => navigation.navigate('Alarms', { systemId }),
+    },
+    { label: 'Settings', icon: 'cog-outline', onPress: () => navigation.navigate('Settings') },
+  ];
+  return <MenuButton label="System menu" title={name} tone="onSky" items={items} />;
+}

@@ -1,0 +1,129 @@
+import { useNavigation } from '@react-navigation/native';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useSystem } from '../../hooks/useSystem';
+import { switchAll } from '../../store/controlActions';
+import { radius, space } from '../../theme';
+import { AlarmBanner } from '../alarms/AlarmBanner';
+import { TextButton } from '../ui/buttons';
+import { Grid } from '../ui/Grid';
+import { Card, Fill, Row, Rule } from '../ui/layout';
+import { ListRow } from '../ui/ListRow';
+import { TopBar } from '../ui/Screen';
+import { Empty } from '../ui/states';
+import { Words } from '../ui/Words';
+import { ZoneCard } from '../zone/ZoneCard';
+import { Dusk } from './Dusk';
+import { OfflineNote } from './OfflineNote';
+import { Presets } from './Presets';
+import { SystemControls } from './SystemControls';
+import { SystemHero } from './SystemHero';
+import { SystemMenu } from './SystemMenu';
+
+const NARROWEST_CARD = 140;
+
+function ZonesHeader({ systemId }) {
+  const dispatch = useDispatch();
+  const usable = useSystem(
+    systemId,
+    ({ system, canControl }) => canControl && system.zones.some((zone) => zone.reported),
+  );
+  return (
+    <Row>
+      <Fill>
+        <Words kind="heading" role="heading">
+          Zones
+        </Words>
+      </Fill>
+      <TextButton disabled={!usable} onPress={() => dispatch(switchAll(systemId, true))}>
+        All on
+      </TextButton>
+      <TextButton disabled={!usable} onPress={() => dispatch(switchAll(systemId, false))}>
+        All off
+      </TextButton>
+    </Row>
+  );
+}
+
+/** A system and its zones: the whole screen on a phone, and with `beside`, a tablet's left half. */
+export function SystemPanel({ systemId, beside, chosenZoneId, onOpenZone }) {
+  const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const zoneIds = useSystem(systemId, ({ system }) => system.zones.map((zone) => zone.id));
+  const view = useSystem(systemId, ({ system }) => ({
+    name: system.name,
+    hasOutlets: system.zones.some((zone) => zone.outlets.length > 0),
+  }));
+  if (!view) return null;
+  const room = (beside ? 0.55 : 1) * width - 2 * space.padding;
+  const columns = Math.max(
+    1,
+    Math.min(room > 560 ? 3 : 2, Math.floor(room / (NARROWEST_CARD * fontScale))),
+  );
+  const open = (screen) => () => navigation.navigate(screen, { systemId });
+  return (
+    <ScrollView>
+      <Dusk style={[styles.sky, beside && styles.framed]}>
+        <TopBar title={view.name} tone="onSky">
+          <SystemMenu systemId={systemId} name={view.name} />
+        </TopBar>
+        <SystemHero systemId={systemId} />
+      </Dusk>
+      <View style={[styles.cards, beside && styles.flush]}>
+        <SystemControls systemId={systemId} />
+        <OfflineNote systemId={systemId} />
+        <AlarmBanner systemId={systemId} />
+        <View style={styles.zonesTop}>
+          <ZonesHeader systemId={systemId} />
+          <Presets systemId={systemId} />
+        </View>
+        {zoneIds.length ? null : (
+          <Empty
+            icon="home-outline"
+            title="The unit reports no zones"
+            note="Ask your installer to set them up."
+          />
+        )}
+        <Grid
+          ids={zoneIds}
+          columns={columns}
+          renderItem={(zoneId) => (
+            <ZoneCard zoneId={zoneId} chosen={zoneId === chosenZoneId} onOpen={onOpenZone} />
+          )}
+        />
+        <Card>
+          {view.hasOutlets ? (
+            <>
+              <ListRow
+                icon="weather-windy"
+                title="Air balance"
+                note="Every outlet in one place"
+                onPress={open('Air')}
+              />
+              <Rule />
+            </>
+          ) : null}
+          <ListRow
+            icon="history"
+            title="Activity"
+            note="What changed, and from where"
+            onPress={open('Activity')}
+          />
+        </Card>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  sky: { paddingBottom: 20 },
+  framed: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  cards: {
+    gap: space.gap,
+    marginTop: -24,
+    paddingHorizontal: space.padding,
+    paddingBottom: space.padding,
+  },
+  flush: { paddingHorizontal: 2 },
+  zonesTop: { marginVertical: -6 },
+});

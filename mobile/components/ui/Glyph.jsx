@@ -1,0 +1,7 @@
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons';
+import { usePalette } from '../../hooks/usePalette';
+
+/** An icon beside words that say the same, so screen readers skip it. */
+export function Glyph({ name, tone = 'text', size = 20 }) {
+  return <MaterialDesignIcons name={name} size={size} color={usePalette()[tone]} aria-hidden />;
+}

@@ -1,0 +1,75 @@
+import { useEffect, useState } from 'react';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { usePalette } from '../../hooks/usePalette';
+import { Row } from './layout';
+import { Spinner } from './Spinner';
+import { Touch } from './Touch';
+import { Words } from './Words';
+
+const TRAVEL = 20;
+
+/** A switch with its own spinner. It stays usable while `pending`. */
+export function Toggle({ label, value, pending, disabled, onChange }) {
+  const palette = usePalette();
+  const [offset] = useState(() => new Animated.Value(value ? TRAVEL : 0));
+
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web';
+    Animated.timing(offset, {
+      toValue: value ? TRAVEL : 0,
+      duration: 120,
+      useNativeDriver,
+    }).start();
+  }, [offset, value]);
+
+  return (
+    <Row style={styles.row}>
+      <Spinner active={Boolean(pending)} />
+      <Touch
+        role="switch"
+        label={label}
+        aria-checked={value}
+        aria-busy={Boolean(pending)}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+      >
+        <View
+          style={[
+            styles.track,
+            { backgroundColor: value ? palette.accentFill : palette.switchOff },
+          ]}
+        >
+          <Animated.View
+            style={[
+              styles.knob,
+              { backgroundColor: palette.knob, transform: [{ translateX: offset }] },
+            ]}
+          />
+        </View>
+      </Touch>
+    </Row>
+  );
+}
+
+export function ToggleRow({ title, note, ...toggle }) {
+  return (
+    <Row>
+      <View style={styles.words}>
+        <Words kind="label">{title}</Words>
+        {note ? (
+          <Words kind="caption" tone="caption">
+            {note}
+          </Words>
+        ) : null}
+      </View>
+      <Toggle label={title} {...toggle} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { columnGap: 4 },
+  words: { flex: 1, paddingVertical: 4 },
+  track: { width: 46, height: 26, borderRadius: 13, padding: 3 },
+  knob: { width: 20, height: 20, borderRadius: 10 },
+});

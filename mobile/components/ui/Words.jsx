@@ -1,0 +1,8 @@
+import { Text } from 'react-native';
+import { usePalette } from '../../hooks/usePalette';
+import { typeScale } from '../../theme';
+
+/** Text in one of the theme's sizes (`kind`) and colours (`tone`). */
+export function Words({ kind = 'body', tone = 'text', style, ...props }) {
+  return <Text style={[typeScale[kind], { color: usePalette()[tone] }, style]} {...props} />;
+}

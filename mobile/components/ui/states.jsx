@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../hooks/usePalette';
+import { radius, size, space } from '../../theme';
+import { TextButton } from './buttons';
+import { Glyph } from './Glyph';
+import { Fill, Row } from './layout';
+import { Spinner } from './Spinner';
+import { Words } from './Words';
+
+export function Empty({ icon, title, note, children }) {
+  return (
+    <View style={styles.centre}>
+      <Glyph name={icon} tone="caption" size={40} />
+      <Words kind="heading" style={styles.text}>
+        {title}
+      </Words>
+      {note ? (
+        <Words tone="caption" style={styles.text}>
+          {note}
+        </Words>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+export function Loading() {
+  return (
+    <View style={styles.centre}>
+      <Spinner label="Loading" />
+    </View>
+  );
+}
+
+/** What stands in for a query that has no data yet. */
+export function Unloaded({ query, what }) {
+  if (!query.isError || query.isFetching) return <Loading />;
+  return (
+    <Empty icon="cloud-off-outline" title={`Could not load ${what}`} note={query.error.message}>
+      <TextButton onPress={() => query.refetch()}>Try again</TextButton>
+    </Empty>
+  );
+}
+
+/** An outlined line that stands out from the cards around it. Children go at its end. */
+export function Callout({ icon, tone, text, children }) {
+  return (
+    <Row style={[styles.callout, { borderColor: usePalette()[tone] }]}>
+      <Glyph name={icon} tone={tone} />
+      <Fill>
+        <Words style={styles.calloutText}>{text}</Words>
+      </Fill>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.tight,
+    padding: space.padding,
+  },
+  text: { textAlign: 'center', maxWidth: 320 },
+  callout: {
+    minHeight: size.touch,
+    paddingHorizontal: space.gap,
+    borderWidth: 1,
+    borderRadius: radius.inset,
+  },
+  calloutText: { fontSize: 14, lineHeight: 19, paddingVertical: space.tight },
+});

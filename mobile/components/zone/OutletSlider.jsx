@@ -1,0 +1,93 @@
+import { OUTLET_STEP } from '@hvac-zone-control/core';
+import Slider from '@react-native-community/slider';
+import { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { steppable } from '../../helpers/keys';
+import { usePalette } from '../../hooks/usePalette';
+import { size } from '../../theme';
+import { Fill, Row } from '../ui/layout';
+import { Spinner } from '../ui/Spinner';
+import { Words } from '../ui/Words';
+
+function stepFrom(value, direction) {
+  const round = direction > 0 ? Math.floor : Math.ceil;
+  return Math.min(100, Math.max(0, (round(value / OUTLET_STEP) + direction) * OUTLET_STEP));
+}
+
+/**
+ * One outlet, or with `mixed`, several that differ. While a finger holds it, it shows the finger's
+ * value whatever the unit reports. With no `onChange` it only shows the opening.
+ */
+export function OutletSlider({ name, label, note, value, mixed, pending, disabled, onChange }) {
+  const palette = usePalette();
+  const [held, setHeld] = useState(null);
+  const shown = held ?? value;
+
+  function commit(outputPct, options) {
+    if (outputPct !== value || mixed) onChange(outputPct, options);
+  }
+
+  function release(outputPct) {
+    commit(outputPct);
+    setHeld(null);
+  }
+
+  // On phones the slider is the system's own, which screen readers already know how to move.
+  const webProps = Platform.OS === 'web' && {
+    ...steppable({
+      disabled,
+      onStep: (direction) => commit(stepFrom(value, direction), { rest: true }),
+    }),
+    onResponderTerminate: () => setHeld(null),
+    trackHeight: 6,
+  };
+
+  return (
+    <View>
+      <Row style={styles.words}>
+        <Fill>
+          <Words tone={disabled ? 'caption' : 'text'}>
+            {name}
+            {note ? <Words kind="caption" tone="caption">{` · ${note}`}</Words> : null}
+          </Words>
+        </Fill>
+        <Spinner active={Boolean(pending)} />
+        <Words kind="label" tone={disabled ? 'caption' : 'text'}>
+          {mixed && held === null ? 'Mixed' : `${shown}%`}
+        </Words>
+      </Row>
+      {onChange ? (
+        <Slider
+          accessibilityLabel={label}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={shown}
+          aria-valuetext={`${shown}%`}
+          aria-disabled={disabled}
+          aria-busy={Boolean(pending)}
+          minimumValue={0}
+          maximumValue={100}
+          step={OUTLET_STEP}
+          value={shown}
+          disabled={disabled}
+          tapToSeek
+          onSlidingStart={() => setHeld(value)}
+          onValueChange={(moved) =>
+            held === null ? commit(moved, { rest: true }) : setHeld(moved)
+          }
+          onSlidingComplete={release}
+          minimumTrackTintColor={disabled ? palette.outline : palette.accentFill}
+          maximumTrackTintColor={palette.track}
+          thumbTintColor={disabled ? palette.outline : palette.thumb}
+          style={styles.slider}
+          {...webProps}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { paddingTop: 4 },
+  slider: { height: size.touch, marginTop: -4, flexGrow: 0 },
+});

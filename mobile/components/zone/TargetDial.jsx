@@ -1,0 +1,166 @@
+import {
+  formatDegrees,
+  formatTemperature,
+  nearest,
+  stepTarget,
+  targetStops,
+} from '@hvac-zone-control/core';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useDispatch } from 'react-redux';
+import { DIAL, pointAt, shareAt } from '../../helpers/dialGeometry';
+import { steppable } from '../../helpers/keys';
+import { usePalette } from '../../hooks/usePalette';
+import { useZone } from '../../hooks/useSystem';
+import { changeZone } from '../../store/controlActions';
+import { radius, size } from '../../theme';
+import { IconButton } from '../ui/buttons';
+import { Spinner } from '../ui/Spinner';
+import { Words } from '../ui/Words';
+import { DialFace } from './DialFace';
+
+const dialOf = ({ system, zone, canControl, unit }) => ({
+  targetC: zone.targetC,
+  ambientC: zone.ambientC,
+  range: zone.targetRange,
+  pending: Boolean(zone.pending?.targetC),
+  disabled: !canControl || !system.power || !zone.reported,
+  unit,
+});
+
+/** Only the knob can be dragged, so that scrolling across the dial never changes the target. */
+function Knob({ share, disabled, onGrab, onDrag, onRelease }) {
+  const palette = usePalette();
+  const { x, y } = pointAt(share);
+  const pan = Gesture.Pan()
+    .enabled(!disabled)
+    .minDistance(1)
+    .runOnJS(true)
+    .onStart(onGrab)
+    .onUpdate(onDrag)
+    .onEnd(onRelease);
+  return (
+    <GestureDetector gesture={pan}>
+      <View
+        testID="dial-knob"
+        collapsable={false}
+        style={[styles.grip, { left: x - size.touch / 2, top: y - size.touch / 2 }]}
+      >
+        <View
+          style={[styles.knob, { backgroundColor: palette.knob, borderColor: palette.outline }]}
+        />
+      </View>
+    </GestureDetector>
+  );
+}
+
+export function TargetDial({ zoneId }) {
+  const dispatch = useDispatch();
+  const palette = usePalette();
+  const dial = useZone(zoneId, dialOf);
+  const [drag, setDrag] = useState(null);
+  if (dial?.targetC == null) return null;
+
+  const { ambientC, range, disabled, unit } = dial;
+  const stops = targetStops(range, unit);
+  const [lowest, highest] = [stops[0], stops[stops.length - 1]];
+  const shareOf = (celsius) => (celsius - lowest) / (highest - lowest || 1);
+  const shownC = drag?.targetC ?? dial.targetC;
+  const next = (direction) => stepTarget(dial.targetC, direction, range, unit);
+
+  function step(direction) {
+    const targetC = next(direction);
+    if (targetC !== null) dispatch(changeZone(zoneId, { targetC }, { rest: true }));
+  }
+
+  function follow(held, { translationX, translationY }) {
+    const share = shareAt({ x: held.from.x + translationX, y: held.from.y + translationY });
+    // Crossing the gap at the foot must not fling the target from one end to the other.
+    if (Math.abs(share - shareOf(held.targetC)) > 0.6) return held;
+    return { ...held, targetC: nearest(stops, lowest + share * (highest - lowest)) };
+  }
+
+  function release(event, completed) {
+    const targetC = drag && completed ? follow(drag, event).targetC : dial.targetC;
+    if (targetC !== dial.targetC) dispatch(changeZone(zoneId, { targetC }));
+    setDrag(null);
+  }
+
+  const key = (direction, icon, label, side) => (
+    <IconButton
+      icon={icon}
+      label={label}
+      tone="onFill"
+      disabled={disabled || next(direction) === null}
+      onPress={() => step(direction)}
+      style={[styles.key, side, { backgroundColor: palette.key }]}
+    />
+  );
+
+  return (
+    <View style={styles.block}>
+      <View
+        accessible
+        role="slider"
+        aria-label="Target"
+        aria-valuemin={lowest * 10}
+        aria-valuemax={highest * 10}
+        aria-valuenow={Math.round(shownC * 10)}
+        aria-valuetext={formatTemperature(shownC, unit)}
+        aria-disabled={disabled}
+        aria-busy={dial.pending}
+        {...steppable({ disabled, onStep: step })}
+      >
+        <DialFace
+          target={shareOf(shownC)}
+          ambient={ambientC === null ? null : shareOf(ambientC)}
+          grey={disabled}
+        />
+        <View style={styles.centre}>
+          <Words kind="caption" tone="caption" maxFontSizeMultiplier={1.3}>
+            Target
+          </Words>
+          <Words kind="dial" tone={disabled ? 'caption' : 'text'} allowFontScaling={false}>
+            {formatDegrees(shownC, unit)}
+          </Words>
+          <Words kind="caption" tone="caption" maxFontSizeMultiplier={1.3}>
+            {ambientC === null ? 'No reading' : `Now ${formatTemperature(ambientC, unit)}`}
+          </Words>
+          <Spinner active={dial.pending} />
+        </View>
+        <Knob
+          share={shareOf(shownC)}
+          disabled={disabled}
+          onGrab={() => setDrag({ from: pointAt(shareOf(shownC)), targetC: shownC })}
+          onDrag={(event) => setDrag((held) => held && follow(held, event))}
+          onRelease={release}
+        />
+      </View>
+      {key(-1, 'minus', 'Lower target', styles.left)}
+      {key(1, 'plus', 'Raise target', styles.right)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { alignItems: 'center', paddingTop: 8, paddingBottom: 16, marginBottom: 8 },
+  centre: {
+    position: 'absolute',
+    top: 60,
+    width: DIAL.width,
+    alignItems: 'center',
+    userSelect: 'none',
+  },
+  grip: {
+    position: 'absolute',
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  knob: { width: 26, height: 26, borderRadius: 13, borderWidth: 1 },
+  key: { position: 'absolute', bottom: 0, width: 48, height: 48, borderRadius: radius.inset },
+  left: { left: 0 },
+  right: { right: 0 },
+});

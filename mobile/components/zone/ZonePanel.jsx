@@ -1,0 +1,63 @@
+import { systemIdOf } from '@hvac-zone-control/core';
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+import { useZone } from '../../hooks/useSystem';
+import { selectReadOnly } from '../../store/selectors';
+import { renameOutlet, renameZone } from '../../store/systemActions';
+import { AlarmBanner } from '../alarms/AlarmBanner';
+import { Missing } from '../system/Missing';
+import { OfflineNote } from '../system/OfflineNote';
+import { TextButton } from '../ui/buttons';
+import { MenuButton, NameDialog } from '../ui/dialogs';
+import { Screen, TopBar } from '../ui/Screen';
+import { HistoryCard } from './HistoryCard';
+import { OutletsCard } from './OutletsCard';
+import { ZoneControls } from './ZoneControls';
+
+function ZoneMenu({ zoneId, name }) {
+  const dispatch = useDispatch();
+  const readOnly = useSelector(selectReadOnly);
+  const outlets = useZone(zoneId, ({ zone }) => zone.outlets) ?? [];
+  const renaming = (label, thing, action) => ({
+    key: thing.id,
+    label,
+    icon: 'pencil-outline',
+    disabled: readOnly,
+    dialog: (onClose) => (
+      <NameDialog
+        title={label}
+        name={thing.name}
+        onSave={(typed) => dispatch(action(thing.id, typed))}
+        onClose={onClose}
+      />
+    ),
+  });
+  const items = [
+    renaming('Rename zone', { id: zoneId, name }, renameZone),
+    ...outlets.map((outlet) => renaming(`Rename ${outlet.name}`, outlet, renameOutlet)),
+  ];
+  return <MenuButton label="Zone menu" title={name} items={items} />;
+}
+
+/** One zone: the whole screen on a phone, and with `beside`, a tablet's right half. */
+export function ZonePanel({ zoneId, beside }) {
+  const navigation = useNavigation();
+  const name = useZone(zoneId, ({ zone }) => zone.name);
+  if (name === undefined) return <Missing what="Zone" />;
+  const systemId = systemIdOf(zoneId);
+  const header = (
+    <TopBar title={name} back={!beside}>
+      <TextButton onPress={() => navigation.navigate('Schedule', { zoneId })}>Schedule</TextButton>
+      <ZoneMenu zoneId={zoneId} name={name} />
+    </TopBar>
+  );
+  return (
+    <Screen header={header}>
+      {beside ? null : <OfflineNote systemId={systemId} />}
+      <AlarmBanner systemId={systemId} zoneId={zoneId} />
+      <ZoneControls zoneId={zoneId} />
+      <OutletsCard zoneId={zoneId} />
+      <HistoryCard zoneId={zoneId} />
+    </Screen>
+  );
+}

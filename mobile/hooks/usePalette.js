@@ -1,0 +1,3 @@
+import { useTheme } from 'react-native-paper';
+
+export const usePalette = () => useTheme().palette;

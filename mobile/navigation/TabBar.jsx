@@ -1,0 +1,85 @@
+import { countOf } from '@hvac-zone-control/core';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Glyph } from '../components/ui/Glyph';
+import { Touch } from '../components/ui/Touch';
+import { Words } from '../components/ui/Words';
+import { useIsTablet } from '../hooks/useIsTablet';
+import { usePalette } from '../hooks/usePalette';
+import { selectActiveAlarms } from '../store/selectors';
+import { radius, size, space } from '../theme';
+
+const ICONS = { Systems: 'home', Alarms: 'bell', Settings: 'cog' };
+
+export function TabBar({ state, navigation, insets }) {
+  const palette = usePalette();
+  const isTablet = useIsTablet();
+  const alarms = useSelector((store) => selectActiveAlarms(store).length);
+
+  function open({ key, name }) {
+    // The stack of the tab that is already open hears this, and returns to its first screen.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    // With no parameters, so that Alarms shows all that its badge counts.
+    if (name !== state.routes[state.index].name || name === 'Alarms') navigation.navigate(name, {});
+  }
+
+  return (
+    <View
+      role="tablist"
+      aria-label="Sections"
+      style={[
+        styles.bar,
+        { marginBottom: insets.bottom },
+        isTablet && [
+          styles.floating,
+          { backgroundColor: palette.card, marginBottom: insets.bottom + space.gap },
+        ],
+      ]}
+    >
+      {state.routes.map((route, position) => {
+        const chosen = position === state.index;
+        const badge = route.name === 'Alarms' ? alarms : 0;
+        return (
+          <Touch
+            key={route.key}
+            role="tab"
+            label={badge ? `${route.name}, ${countOf(badge, 'active alarm')}` : route.name}
+            aria-selected={chosen}
+            onPress={() => open(route)}
+            style={styles.tab}
+          >
+            <View>
+              <Glyph
+                name={`${ICONS[route.name]}${chosen ? '' : '-outline'}`}
+                tone={chosen ? 'accent' : 'text'}
+                size={26}
+              />
+              {badge ? (
+                <View style={[styles.badge, { backgroundColor: palette.faultFill }]}>
+                  <Words kind="tag" tone="onFill" allowFontScaling={false} numberOfLines={1}>
+                    {badge}
+                  </Words>
+                </View>
+              ) : null}
+            </View>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', height: size.tabBar },
+  floating: { marginHorizontal: 24, marginTop: space.tight, borderRadius: radius.inset },
+  tab: { flex: 1, alignItems: 'center' },
+  badge: {
+    position: 'absolute',
+    top: -6,
+    left: 15,
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: 4,
+    borderRadius: 9,
+  },
+});

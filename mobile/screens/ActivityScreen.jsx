@@ -1,0 +1,90 @@
+import { SOURCE_NAMES, describeActivity, settingsIn } from '@hvac-zone-control/core';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Missing } from '../components/system/Missing';
+import { Glyph } from '../components/ui/Glyph';
+import { Card, Fill, Row } from '../components/ui/layout';
+import { PagedList } from '../components/ui/PagedList';
+import { TopBar, columnStyle } from '../components/ui/Screen';
+import { Empty } from '../components/ui/states';
+import { Words } from '../components/ui/Words';
+import { dayAndClock } from '../helpers/timeWords';
+import { useRefetchOn } from '../hooks/useRefetchOn';
+import { useSystem } from '../hooks/useSystem';
+import { useActivityInfiniteQuery } from '../store/records';
+import { space } from '../theme';
+
+const SOURCE_ICONS = {
+  app: 'cellphone',
+  schedule: 'calendar-clock',
+  timer: 'timer-outline',
+  wall: 'thermostat-box',
+  unit: 'router-wireless',
+};
+
+function Entry({ entry }) {
+  const view = useSystem(entry.systemId, ({ system, now, unit }) => ({
+    what: describeActivity(entry, unit).join('\n'),
+    when: dayAndClock(entry.at, now, system.timeZone),
+  }));
+  if (!view) return null;
+  return (
+    <Card role="article">
+      <Row style={styles.entry}>
+        <Glyph name={SOURCE_ICONS[entry.source]} tone="caption" />
+        <Fill>
+          <Words>{view.what}</Words>
+          <Words kind="caption" tone="caption">
+            {SOURCE_NAMES[entry.source]} · {view.when}
+          </Words>
+          {entry.reason ? (
+            <Words kind="caption" tone="fault">
+              Failed: {entry.reason}
+            </Words>
+          ) : null}
+        </Fill>
+        <Glyph name={entry.reason ? 'close' : 'check'} tone={entry.reason ? 'fault' : 'online'} />
+      </Row>
+    </Card>
+  );
+}
+
+export function ActivityScreen({ route }) {
+  const { systemId } = route.params;
+  const query = useActivityInfiniteQuery(systemId);
+  const settings = useSelector(({ systems }) => {
+    const system = systems.byId[systemId];
+    return (
+      system &&
+      settingsIn(system)
+        .map(({ value }) => value)
+        .join()
+    );
+  });
+  useRefetchOn(query, settings);
+  if (settings === undefined) return <Missing what="System" />;
+  return (
+    <View style={styles.screen}>
+      <View style={columnStyle}>
+        <TopBar title="Activity" />
+      </View>
+      <PagedList
+        query={query}
+        what="the activity"
+        renderItem={(entry) => <Entry entry={entry} />}
+        empty={
+          <Empty
+            icon="history"
+            title="Nothing has changed yet"
+            note="Changes are kept here for 30 days."
+          />
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  entry: { columnGap: space.gap, paddingVertical: 4 },
+});

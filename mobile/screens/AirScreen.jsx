@@ -1,0 +1,29 @@
+import { Missing } from '../components/system/Missing';
+import { OfflineNote } from '../components/system/OfflineNote';
+import { Screen, TopBar } from '../components/ui/Screen';
+import { Callout } from '../components/ui/states';
+import { Words } from '../components/ui/Words';
+import { OutletsCard } from '../components/zone/OutletsCard';
+import { useSystem } from '../hooks/useSystem';
+
+export function AirScreen({ route }) {
+  const { systemId } = route.params;
+  const zoneIds = useSystem(systemId, ({ system }) => system.zones.map((zone) => zone.id));
+  const power = useSystem(systemId, ({ system }) => system.power);
+  if (!zoneIds) return <Missing what="System" />;
+  return (
+    <Screen header={<TopBar title="Air balance" />}>
+      <Words tone="caption">
+        Each zone’s share of the open outlets, among the zones that are on. It is approximate: duct
+        sizes differ.
+      </Words>
+      <OfflineNote systemId={systemId} />
+      {power ? null : (
+        <Callout icon="power" tone="caption" text="Turn the system on to adjust outlets." />
+      )}
+      {zoneIds.map((zoneId) => (
+        <OutletsCard key={zoneId} zoneId={zoneId} named />
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { ZonePanel } from '../components/zone/ZonePanel';
+
+export function ZoneScreen({ route }) {
+  return <ZonePanel zoneId={route.params.zoneId} />;
+}

@@ -1,0 +1,1 @@
+export const phoneTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone ?? 'UTC';

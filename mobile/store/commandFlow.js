@@ -1,0 +1,120 @@
+import { COMMAND_TIMEOUT, NO_ANSWER_MESSAGE, SECOND, isoUtc } from '@hvac-zone-control/core';
+import { ApiError, cancelled, isMoot, isServerAway } from '../api/apiError';
+import { messageShown } from './messagesSlice';
+import { tapConfirmed, tapFailed, tapped } from './pendingSlice';
+
+const POLL_EVERY = SECOND;
+// One extra poll just before the limit, so that an answer in the last second is not missed.
+const LAST_POLL = COMMAND_TIMEOUT - 400;
+const REST = 500;
+
+const isFinished = (command) => command.status === 'confirmed' || command.status === 'failed';
+
+/** A tap's ten seconds. Its `outcome` settles once: with the finished command, or with why not. */
+function createTap(tapId, systemId) {
+  const abort = new AbortController();
+  const timers = [];
+  const tap = { tapId, systemId, signal: abort.signal, heard: new Map() };
+  tap.after = (ms, action) => abort.signal.aborted || timers.push(setTimeout(action, ms));
+  tap.outcome = new Promise((resolve) => {
+    tap.settle = (outcome) => {
+      timers.forEach(clearTimeout);
+      abort.abort();
+      resolve(outcome);
+    };
+  });
+  tap.fail = (error) => tap.settle({ status: 'failed', reason: error.message, error });
+  tap.after(COMMAND_TIMEOUT, () => tap.fail(new ApiError('no_answer', NO_ANSWER_MESSAGE)));
+  return tap;
+}
+
+/**
+ * Takes each tap from the finger to the unit's answer. A system's taps are posted one at a time,
+ * in order, and none is ever posted twice.
+ */
+export function createCommandFlow({ client, dispatch, getState, refresh }) {
+  const lanes = new Map();
+  const open = new Set();
+  let lastTapId = 0;
+
+  const stillShown = ({ systemId, tapId }) =>
+    getState().pending[systemId]?.some((value) => value.tapId === tapId);
+
+  async function poll(tap) {
+    if (!tap.commandId) return;
+    const command = await client.getCommand(tap.systemId, tap.commandId);
+    if (isFinished(command)) tap.settle(command);
+  }
+
+  function keepPolling(tap, wait = POLL_EVERY) {
+    tap.after(wait, () =>
+      poll(tap).then(
+        () => keepPolling(tap),
+        (error) => keepPolling(tap, Math.max(2 * wait, error.retryAfterMs ?? 0)),
+      ),
+    );
+  }
+
+  async function post(tap, request) {
+    if (tap.signal.aborted) return;
+    if (!stillShown(tap)) return tap.settle({ status: 'replaced' });
+    try {
+      const command = await client.sendCommand(tap.systemId, request, tap.signal);
+      tap.commandId = command.id;
+      // The live socket can be quicker than the answer to the POST.
+      if (tap.heard.has(command.id)) tap.settle(tap.heard.get(command.id));
+      keepPolling(tap);
+    } catch (error) {
+      tap.fail(error);
+    }
+  }
+
+  const rested = (tap) =>
+    new Promise((resolve) => {
+      tap.wake = resolve;
+      tap.after(REST, resolve);
+    });
+
+  function conclude(tap, { status, revision, reason, error }) {
+    const { systemId, tapId } = tap;
+    open.delete(tap);
+    if (status === 'replaced' || (error && isMoot(error))) return;
+    if (status === 'confirmed') {
+      dispatch(tapConfirmed({ systemId, tapId, revision }));
+      if (getState().systems.byId[systemId]?.revision < revision) refresh();
+      return;
+    }
+    if (stillShown(tap)) dispatch(messageShown({ text: reason }));
+    dispatch(tapFailed({ systemId, tapId }));
+    if (!error?.retryAfterMs || isServerAway(error)) refresh();
+  }
+
+  return {
+    /** Shows `values` at once and sends `request`; with `rest`, only when no tap follows soon. */
+    send(systemId, { request, values, rest = false }) {
+      const tap = createTap(++lastTapId, systemId);
+      const expiresAt = isoUtc(Date.now() + getState().link.clockOffset + COMMAND_TIMEOUT);
+      dispatch(tapped({ systemId, tapId: tap.tapId, values }));
+      for (const earlier of open) if (earlier.systemId === systemId) earlier.wake?.();
+      open.add(tap);
+      tap.after(LAST_POLL, () => poll(tap).catch(() => undefined));
+      const turn = Promise.all([lanes.get(systemId), rest && rested(tap)]);
+      const posted = turn.then(() => post(tap, { ...request, expiresAt }));
+      lanes.set(systemId, Promise.race([posted, tap.outcome]));
+      tap.outcome.then((outcome) => conclude(tap, outcome));
+    },
+
+    /** A command event from the live socket. */
+    hear(command) {
+      if (!isFinished(command)) return;
+      for (const tap of open) {
+        if (tap.commandId === command.id) tap.settle(command);
+        else if (!tap.commandId) tap.heard.set(command.id, command);
+      }
+    },
+
+    close() {
+      for (const tap of open) tap.fail(cancelled());
+    },
+  };
+}

@@ -1,0 +1,111 @@
+import { SECOND } from '@hvac-zone-control/core';
+import { createLocalPushChannel } from '../services/pushChannel';
+import { createCommandFlow } from './commandFlow';
+import { noticeArrived } from './messagesSlice';
+import { selectConfirmedSystems, selectTempUnit } from './selectors';
+import { permissionRead } from './sessionSlice';
+import { startSync } from './sync';
+
+const SAVE_WITHIN = SECOND;
+
+const ignore = () => undefined;
+
+function inMemory() {
+  let stored = null;
+  return { read: async () => stored, write: async (value) => (stored = value) };
+}
+
+/** Everything that runs while a session is open. The demo gets no cache and no network. */
+export function openConnection({ client, services, isDemo, dispatch, getState }) {
+  const { cache, network, notifications } = services;
+  const systems = () => selectConfirmedSystems(getState());
+  let saveTimer = null;
+  let alarmStamp = null;
+  let registered = isDemo;
+
+  const push = createLocalPushChannel({
+    client,
+    notifications,
+    announced: isDemo ? inMemory() : cache.announced,
+    settings: () => ({
+      tempUnit: selectTempUnit(getState()),
+      enabled: getState().preferences.alerts,
+    }),
+  });
+
+  const readPermission = async () => dispatch(permissionRead(await push.permission()));
+
+  async function register() {
+    const pushToken = await push.register();
+    dispatch(permissionRead(pushToken ? 'granted' : 'denied'));
+    if (pushToken) await client.editUser({ pushToken });
+  }
+
+  function save() {
+    clearTimeout(saveTimer);
+    saveTimer = null;
+    const { session, link } = getState();
+    const snapshot = { user: session.user, clockOffset: link.clockOffset, systems: systems() };
+    cache.snapshot.write(snapshot).catch(ignore);
+  }
+
+  function changed() {
+    if (!isDemo) saveTimer ??= setTimeout(save, SAVE_WITHIN);
+  }
+
+  function pollAlarms() {
+    const stamp = systems()
+      .map(({ id, lastAlarmAt }) => `${id} ${lastAlarmAt}`)
+      .join();
+    if (stamp === alarmStamp) return;
+    alarmStamp = stamp;
+    push.poll(systems).catch(() => (alarmStamp = null));
+  }
+
+  function onNews() {
+    changed();
+    pollAlarms();
+    // Permission is asked for once there is a system to be told about.
+    if (!registered && systems().length && getState().preferences.alerts) {
+      registered = true;
+      register().catch(ignore);
+    }
+  }
+
+  const store = { client, dispatch, getState };
+  const commands = createCommandFlow({ ...store, refresh: () => sync.refresh() });
+  const sync = startSync({
+    ...store,
+    network: isDemo ? null : network,
+    onCommand: commands.hear,
+    onNews,
+  });
+
+  const stopNotices = push.onAlarm((notice) => dispatch(noticeArrived(notice)));
+  const stopForeground = network.watchForeground((inFront) => {
+    if (inFront) {
+      sync.resume();
+      readPermission().catch(ignore);
+    } else if (saveTimer) {
+      save();
+    }
+  });
+  readPermission().catch(ignore);
+
+  return {
+    client,
+    commands,
+    push,
+    register,
+    onNews,
+    refresh: sync.refresh,
+    close() {
+      clearTimeout(saveTimer);
+      stopNotices();
+      stopForeground();
+      sync.stop();
+      commands.close();
+      client.close();
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** The message at the foot, and alarm notices, which wait their turn at the top. */
+export const messagesSlice = createSlice({
+  name: 'messages',
+  initialState: { count: 0, foot: null, notices: [] },
+  reducers: {
+    /** `{text, undo?}`, where `undo` is the `{systemId, changes}` that would put things back. */
+    messageShown(state, { payload }) {
+      state.foot = { id: ++state.count, ...payload };
+    },
+    messageDismissed(state, { payload: id }) {
+      if (state.foot?.id === id) state.foot = null;
+    },
+    noticeArrived(state, { payload }) {
+      state.notices.push({ id: ++state.count, ...payload });
+    },
+    noticeDismissed(state, { payload: id }) {
+      state.notices = state.notices.filter((notice) => notice.id !== id);
+    },
+  },
+});
+
+export const { messageShown, messageDismissed, noticeArrived, noticeDismissed } =
+  messagesSlice.actions;

@@ -1,0 +1,29 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/**
+ * Values on their way to a unit, by system: `{id, field, value, tapId, revision?}`, where `id` is the
+ * system, zone or outlet. One with a `revision` is confirmed, and stands until that state arrives.
+ */
+export const pendingSlice = createSlice({
+  name: 'pending',
+  initialState: {},
+  reducers: {
+    tapped(state, { payload: { systemId, tapId, values } }) {
+      const replaced = (old) =>
+        values.some(({ id, field }) => id === old.id && field === old.field);
+      state[systemId] = [
+        ...(state[systemId] ?? []).filter((old) => !replaced(old)),
+        ...values.map((value) => ({ ...value, tapId })),
+      ];
+    },
+    tapConfirmed(state, { payload: { systemId, tapId, revision } }) {
+      for (const value of state[systemId] ?? [])
+        if (value.tapId === tapId) value.revision = revision;
+    },
+    tapFailed(state, { payload: { systemId, tapId } }) {
+      state[systemId] &&= state[systemId].filter((value) => value.tapId !== tapId);
+    },
+  },
+});
+
+export const { tapped, tapConfirmed, tapFailed } = pendingSlice.actions;

@@ -1,0 +1,80 @@
+import { SECOND, connectionOf, systemIdOf } from '@hvac-zone-control/core';
+import { createSelector } from '@reduxjs/toolkit';
+import { raisedLast } from '../helpers/alarmWords';
+
+// Longer than two pings of the live socket: the phone slept, and what it shows may be old.
+const STALE_AFTER = 45 * SECOND;
+
+export const selectIsDemo = (state) => state.session.mode === 'demo';
+
+export const selectTempUnit = (state) => state.session.user?.tempUnit ?? 'C';
+
+export const selectServerNow = ({ link }) => link.phoneNow + link.clockOffset;
+
+/** 'up', 'connecting', 'away' or 'phoneOffline'. Anything but 'up' makes the app read-only. */
+export function selectReach({ link }) {
+  if (!link.phoneOnline) return 'phoneOffline';
+  const stale = link.server === 'up' && link.phoneNow - link.heardAt > STALE_AFTER;
+  return stale ? 'connecting' : link.server;
+}
+
+export const selectReadOnly = (state) => selectReach(state) !== 'up';
+
+export const selectSystemIds = (state) => state.systems.ids;
+
+export const selectConfirmedSystems = createSelector(
+  [selectSystemIds, (state) => state.systems.byId],
+  (ids, byId) => ids.map((id) => byId[id]),
+);
+
+function withValues(holder, values) {
+  const own = values.filter(({ id }) => id === holder.id);
+  if (!own.length) return holder;
+  const shown = { ...holder, pending: {} };
+  for (const { field, value, revision } of own) {
+    shown[field] = value;
+    shown.pending[field] = revision === undefined;
+  }
+  return shown;
+}
+
+function withZoneValues(zone, values) {
+  const outlets = zone.outlets.map((outlet) => withValues(outlet, values));
+  const shown = withValues(zone, values);
+  return outlets.some((outlet) => outlet.pending) ? { ...shown, outlets } : shown;
+}
+
+/** The confirmed system with the pending values laid over it, each marked in `pending`. */
+export const selectSystem = createSelector(
+  [(state, id) => state.systems.byId[id], (state, id) => state.pending[id]],
+  (system, pending = []) => {
+    const values = pending.filter(({ revision }) => !(revision <= system?.revision));
+    if (!system || !values.length) return system;
+    const zones = system.zones.map((zone) => withZoneValues(zone, values));
+    return { ...withValues(system, values), zones };
+  },
+);
+
+export const selectZone = (state, zoneId) =>
+  selectSystem(state, systemIdOf(zoneId))?.zones.find(({ id }) => id === zoneId);
+
+/** The unit's connection, or 'unknown' while it is the phone that cannot tell. */
+export function selectConnection(state, systemId) {
+  const system = state.systems.byId[systemId];
+  if (!system || selectReadOnly(state)) return 'unknown';
+  return connectionOf(system.faults, Date.parse(system.lastSeenAt), selectServerNow(state));
+}
+
+export const selectCanControl = (state, systemId) =>
+  ['online', 'fault'].includes(selectConnection(state, systemId));
+
+export const selectActiveAlarms = createSelector([selectConfirmedSystems], (systems) =>
+  systems.flatMap((system) => system.alarms).sort(raisedLast),
+);
+
+/** The systems as choices for a picker. The same list until one is added, removed or renamed. */
+export const selectSystemChoices = createSelector(
+  [selectConfirmedSystems],
+  (systems) => systems.map(({ id, name }) => ({ value: id, label: name })),
+  { memoizeOptions: { resultEqualityCheck: (a, b) => JSON.stringify(a) === JSON.stringify(b) } },
+);

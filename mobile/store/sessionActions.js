@@ -1,0 +1,148 @@
+import { createDemoClient } from '../api/demo/demoClient';
+import { phoneTimeZone } from '../services/timeZone';
+import { openConnection } from './connection';
+import { clockRestored } from './linkSlice';
+import { DEFAULT_PREFERENCES, preferencesChanged } from './preferencesSlice';
+import { records } from './records';
+import { selectIsDemo } from './selectors';
+import { sessionEnded, sessionStarted, userReceived } from './sessionSlice';
+import { listReceived } from './systemsSlice';
+
+const SIGNED_OUT = 'You were signed out. Sign in again to get alerts.';
+
+const ignore = () => undefined;
+
+const connect = (mode, user, client) => (dispatch, getState, extra) => {
+  const { services } = extra;
+  dispatch(sessionStarted({ mode, user }));
+  const isDemo = mode === 'demo';
+  extra.connection = openConnection({ client, services, isDemo, dispatch, getState });
+};
+
+const disconnect = (farewell) => (dispatch, _getState, extra) => {
+  extra.connection?.close();
+  extra.connection = null;
+  dispatch(sessionEnded(farewell));
+  dispatch(records.util.resetApiState());
+};
+
+const forgetAccount =
+  (farewell) =>
+  async (dispatch, _getState, { services }) => {
+    const { vault, cache, backgroundCheck } = services;
+    dispatch(disconnect(farewell));
+    await Promise.all([vault.clear(), cache.snapshot.clear(), cache.announced.clear()]);
+    await backgroundCheck?.stop().catch(ignore);
+  };
+
+const openAccount =
+  (session, user) =>
+  (dispatch, _getState, { services }) => {
+    const onUnauthorized = () => dispatch(forgetAccount(SIGNED_OUT));
+    dispatch(connect('signedIn', user, services.createHttpClient({ ...session, onUnauthorized })));
+    services.backgroundCheck?.start().catch(ignore);
+  };
+
+const loadPreferences =
+  () =>
+  async (dispatch, _getState, { services }) => {
+    const stored = await services.cache.preferences.read();
+    const serverUrl = stored?.serverUrl ?? services.defaultServerUrl();
+    dispatch(preferencesChanged({ ...DEFAULT_PREFERENCES, ...stored, serverUrl }));
+  };
+
+export const changePreferences =
+  (changes) =>
+  async (dispatch, getState, { services: { cache } }) => {
+    dispatch(preferencesChanged(changes));
+    if (selectIsDemo(getState())) return;
+    await cache.preferences.write({ ...(await cache.preferences.read()), ...changes });
+  };
+
+export const startDemo =
+  () =>
+  async (dispatch, _getState, { services }) => {
+    const client = createDemoClient({ timeZone: phoneTimeZone() });
+    dispatch(connect('demo', null, client));
+    await services.cache.demo.write(true);
+  };
+
+export const exitDemo =
+  () =>
+  async (dispatch, _getState, { services }) => {
+    dispatch(disconnect());
+    await services.cache.demo.clear();
+    await dispatch(loadPreferences());
+  };
+
+export const restoreSession =
+  () =>
+  async (dispatch, getState, { services: { vault, cache } }) => {
+    const [session, snapshot, inDemo] = await Promise.all([
+      // A keychain entry restored from another phone's backup cannot be decrypted.
+      vault.read().catch(() => null),
+      cache.snapshot.read(),
+      cache.demo.read(),
+      dispatch(loadPreferences()),
+    ]);
+    if (getState().session.mode !== 'starting') return;
+    if (!session) return dispatch(inDemo ? startDemo() : sessionEnded());
+    if (snapshot) {
+      dispatch(clockRestored(snapshot.clockOffset));
+      dispatch(listReceived({ systems: snapshot.systems }));
+    }
+    dispatch(openAccount(session, snapshot?.user ?? null));
+  };
+
+/** `method` is the client's `signIn` or `register`. */
+export const enterAccount =
+  (method, { serverUrl, ...credentials }) =>
+  async (dispatch, getState, { services }) => {
+    const { token, user } = await services.createHttpClient({ serverUrl })[method](credentials);
+    if (getState().session.mode !== 'signedOut') return;
+    await services.vault.write({ serverUrl, token });
+    if (serverUrl !== getState().preferences.serverUrl) {
+      await dispatch(changePreferences({ serverUrl }));
+    }
+    dispatch(openAccount({ serverUrl, token }, user));
+  };
+
+/** Works with no network too: the phone forgets the token whether or not the server hears of it. */
+export const signOut =
+  () =>
+  async (dispatch, _getState, { services }) => {
+    const session = await services.vault.read();
+    await dispatch(forgetAccount());
+    await services
+      .createHttpClient({ ...session, onUnauthorized: ignore })
+      .signOut()
+      .catch(ignore);
+  };
+
+export const deleteAccount =
+  () =>
+  async (dispatch, _getState, { connection }) => {
+    // The server closes the live socket first, which may already have ended the session here.
+    await connection.client.deleteAccount().catch((error) => {
+      if (error.code !== 'cancelled') throw error;
+    });
+    await dispatch(forgetAccount('Your account was deleted.'));
+  };
+
+export const changePassword =
+  (passwords) =>
+  (_dispatch, _getState, { connection }) =>
+    connection.client.changePassword(passwords);
+
+export const changeTempUnit =
+  (tempUnit) =>
+  async (dispatch, _getState, { connection }) => {
+    dispatch(userReceived(await connection.client.editUser({ tempUnit })));
+    connection.onNews();
+  };
+
+export const switchAlerts =
+  (alerts) =>
+  async (dispatch, _getState, { connection }) => {
+    await Promise.all([dispatch(changePreferences({ alerts })), alerts && connection.register()]);
+  };
