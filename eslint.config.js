@@ -53,6 +53,7 @@ export default defineConfig([
   },
   {
     files: ['core/**'],
+    ignores: ['core/test/**'],
     rules: {
       'import/no-nodejs-modules': 'error',
       'no-restricted-globals': ['error', 'Intl', 'fetch', 'setTimeout', 'setInterval', 'process'],

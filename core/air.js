@@ -24,6 +24,10 @@ const faultsOver = (system, zone) =>
     (fault) => fault.severity === 'fault' && (fault.zone === null || fault.zone === zone.index),
   );
 
+/** Whether the zone is being kept warm, also while it is at its target and not calling. */
+export const isHeated = (system, zone) =>
+  system.power && zone.on && (zone.demand === 'heat' || canServe(system.mode, 'heat'));
+
 /** 'heat' or 'cool' if the zone is asking for it, whether or not it gets any; else null. */
 export function callOf(system, zone) {
   if (!system.power || !zone.on || !zone.reported) return null;
@@ -42,8 +46,8 @@ function statusWithoutDemand(system, zone) {
   if (zone.targetC !== null && zone.ambientC === null) return 'noReading';
   if (movesAirOnly) return 'idle';
   const wanted = inferredDemand(system, zone);
-  if (wanted && untold) return STATUS_OF_DEMAND[wanted];
-  if (wanted) return system.resting ? 'resting' : 'idle';
+  if (wanted && system.resting) return 'resting';
+  if (wanted) return untold ? STATUS_OF_DEMAND[wanted] : 'idle';
   return needOf(zone, WRONG_MODE_C) ? 'wrongMode' : 'atTarget';
 }
 
@@ -51,7 +55,7 @@ function statusWithoutDemand(system, zone) {
 export function zoneStatus(system, zone) {
   if (!zone.reported) return 'unreported';
   const faults = faultsOver(system, zone);
-  const unitStopped = faults.some((fault) => fault.code === 'E03');
+  const unitStopped = system.faults.some((fault) => fault.code === 'E03');
   if (zone.spill && system.power && !unitStopped) return 'spill';
   if (!zone.on) return 'off';
   if (!system.power) return 'waitingForPower';
@@ -65,7 +69,8 @@ const WORKING = ['heating', 'cooling', 'air'];
 
 /** What the whole system is doing, and for how many zones. */
 export function systemStatus(system) {
-  const statuses = system.zones.map((zone) => zoneStatus(system, zone));
+  // A zone that is held open for the ducts may be calling too.
+  const statuses = system.zones.map((zone) => zoneStatus(system, { ...zone, spill: false }));
   const calling = statuses.filter((status) => WORKING.includes(status)).length;
   const doing = [...WORKING, 'fault', 'resting'].find((status) => statuses.includes(status));
   return { status: system.power ? (doing ?? 'idle') : 'off', calling };

@@ -59,12 +59,15 @@ const unknownCode = (code) => ({
   nextStep: `Look the code up in the equipment’s manual. ${CALL_INSTALLER}`,
 });
 
+// Evidence is that of the moment when the alarm was raised, so readings are told in the past tense.
 export const DETECTED_CODES = {
   S01: {
     severity: 'warning',
     title: 'Unit offline',
-    message: ({ since, coldestC, coldestZone }, unit) =>
-      `No report since ${clock(since)}. Schedules and frost alerts are paused.` +
+    message: ({ since, coldestC, coldestZone }, unit, ended) =>
+      (ended
+        ? `The unit stopped reporting at ${clock(since)}, and came back.`
+        : `No report since ${clock(since)}. Schedules and frost alerts are paused.`) +
       (coldestZone
         ? ` The coldest last reading was ${formatTemperature(coldestC, unit)} in ${coldestZone}.`
         : ''),
@@ -88,7 +91,7 @@ export const DETECTED_CODES = {
     severity: 'warning',
     title: 'Sensor stuck',
     message: ({ ambientC, minutes }, unit) =>
-      `The reading has been exactly ${formatTemperature(ambientC, unit)} for ${formatDuration(minutes)}.`,
+      `The reading stayed at exactly ${formatTemperature(ambientC, unit)} for ${formatDuration(minutes)}.`,
     nextStep: 'Hold a warm hand on the thermostat. If the reading stays put, change its batteries.',
   },
   Z03: {
@@ -96,7 +99,7 @@ export const DETECTED_CODES = {
     title: ({ call }) => (call === 'heat' ? 'Room not warming' : 'Room not cooling'),
     message: ({ call, ambientC, targetC, minutes }, unit) =>
       `At ${formatTemperature(ambientC, unit)} after ${formatDuration(minutes)} of calling for ` +
-      `${call === 'heat' ? 'heat' : 'cooling'}; the target is ${formatTemperature(targetC, unit)}.`,
+      `${call === 'heat' ? 'heat' : 'cooling'}; the target was ${formatTemperature(targetC, unit)}.`,
     nextStep:
       'Check that windows are shut, outlets are open and the unit runs. If so, call your installer.',
   },
@@ -112,13 +115,13 @@ export const DETECTED_CODES = {
     severity: 'fault',
     title: 'Frost risk',
     message: ({ ambientC }, unit) =>
-      `The room is at ${formatTemperature(ambientC, unit)}. Pipes may freeze.`,
+      `The room fell to ${formatTemperature(ambientC, unit)}. Pipes may freeze.`,
     nextStep: 'Turn the system and this zone on to heat. If it does not warm, send someone.',
   },
   Z06: {
     severity: 'fault',
     title: 'Room too hot',
-    message: ({ ambientC }, unit) => `The room is at ${formatTemperature(ambientC, unit)}.`,
+    message: ({ ambientC }, unit) => `The room rose to ${formatTemperature(ambientC, unit)}.`,
     nextStep: 'Check on people and pets. Stop any heating, and cool or air the room.',
   },
 };
@@ -129,12 +132,12 @@ export const severityOfFault = ({ code, severity }) =>
   (UNIT_CODES.get(code) ?? { severity }).severity ?? 'warning';
 
 /** An alarm's words, with temperatures in the owner's unit. */
-export function describeAlarm({ code, origin, evidence }, unit) {
+export function describeAlarm({ code, origin, evidence, clearedAt }, unit) {
   const entry =
     origin === 'unit' ? (UNIT_CODES.get(code) ?? unknownCode(code)) : DETECTED_CODES[code];
   return {
     title: typeof entry.title === 'function' ? entry.title(evidence) : entry.title,
-    message: evidence.text ?? entry.message(evidence, unit),
+    message: evidence.text ?? entry.message(evidence, unit, clearedAt != null),
     nextStep: entry.nextStep,
   };
 }

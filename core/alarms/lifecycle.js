@@ -27,7 +27,7 @@ export function raise(turn, cause) {
   if (known && isActive(known) && known.severity === cause.severity) return;
   if (known && isActive(known)) clear(turn, known);
   else if (known?.severity === cause.severity && canReopen(known, now)) {
-    record(turn, { ...known, clearedAt: null });
+    record(turn, { ...known, evidence: cause.evidence, clearedAt: null });
     return;
   }
   // No two alarms of a system share a time, so a time says exactly which ones a phone has seen.

@@ -1,4 +1,4 @@
-import { callOf } from '../air.js';
+import { callOf, isHeated } from '../air.js';
 import { clear, clearDetection, isActive, raiseDetection } from './lifecycle.js';
 import { frost, overheating } from './rules/extremes.js';
 import { noReading } from './rules/no-reading.js';
@@ -25,6 +25,7 @@ function watchRoom(turn, zone, elapsed) {
     ambientC: zone.ambientC,
     targetC: zone.targetC,
     call: callOf(system, zone),
+    heated: isHeated(system, zone),
     lastGood: { ambientC: zone.watch.goodC, at: zone.watch.goodAt },
     onFloor: system.type !== 'ducted',
     elapsed,
@@ -42,8 +43,9 @@ function watchRoom(turn, zone, elapsed) {
 function retireRoom(turn, zone) {
   zone.watch = {};
   for (const alarm of turn.system.alarms) {
-    if (alarm.zoneId === zone.id && alarm.origin === 'server' && isActive(alarm))
+    if (alarm.zoneId === zone.id && alarm.origin === 'server' && isActive(alarm)) {
       clear(turn, alarm);
+    }
   }
 }
 

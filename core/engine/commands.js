@@ -57,15 +57,16 @@ export function expireCommands(turn) {
   for (const command of system.commands.filter(({ deadline }) => deadline <= now)) {
     finish(turn, command, NO_ANSWER_MESSAGE);
     noteTimeout(turn, command);
-    const lapse = { set: command.set, until: command.deadline + LATE_EFFECT };
+    const lapse = { id: command.id, set: command.set, until: command.deadline + LATE_EFFECT };
     system.lapsed = [...system.lapsed, lapse].slice(-MAX_LAPSED);
   }
 }
 
 export function takeResult(turn, { id, ok, reason }) {
   const command = turn.system.commands.find((open) => open.id === id);
+  // A late answer settles nothing, but it does show that the unit listens.
+  if (command || turn.system.lapsed.some((lapse) => lapse.id === id)) noteAnswer(turn);
   if (!command) return;
-  noteAnswer(turn);
   finish(turn, command, ok ? null : (reason ?? 'The unit refused the change'));
   if (command.source === 'app') {
     if (ok) honourIntents(turn, command);

@@ -22,8 +22,11 @@ const EQUIPMENT_FIELDS = [
   'resting',
 ];
 
+// An old boot that passed for a new one would make the running one stale, and lock the unit out.
+const PAST_BOOTS = 8;
+
 const isStale = (link, report) =>
-  report.boot === link.previousBoot || (report.boot === link.boot && report.seq < link.seq);
+  link.pastBoots.includes(report.boot) || (report.boot === link.boot && report.seq < link.seq);
 
 function changesIn(system, report) {
   return settingsIn(report).filter((setting) => {
@@ -36,7 +39,7 @@ function changesIn(system, report) {
 function moveLink({ system: { link }, now, watchingSince }, report) {
   const since = Math.max(link.seenAt, watchingSince);
   const elapsed = isOffline(link.seenAt, now) ? 0 : Math.max(0, now - since);
-  if (report.boot !== link.boot) link.previousBoot = link.boot;
+  if (report.boot !== link.boot) link.pastBoots = [...link.pastBoots, link.boot].slice(-PAST_BOOTS);
   link.boot = report.boot;
   link.seq = report.seq;
   link.uptimeMs = report.uptimeMs;
@@ -47,7 +50,13 @@ function moveLink({ system: { link }, now, watchingSince }, report) {
 
 function takeRestart(turn, changes) {
   logActivity(turn, 'unit', [{ field: 'restarted', value: true }, ...changes]);
-  for (const zone of turn.system.zones) oweSchedule(turn, zone);
+  for (const zone of turn.system.zones) {
+    const lost = (field) =>
+      changes.some((each) => each.zone === zone.index && each.field === field);
+    // What the owner chose is gone, so nothing is left to hold the schedule off.
+    if (lost('on') || lost('targetC')) zone.overrideUntil = zone.overrideUntil && zone.timerUntil;
+    oweSchedule(turn, zone);
+  }
 }
 
 function takeUnanswered(turn, changes) {
@@ -64,9 +73,6 @@ function takeUnanswered(turn, changes) {
       overrideZone(zoneByIndex(system, index), { switched: field === 'on' });
     }
   }
-  for (const { zone: index, field, value } of late) {
-    if (field === 'on' && !value) zoneByIndex(system, index).timerUntil = null;
-  }
 }
 
 function takeState(turn, report) {
@@ -79,6 +85,8 @@ function takeState(turn, report) {
   const elapsed = moveLink(turn, report);
   for (const field of EQUIPMENT_FIELDS) system[field] = report[field];
   mergeZones(turn, report.zones);
+  // However a zone came to be off, it has no time left to run.
+  for (const zone of system.zones) if (!zone.on) zone.timerUntil = null;
 
   if (restarted) takeRestart(turn, changes);
   else if (changes.length) takeUnanswered(turn, changes);

@@ -9,7 +9,7 @@ export const blankSystem = ({ id, ownerId, serial, name, timeZone }, now) => ({
   revision: 0,
   link: {
     boot: null,
-    previousBoot: null,
+    pastBoots: [],
     seq: 0,
     uptimeMs: 0,
     seenAt: now,

@@ -56,7 +56,10 @@ const zoneChange = record(
     ),
     runUntil: isoTime('runUntil'),
     followSchedule: flag('followSchedule'),
-    outlets: list(outletChange, 'outlets').max(MAX_OUTLETS, `At most ${MAX_OUTLETS} outlets`),
+    outlets: list(outletChange, 'outlets', MAX_OUTLETS).max(
+      MAX_OUTLETS,
+      `At most ${MAX_OUTLETS} outlets`,
+    ),
   },
   'A zone change',
 );
@@ -69,7 +72,7 @@ export const payloadSchemas = {
   fancoil: payload({ fancoilSpeed: needed(choice('The speed', FANCOIL_SPEEDS), 'fancoilSpeed') }),
   zones: payload({
     zones: needed(
-      within(list(zoneChange, 'zones'), 1, MAX_ZONES, `Change 1 to ${MAX_ZONES} zones`),
+      within(list(zoneChange, 'zones', MAX_ZONES), 1, MAX_ZONES, `Change 1 to ${MAX_ZONES} zones`),
       'zones',
     ),
   }),
@@ -95,6 +98,7 @@ function contradictionIn(changes) {
       return 'Give each zone one of: on, targetC, valveOpen, runForMinutes, outlets';
     }
     if (repeats(outlets.map((outlet) => outlet.outletId))) return 'Name each outlet only once';
+    if (change.runForMinutes && change.runUntil) return 'Give runForMinutes or runUntil, not both';
     if (change.on === false && startsTimer(change)) return 'A zone that is off cannot run';
   }
   return null;

@@ -24,13 +24,20 @@ export function record(shape, label = 'The request') {
     .required(message);
 }
 
-export const list = (item, label) => array(item).typeError(`${label} must be a list`);
+/** One item past `max` is enough to refuse, so the rest of a huge list is never looked at. */
+export const list = (item, label, max) =>
+  array(item)
+    .transform((items) => (Array.isArray(items) ? items.slice(0, max + 1) : items))
+    .typeError(`${label} must be a list`);
 
 export const exactText = (label) => string().strict().typeError(`${label} must be text`);
 
+// yup's own cast calls `toString`, which a JSON object can replace with something that is no function.
+const uncastText = () => Object.assign(string(), { transforms: [] });
+
 export const typedText = (label, clean = cleanText) =>
-  string()
-    .transform((_cast, typed) => (typeof typed === 'string' ? clean(typed) : typed))
+  uncastText()
+    .transform((typed) => (typeof typed === 'string' ? clean(typed) : typed))
     .typeError(`${label} must be text`);
 
 export const flag = (label) => boolean().strict().typeError(`${label} must be true or false`);
@@ -54,8 +61,11 @@ export const isoTime = (label) =>
     (value) => value == null || (ISO_TIME.test(value) && !Number.isNaN(Date.parse(value))),
   );
 
+// Joiners, variation selectors and fillers belong inside a name, but alone they show nothing.
+const BLANK = /^(?:[ \u2800\u3164\u200c]|\u200d|[\ufe00-\ufe0f])*$/;
+
 export const name = typedText('The name')
-  .test('blank', 'Enter a name', (value) => value == null || /[^\u200c\u200d ]/.test(value))
+  .test('blank', 'Enter a name', (value) => value == null || !BLANK.test(value))
   .test(
     'length',
     `Use at most ${MAX_NAME_LENGTH} characters`,

@@ -5,18 +5,22 @@ import { exactNumber, flag, isRecord, list, record, targetC, typedText, within }
 export const SLOT_LIMIT_MESSAGE = `Maximum ${MAX_SLOTS_PER_DAY} slots per day`;
 const WEEKDAY_MESSAGE = 'The weekday must be 0 (Sunday) to 6';
 
-const padded = (typed) => typed.trim().replace(/^\d:/, '0$&');
+const padded = (typed) => typed.trim().replace('.', ':').replace(/^\d:/, '0$&');
+
+const START = /^([01]\d|2[0-3]):[0-5]\d$/;
+const END = /^(([01]\d|2[0-3]):[0-5]\d|24:00)$/;
 
 const start = typedText('The start', padded)
   .required('Choose a start time')
-  .matches(/^([01]\d|2[0-3]):[0-5]\d$/, 'The start must be a time such as 07:30');
+  .matches(START, 'The start must be a time such as 07:30');
 
 const end = typedText('The end', (typed) => padded(typed).replace('00:00', '24:00'))
   .required('Choose an end time')
-  .matches(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'The end must be a time such as 09:00');
+  .matches(END, 'The end must be a time such as 09:00');
 
-const hasTimes = (slot) =>
-  isRecord(slot) && typeof slot.start === 'string' && typeof slot.end === 'string';
+// Order and overlap are judged only on real times, so that a mistyped one is named as such.
+const isTime = (value, form) => typeof value === 'string' && form.test(value);
+const hasTimes = (slot) => isRecord(slot) && isTime(slot.start, START) && isTime(slot.end, END);
 
 const inOrder = {
   name: 'order',
@@ -57,12 +61,8 @@ function clashWithin(slots, { createError }) {
 
 export const scheduleSchema = record({
   enabled: flag('enabled').required('enabled is missing'),
-  slots: list(slotSchema, 'slots')
+  slots: list(slotSchema, 'slots', 7 * MAX_SLOTS_PER_DAY)
     .required('slots is missing')
-    // One slot past a full week is enough to refuse, however many were sent.
-    .transform((slots) =>
-      Array.isArray(slots) ? slots.slice(0, 7 * MAX_SLOTS_PER_DAY + 1) : slots,
-    )
     .test('clash', clashWithin),
   version: exactNumber('version').integer('version must be a whole number'),
 });

@@ -27,10 +27,10 @@ function wantOf(equipment, zone) {
   return mode !== 'heat' && -shortC > margin('cool') ? 'cool' : null;
 }
 
-function compressorFor(equipment, wanted) {
-  const { running, restMs } = equipment.compressor;
-  if (wanted) return { running: running || restMs === 0, restMs };
-  return { running: false, restMs: running ? COMPRESSOR_REST : restMs };
+// Turning from heating to cooling ends one run and begins another, with the rest between them.
+function compressorFor({ compressor: { running, restMs, making } }, serving) {
+  if (running && serving !== making) return { running: false, restMs: COMPRESSOR_REST };
+  return { running: needsCompressor(serving) && restMs === 0, restMs, making: serving ?? null };
 }
 
 function aimDampers(zone, spillPoints) {
@@ -47,7 +47,7 @@ export function control(equipment) {
   const wants = equipment.zones.map((zone) => wantOf(equipment, zone));
   // One unit cannot heat and cool at once; the first room that calls decides.
   const serving = hasFault(equipment, ['E03']) ? null : wants.find(Boolean);
-  const compressor = compressorFor(equipment, needsCompressor(serving));
+  const compressor = compressorFor(equipment, serving);
   const served = serving === 'air' || compressor.running ? serving : null;
   const zones = equipment.zones.map((zone, at) => ({
     ...zone,

@@ -1,5 +1,6 @@
 import { zoneById } from '../engine/turn.js';
 import { SAMPLE_INTERVAL } from '../limits.js';
+import { Refusal } from '../refusal.js';
 import { roundTo } from '../temperature.js';
 import { DAY, HOUR, MINUTE, isoLocal } from '../time.js';
 
@@ -9,9 +10,15 @@ export const HISTORY_RANGES = {
   '30d': { span: 30 * DAY, step: 2 * HOUR },
 };
 
+function rangeOf(range) {
+  const names = Object.keys(HISTORY_RANGES);
+  if (names.includes(range)) return HISTORY_RANGES[range];
+  throw new Refusal('invalid', `The range must be one of: ${names.join(', ')}`);
+}
+
 /** The time of the oldest sample that `historyView` needs. */
 export function historyStart(range, now) {
-  const { span, step } = HISTORY_RANGES[range];
+  const { span, step } = rangeOf(range);
   return now - (now % step) + step - span;
 }
 
@@ -33,7 +40,7 @@ function pointOf(rows) {
 /** One point for every step of the range, oldest first. A step with no reading holds nulls. */
 export function historyView(system, zoneId, range, samples, { now, offsetAt }) {
   const { index } = zoneById(system, zoneId);
-  const { span, step } = HISTORY_RANGES[range];
+  const { span, step } = rangeOf(range);
   const start = historyStart(range, now);
   const steps = Array.from({ length: span / step }, () => []);
   for (const sample of samples) {

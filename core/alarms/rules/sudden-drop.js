@@ -2,7 +2,7 @@ import { roundTo } from '../../temperature.js';
 import { MINUTE } from '../../time.js';
 import { THRESHOLDS } from '../thresholds.js';
 
-const { dropC, within, recoveryC, forget } = THRESHOLDS.Z04;
+const { dropC, within, surplusC, surgeC, surgeFades, recoveryC, forget } = THRESHOLDS.Z04;
 
 function awaitRecovery({ lowC, ms }, { ambientC, elapsed }) {
   if (ambientC !== null && roundTo(ambientC - lowC, 10) >= recoveryC) return { alarm: false };
@@ -11,19 +11,33 @@ function awaitRecovery({ lowC, ms }, { ambientC, elapsed }) {
   return memory.ms >= forget ? { alarm: false } : { memory };
 }
 
+// The warmth of a shower or an oven goes as fast as it came, and that is no open window. So the part
+// of a reading that heating cannot explain, as it is too far above target or came too fast, is left out.
+function readingAfter(last, { ambientC, targetC, now }) {
+  const surgedAt = last && ambientC - last.countedC > surgeC ? (last.surgedAt ?? now) : null;
+  const fleeting = surgedAt !== null && now - surgedAt < surgeFades;
+  const countedC = Math.min(fleeting ? last.countedC : ambientC, targetC + surplusC);
+  return { at: now, ambientC, countedC, surgedAt };
+}
+
 export function suddenDrop(memory, room) {
   if (memory?.lowC !== undefined) return awaitRecovery(memory, room);
-  const { call, ambientC, targetC, now } = room;
-  if (call !== 'heat' || ambientC === null) return {};
+  const { heated, call, ambientC, targetC, now } = room;
+  if (!heated || targetC === null) return {};
+  if (ambientC === null) return { memory };
 
-  // Only readings above every later one can be the top of a drop: `[at, ambientC]`, oldest first.
+  const reading = readingAfter(memory?.peaks.slice(-1)[0], room);
+  // Only readings above every later one can be the top of a drop, so the oldest is the highest.
   const peaks = (memory?.peaks ?? []).filter(
-    ([at, peakC]) => now - at <= within && peakC > ambientC,
+    (peak) => now - peak.at <= within && peak.countedC > reading.countedC,
   );
-  const fallC = peaks.length ? roundTo(Math.min(peaks[0][1], targetC) - ambientC, 10) : 0;
-  if (fallC < dropC) return { memory: { peaks: [...peaks, [now, ambientC]] } };
+  const fallFrom = (fromC) => roundTo(fromC - ambientC, 10);
+  const [top] = peaks;
+  if (call !== 'heat' || ambientC >= targetC || !top || fallFrom(top.countedC) < dropC) {
+    return { memory: { peaks: [...peaks, reading] } };
+  }
   return {
     memory: { lowC: ambientC, ms: 0 },
-    alarm: { dropC: roundTo(peaks[0][1] - ambientC, 10), ambientC, minutes: within / MINUTE },
+    alarm: { dropC: fallFrom(top.ambientC), ambientC, minutes: within / MINUTE },
   };
 }
