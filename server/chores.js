@@ -1,0 +1,28 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Unavailable } from './errors.js';
+
+/** An outage has had its one line in the log already. */
+export function logFailure(log, what, err) {
+  if (!(err instanceof Unavailable)) log.error({ err }, `Failed to ${what}`);
+}
+
+/**
+ * Runs each `{what, every, run}` over and over, never two runs of one at once. A run that returns
+ * true has more to do, and goes again at once. Returns the function that stops them.
+ */
+export function startChores(chores, log) {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const repeat = async ({ what, every, run }) => {
+    while (!signal.aborted) {
+      const more = await run().catch((error) => logFailure(log, what, error));
+      // The sleep rejects only when it is stopped.
+      await sleep(more === true ? 0 : every, null, { signal }).catch(() => null);
+    }
+  };
+  const running = chores.map(repeat);
+  return () => {
+    stopping.abort();
+    return Promise.all(running);
+  };
+}

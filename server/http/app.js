@@ -1,0 +1,81 @@
+import websocket from '@fastify/websocket';
+import Fastify from 'fastify';
+import { MAX_MESSAGE_BYTES, Refusal, SECOND, parse } from '#core';
+import { CLOSE, serveSocket } from '../live/socket.js';
+import { checkAccess } from './access.js';
+import { answerError } from './errors.js';
+import { registerHeaders } from './headers.js';
+import { ROUTES } from './routes/index.js';
+import { registerWebApp } from './web-app.js';
+
+function readBodiesAsJson(app) {
+  const parseJson = app.getDefaultJsonParser('remove', 'remove');
+  app.removeAllContentTypeParsers();
+  // HTTP clients differ in the content type that they send, above all with no body.
+  app.addContentTypeParser('*', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
+function registerRoute(app, parts, route) {
+  const { method, url, open, body, query, status = 200, handle } = route;
+  const readBody = route.readBody ?? ((input) => body && parse(body, input));
+  app.route({
+    method,
+    url,
+    config: { open },
+    onRequest: open ? [] : checkAccess(parts),
+    async handler(request, reply) {
+      const answer = await handle(parts, {
+        session: request.session,
+        place: request.place,
+        params: request.params,
+        address: request.ip,
+        body: readBody(request.body),
+        query: query && parse(query, request.query),
+      });
+      return reply.code(status).header('cache-control', 'no-store').send(answer);
+    },
+  });
+}
+
+export async function createApp(parts, webRoot) {
+  const { settings, log } = parts;
+  const app = Fastify({
+    loggerInstance: log.child({}, { level: log.isLevelEnabled('warn') ? 'warn' : log.level }),
+    https: settings.tls,
+    trustProxy: settings.trustProxy,
+    bodyLimit: MAX_MESSAGE_BYTES,
+    requestTimeout: 30 * SECOND,
+    frameworkErrors: answerError,
+    return503OnClosing: false,
+  });
+  app.decorateRequest('session', null);
+  app.decorateRequest('place', null);
+  app.decorate('routeList', []);
+  app.addHook('onRoute', ({ method, url, config }) => {
+    app.routeList.push({ method, url, open: Boolean(config?.open) });
+  });
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('not_found', 'There is nothing at this address');
+  });
+  readBodiesAsJson(app);
+
+  await app.register(websocket, {
+    options: { maxPayload: MAX_MESSAGE_BYTES, closeTimeout: 2 * SECOND },
+    // The socket library closes the connection itself, with a code that says what was wrong.
+    errorHandler: (err) => log.debug({ err }, 'A socket failed'),
+    async preClose() {
+      for (const socket of app.websocketServer.clients) socket.close(CLOSE.reconnect);
+    },
+  });
+  await registerHeaders(app, settings);
+  await registerWebApp(app, webRoot);
+  for (const route of ROUTES) registerRoute(app, parts, route);
+  // A browser cannot give a socket a header, so the token is its first message.
+  app.get('/live', { websocket: true, config: { open: true } }, (socket) =>
+    serveSocket(parts, socket),
+  );
+  return app;
+}

@@ -1,0 +1,55 @@
+import { exactText, found, isActive, newestFirst, record } from '#core';
+import { alarmById, clearedAlarms } from '../../storage/records.js';
+import { alarmOf } from '../../systems/views.js';
+import { isId } from '../access.js';
+
+async function alarmIn(db, place, id) {
+  const alarm = isId(id) && (await alarmById(db, id));
+  return found(alarm?.systemId === place.id && alarm, 'Alarm');
+}
+
+async function firstPage(db, system) {
+  const active = system.alarms.filter(isActive).sort(newestFirst);
+  const history = await clearedAlarms(db, system.id);
+  // One may have cleared between the two reads.
+  return [...active, ...history.filter(({ id }) => !active.some((alarm) => alarm.id === id))];
+}
+
+async function acknowledge({ systems }, { session, place }, alarm) {
+  const { system, result } = await systems.request(place, { type: 'acknowledge', alarm });
+  return result.toSorted(newestFirst).map((each) => alarmOf(each, system, session.user));
+}
+
+export const ALARM_ROUTES = [
+  {
+    method: 'GET',
+    url: '/systems/:systemId/alarms',
+    summary: 'Every active alarm, then 50 of history; with `before`, the 50 older than that alarm',
+    query: record({ before: exactText('before') }),
+    answer: ['Alarm'],
+    async handle({ db, systems }, { session, place, query: { before } }) {
+      const system = await systems.read(place);
+      const alarms = before
+        ? await clearedAlarms(db, place.id, (await alarmIn(db, place, before)).raisedAt)
+        : await firstPage(db, system);
+      return alarms.map((alarm) => alarmOf(alarm, system, session.user));
+    },
+  },
+  {
+    method: 'POST',
+    url: '/systems/:systemId/alarms/ack',
+    summary: 'Acknowledge every active alarm',
+    answer: ['Alarm'],
+    handle: (parts, call) => acknowledge(parts, call),
+  },
+  {
+    method: 'POST',
+    url: '/alarms/:alarmId/ack',
+    summary: 'Acknowledge an alarm',
+    answer: 'Alarm',
+    async handle(parts, call) {
+      const alarm = await alarmIn(parts.db, call.place, call.params.alarmId);
+      return (await acknowledge(parts, call, alarm))[0];
+    },
+  },
+];

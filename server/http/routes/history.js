@@ -1,0 +1,45 @@
+import {
+  HISTORY_RANGES,
+  activityView,
+  choice,
+  exactText,
+  historyStart,
+  historyView,
+  record,
+} from '#core';
+import { calendarOf } from '../../calendar.js';
+import { activityBefore, samplesSince } from '../../storage/records.js';
+
+export const HISTORY_ROUTES = [
+  {
+    method: 'GET',
+    url: '/systems/:systemId/history',
+    summary: 'A zone’s temperatures, oldest first; `range` is 24h unless given',
+    query: record({
+      zoneId: exactText('zoneId').required('zoneId is missing'),
+      range: choice('The range', Object.keys(HISTORY_RANGES)),
+    }),
+    answer: ['HistoryPoint'],
+    async handle(parts, { place, query: { zoneId, range = '24h' } }) {
+      const now = parts.now();
+      const system = await parts.systems.read(place);
+      const samples = await samplesSince(parts.db, place.id, historyStart(range, now));
+      const offsetAt = calendarOf(system.timeZone);
+      return historyView(system, zoneId, range, samples, { now, offsetAt });
+    },
+  },
+  {
+    method: 'GET',
+    url: '/systems/:systemId/activity',
+    summary: '50 entries of the activity log, newest first; with `before`, those older than it',
+    query: record({
+      before: exactText('before').matches(/^\d{0,15}$/, 'before must be the id of an entry'),
+    }),
+    answer: ['ActivityEntry'],
+    async handle({ db, systems }, { place, query: { before } }) {
+      const offsetAt = calendarOf((await systems.read(place)).timeZone);
+      const entries = await activityBefore(db, place.id, before ? Number(before) : undefined);
+      return entries.map((entry) => activityView(entry, offsetAt));
+    },
+  },
+];

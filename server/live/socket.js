@@ -1,0 +1,71 @@
+import { isoUtc } from '#core';
+import { sessionOf, signedOut } from '../accounts/sessions.js';
+import { logFailure } from '../chores.js';
+
+// Only the first tells the app to sign out. After any other it connects again.
+export const CLOSE = { signedOut: 4401, noGreeting: 4408, reconnect: 1012, tryLater: 1013 };
+
+function tokenIn(message) {
+  try {
+    return JSON.parse(message.toString()).token;
+  } catch {
+    throw signedOut();
+  }
+}
+
+/** One client of `/live`, from its greeting until it goes. */
+export function serveSocket(parts, socket) {
+  const { now, limits, live, log } = parts;
+  let token;
+  let answered = true;
+  let timer = setTimeout(() => socket.close(CLOSE.noGreeting), limits.socketGreeting);
+
+  function dropIfSlow() {
+    if (socket.bufferedAmount > limits.socketBacklogBytes) socket.terminate();
+  }
+
+  function closeFor(error) {
+    if (error.code === 'unauthorized') return socket.close(CLOSE.signedOut);
+    logFailure(log, 'serve a socket', error);
+    return socket.close(CLOSE.tryLater);
+  }
+
+  const client = {
+    user: null,
+    close: (code) => socket.close(code),
+    send(text) {
+      socket.send(text);
+      dropIfSlow();
+    },
+    /** Reads the session afresh: it may have ended, or the temperature unit may have changed. */
+    refresh: () => sessionOf(parts, token).then(({ user }) => (client.user = user), closeFor),
+  };
+
+  const sendTime = (type) => client.send(JSON.stringify({ type, serverTime: isoUtc(now()) }));
+
+  function ping() {
+    if (!answered) return socket.terminate();
+    answered = false;
+    // Browsers answer this one by themselves, and show their page only the other.
+    socket.ping();
+    sendTime('ping');
+    return client.refresh();
+  }
+
+  async function greet(message) {
+    token = tokenIn(message);
+    client.user = (await sessionOf(parts, token)).user;
+    if (socket.readyState !== socket.OPEN) return;
+    clearTimeout(timer);
+    timer = setInterval(ping, limits.socketPing);
+    socket.once('close', live.join(client));
+    sendTime('ready');
+    // The session may have ended between reading it and joining.
+    await client.refresh();
+  }
+
+  socket.once('message', (message) => greet(message).catch(closeFor));
+  socket.on('pong', () => (answered = true));
+  socket.on('ping', dropIfSlow);
+  socket.once('close', () => clearTimeout(timer));
+}

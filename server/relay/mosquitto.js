@@ -1,0 +1,71 @@
+import { commandTopic, reportTopic } from '#core';
+import { Unavailable, setupProblem } from '../errors.js';
+import { connectToBroker, withoutCredentials } from './broker-client.js';
+
+// The broker gives each report to one server of the group.
+const SHARED_REPORTS = `$share/servers/${reportTopic('+')}`;
+const NOTICES = 'servers/';
+
+const ignore = () => undefined;
+
+/** An outside broker, which several servers can share. It also carries their notices. */
+export function mosquittoRelay({ settings, health }) {
+  let client;
+  let stopped = false;
+
+  const subscribe = () =>
+    client.subscribeAsync({ [SHARED_REPORTS]: { qos: 1 }, [`${NOTICES}+`]: { qos: 1 } });
+  const ownTopic = () => NOTICES + client.options.clientId;
+
+  function publish(topic, payload) {
+    if (client?.connected) client.publish(topic, payload, { qos: 1 }, ignore);
+  }
+
+  function watchConnection(onGap) {
+    let lastError;
+    client.on('error', (error) => (lastError = error));
+    client.on('close', () => {
+      if (!stopped) health.noteAway('broker', lastError ?? new Error('the connection closed'));
+    });
+    client.on('connect', async () => {
+      lastError = undefined;
+      try {
+        await subscribe();
+        health.noteBack('broker');
+        onGap();
+      } catch (error) {
+        client.stream.destroy(error);
+      }
+    });
+  }
+
+  return {
+    /** `onGap` is called after a time in which other servers' notices were missed. */
+    async start({ onReport, onNotice, onGap }) {
+      client = await connectToBroker(settings.brokerUrl);
+      watchConnection(onGap);
+      client.on('message', (topic, payload, { retain }) => {
+        if (retain || topic === ownTopic()) return;
+        if (topic.startsWith(NOTICES)) onNotice(payload);
+        else onReport(topic.split('/')[1], payload);
+      });
+      await subscribe().catch((error) => {
+        throw setupProblem(`The broker does not let this server subscribe: ${error.message}`);
+      });
+      return withoutCredentials(settings.brokerUrl);
+    },
+    send: (serial, payload) => publish(commandTopic(serial), payload),
+    tell: (notice) => publish(ownTopic(), JSON.stringify(notice)),
+    // The broker ends a unit's connection itself when its secret is replaced.
+    disconnect: ignore,
+    follow: (serial) =>
+      client.subscribeAsync(reportTopic(serial), { qos: 1 }).catch((error) => {
+        throw new Unavailable(error);
+      }),
+    unfollow: (serial) => client.connected && client.unsubscribe(reportTopic(serial), ignore),
+    async stop() {
+      stopped = true;
+      await client?.endAsync(true);
+    },
+  };
+}

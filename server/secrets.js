@@ -1,0 +1,24 @@
+import { createHash, randomBytes, randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
+
+// No 0, O, 1 or I: a serial is read off a label.
+const SERIAL_SIGNS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+
+const drawn = (signs, length) =>
+  Array.from({ length }, () => signs[randomInt(signs.length)]).join('');
+
+export const newId = () => randomUUID();
+
+export const newToken = () => randomBytes(32).toString('hex');
+
+export const newPassword = () => drawn(SERIAL_SIGNS.toLowerCase(), 20);
+
+export const newUnitCredentials = (serial = drawn(SERIAL_SIGNS, 12)) => ({
+  serial,
+  pairingCode: drawn('0123456789', 6),
+  secret: newToken(),
+});
+
+/** For random values only, which need no slow hash: a whole fleet may sign in at once. */
+export const digestOf = (secret) => createHash('sha256').update(secret).digest('hex');
+
+export const sameDigest = (a, b) => timingSafeEqual(Buffer.from(a), Buffer.from(b));

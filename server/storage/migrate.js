@@ -1,0 +1,28 @@
+import { setupProblem } from '../errors.js';
+import * as firstRelease from './migrations/001-first-release.js';
+
+const MIGRATIONS = { '001-first-release': firstRelease };
+const NAMES = Object.keys(MIGRATIONS);
+
+const migrationSource = {
+  getMigrations: async () => NAMES,
+  getMigrationName: (name) => name,
+  // The way back from an upgrade is the backup taken before it.
+  getMigration: async (name) => ({ ...MIGRATIONS[name], down: () => undefined }),
+};
+
+export async function migrate(knex, dialect) {
+  const begun = await knex.schema.hasTable('knex_migrations');
+  const done = begun ? await knex('knex_migrations').pluck('name') : [];
+  if (done.some((name) => !NAMES.includes(name))) {
+    throw setupProblem(
+      `The database at ${dialect.place} is from a newer version. Upgrade, or restore a backup`,
+    );
+  }
+  if (done.length === NAMES.length) return;
+  // Knex's own lock refuses a second process instead of making it wait.
+  await knex.transaction(async (trx) => {
+    await trx.raw(dialect.lockMigrations);
+    await trx.migrate.latest({ migrationSource, disableTransactions: true });
+  });
+}

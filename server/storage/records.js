@@ -1,0 +1,66 @@
+// What systems leave behind them: finished commands, alarms, activity and samples.
+
+const PAGE = 50;
+const NEWEST = Number.MAX_SAFE_INTEGER;
+
+const WRITERS = Object.entries({
+  commands: {
+    sql: 'INSERT INTO commands (system_id, id, at, document) VALUES (?, ?, ?, ?)',
+    values: (command) => [command.id, command.createdAt, JSON.stringify(command)],
+  },
+  alarms: {
+    sql: `INSERT INTO alarms (system_id, id, raised_at, cleared_at, document) VALUES (?, ?, ?, ?, ?)
+      ON CONFLICT (id) DO UPDATE SET cleared_at = excluded.cleared_at, document = excluded.document`,
+    values: (alarm) => [alarm.id, alarm.raisedAt, alarm.clearedAt, JSON.stringify(alarm)],
+  },
+  activity: {
+    sql: 'INSERT INTO activity (system_id, at, document) VALUES (?, ?, ?)',
+    values: (entry) => [entry.at, JSON.stringify(entry)],
+  },
+  samples: {
+    sql: 'INSERT INTO samples (system_id, at, zones) VALUES (?, ?, ?) ON CONFLICT DO NOTHING',
+    values: (sample) => [sample.at, JSON.stringify(sample.zones)],
+  },
+});
+
+export const leavesRecords = (effects) => WRITERS.some(([kind]) => effects[kind].length > 0);
+
+export async function saveRecords(db, effects) {
+  for (const [kind, { sql, values }] of WRITERS) {
+    for (const record of effects[kind]) await db.run(sql, [record.systemId, ...values(record)]);
+  }
+}
+
+async function documentFrom(db, sql, values) {
+  const row = await db.one(sql, values);
+  return row && JSON.parse(row.document);
+}
+
+export const finishedCommand = (db, systemId, id) =>
+  documentFrom(db, 'SELECT document FROM commands WHERE system_id = ? AND id = ?', [systemId, id]);
+
+export const alarmById = (db, id) =>
+  documentFrom(db, 'SELECT document FROM alarms WHERE id = ?', [id]);
+
+export async function clearedAlarms(db, systemId, raisedBefore = NEWEST) {
+  const rows = await db.all(
+    `SELECT document FROM alarms WHERE system_id = ? AND raised_at < ? AND cleared_at IS NOT NULL
+     ORDER BY raised_at DESC LIMIT ?`,
+    [systemId, raisedBefore, PAGE],
+  );
+  return rows.map((row) => JSON.parse(row.document));
+}
+
+export async function activityBefore(db, systemId, id = NEWEST) {
+  const rows = await db.all(
+    'SELECT id, document FROM activity WHERE system_id = ? AND id < ? ORDER BY id DESC LIMIT ?',
+    [systemId, id, PAGE],
+  );
+  return rows.map((row) => ({ id: String(row.id), ...JSON.parse(row.document) }));
+}
+
+export async function samplesSince(db, systemId, since) {
+  const sql = 'SELECT at, zones FROM samples WHERE system_id = ? AND at >= ? ORDER BY at';
+  const rows = await db.all(sql, [systemId, since]);
+  return rows.map(({ at, zones }) => ({ at, zones: JSON.parse(zones) }));
+}

@@ -1,0 +1,70 @@
+import { found } from '#core';
+import { deleteSystem, placeById, serialsDue, systemById } from '../storage/systems.js';
+import { committing } from './commit.js';
+import { createQueue } from './queue.js';
+
+const WAKES_AT_ONCE = 128;
+
+/** Hosts the rules: every event for a system goes through here. */
+export function createSystems(parts) {
+  const { db, now, announce, unitLinks } = parts;
+  const places = new Map();
+
+  function perform({ system, effects }) {
+    const about = { ownerId: system.ownerId, systemId: system.id };
+    for (const message of effects.messages) unitLinks.send(system.serial, message);
+    announce({ type: 'state', ...about }, system);
+    for (const command of effects.commands)
+      announce({ type: 'command', ...about, command }, system);
+    for (const alarm of effects.alarms) announce({ type: 'alarm', ...about, alarm }, system);
+  }
+
+  const queue = createQueue(committing(parts, perform));
+
+  // Another process, or an event just ahead in the queue, may have done the waking already.
+  const tickIfDue = ({ wakeAt }) => (wakeAt !== null && wakeAt <= now() ? { type: 'tick' } : null);
+
+  return {
+    perform,
+    drain: queue.drain,
+
+    /** Where a system is kept, if it is this owner's. */
+    async placeOf(ownerId, id) {
+      const place = places.get(id) ?? (await placeById(db, id));
+      if (place) places.set(id, place);
+      return place?.ownerId === ownerId ? place : undefined;
+    },
+
+    read: async ({ id }) => found(await systemById(db, id), 'System'),
+
+    /** An owner's event. Resolves, once it is committed, to what `advance` returned. */
+    async request({ id, serial }, event) {
+      // The unit may have been removed and paired anew, by someone else.
+      const eventFor = ({ system }) => (system.id === id ? event : null);
+      return found(await queue.add(serial, { eventFor, urgent: true }), 'System');
+    },
+
+    takeReport(serial, report) {
+      const receivedAt = now();
+      // Commands' deadlines are worked out from this uptime, so it must allow for the wait here.
+      const eventFor = () => ({
+        type: 'report',
+        report: { ...report, uptimeMs: report.uptimeMs + Math.max(0, now() - receivedAt) },
+      });
+      return queue.add(serial, { eventFor, urgent: report.result !== null });
+    },
+
+    /** Wakes some of the systems whose time has come. True if there may be more. */
+    async wakeDue() {
+      const serials = await serialsDue(db, now(), WAKES_AT_ONCE);
+      await Promise.all(serials.map((serial) => queue.add(serial, { eventFor: tickIfDue })));
+      return serials.length === WAKES_AT_ONCE;
+    },
+
+    async remove({ id, ownerId }) {
+      found(await deleteSystem(db, id), 'System');
+      places.delete(id);
+      await announce({ type: 'removed', ownerId, systemId: id });
+    },
+  };
+}
