@@ -20,7 +20,7 @@ export const typeScale = {
   dial: { fontSize: 48, lineHeight: 58, fontFamily: fonts.bold },
 };
 
-export const radius = { card: 24, button: 32, inset: 16 };
+export const radius = { card: 24, button: 32, inset: 16, field: 10 };
 export const space = { padding: 16, gap: 12, tight: 8 };
 export const size = { touch: 44, tabBar: 60, tablet: 840, column: 680 };
 export const opacity = { pressed: 0.6, disabled: 0.45 };

@@ -1,6 +1,7 @@
 import { inUnit } from '@hvac-zone-control/core';
 
 const LEAST_SPAN = 4;
+const END_MARGIN = 4;
 
 /** The paths of a zone's chart in a box of `width` by `height`, or null with nothing to draw. */
 export function chartOf(points, { width, height, unit }) {
@@ -11,7 +12,7 @@ export function chartOf(points, { width, height, unit }) {
   if (!values.length) return null;
   const low = Math.floor(Math.min(...values) - 0.3);
   const high = Math.max(Math.ceil(Math.max(...values) + 0.3), low + LEAST_SPAN);
-  const step = width / points.length;
+  const step = (width - END_MARGIN) / points.length;
   const x = (position) => (position + 0.5) * step;
   const y = (celsius) => (height * (high - inUnit(celsius, unit))) / (high - low);
   const at = (...numbers) => numbers.map((number) => number.toFixed(1)).join(' ');
@@ -22,6 +23,7 @@ export function chartOf(points, { width, height, unit }) {
     high,
     x,
     y,
+    positionAt: (offset) => Math.floor(offset / step),
     // A line lifts off at each missing reading; "h0" leaves a dot where one stands alone.
     ambient: path(({ ambientC }, position) => {
       if (ambientC === null) return '';

@@ -2,6 +2,7 @@ import { MAX_SYSTEMS, SYSTEM_LIMIT_MESSAGE, countOf } from '@hvac-zone-control/c
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
+import { NeedingAttention } from '../components/system/NeedingAttention';
 import { SystemCard } from '../components/system/SystemCard';
 import { MainButton } from '../components/ui/buttons';
 import { Grid } from '../components/ui/Grid';
@@ -17,6 +18,8 @@ import {
   selectReadOnly,
   selectSystemIds,
 } from '../store/selectors';
+
+const FIT_ON_A_SCREEN = 4;
 
 function selectSummary(state) {
   const ids = selectSystemIds(state);
@@ -88,6 +91,7 @@ export function SystemListScreen({ navigation }) {
       footer={<AddButton count={ids.length} onPress={() => navigation.navigate('AddSystem')} />}
     >
       <ListTitle />
+      {ids.length > FIT_ON_A_SCREEN ? <NeedingAttention onOpen={open} /> : null}
       {ids.length ? (
         <Grid
           ids={ids}

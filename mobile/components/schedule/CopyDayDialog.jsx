@@ -1,4 +1,4 @@
-import { list, record } from '@hvac-zone-control/core';
+import { array, object } from 'yup';
 import { WEEKDAYS } from '../../helpers/timeWords';
 import { Chip } from '../ui/buttons';
 import { FormDialog } from '../ui/dialogs';
@@ -6,7 +6,7 @@ import { Problem, errorOf } from '../ui/Field';
 import { Row } from '../ui/layout';
 import { Words } from '../ui/Words';
 
-const schema = record({ weekdays: list(undefined, 'weekdays').min(1, 'Choose at least one day') });
+const schema = object({ weekdays: array().min(1, 'Choose at least one day') });
 
 function DayChip({ form, day }) {
   const { weekdays } = form.values;

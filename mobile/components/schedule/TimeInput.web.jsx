@@ -13,7 +13,7 @@ export function TimeInput({ label, value, onChange }) {
         minHeight: size.touch,
         padding: `0 ${space.gap}px`,
         border: `1px solid ${palette.outline}`,
-        borderRadius: radius.inset,
+        borderRadius: radius.field,
         background: palette.clear,
         color: palette.text,
         colorScheme: dark ? 'dark' : 'light',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
+import { CrashGuard } from './CrashGuard';
 import { DemoBanner } from './DemoBanner';
 import { FootMessage } from './FootMessage';
 import { OfflineBanner } from './OfflineBanner';
@@ -23,7 +24,7 @@ export function AppFrame({ children }) {
         {isDemo ? <DemoBanner /> : null}
         {mode === 'signedIn' ? <OfflineBanner /> : null}
         <View role="main" style={styles.fill}>
-          {children}
+          <CrashGuard>{children}</CrashGuard>
         </View>
       </View>
       <FootMessage />

@@ -11,12 +11,15 @@ export function FootMessage() {
   const dispatch = useDispatch();
   const message = useSelector((state) => state.messages.foot);
   if (!message) return null;
+  const dismiss = () => dispatch(messageDismissed(message.id));
   return (
     <Snackbar
       key={message.id}
       visible
       duration={SHOWN_FOR}
-      onDismiss={() => dispatch(messageDismissed(message.id))}
+      onDismiss={dismiss}
+      onIconPress={message.undo ? undefined : dismiss}
+      iconAccessibilityLabel="Dismiss message"
       action={
         message.undo && {
           label: 'Undo',

@@ -54,8 +54,9 @@ export const SystemCard = memo(function SystemCard({ systemId, onOpen }) {
         style={styles.top}
       >
         <Row>
-          <Fill>
+          <Fill style={styles.words}>
             <Words kind="heading">{name}</Words>
+            <ConnectionLine connection={connection} detail={detail} />
           </Fill>
           {alarms ? (
             <Row
@@ -72,11 +73,10 @@ export const SystemCard = memo(function SystemCard({ systemId, onOpen }) {
             </Row>
           ) : null}
         </Row>
-        <ConnectionLine connection={connection} detail={detail} />
       </Touch>
       <Rule />
       <Row>
-        <Glyph name={card.icon} tone={lit ? card.tone : 'caption'} />
+        <Glyph name={card.icon} tone={lit && connection === 'online' ? card.tone : 'caption'} />
         <Fill>
           <Words tone={lit ? 'text' : 'caption'}>{card.line}</Words>
         </Fill>
@@ -90,10 +90,16 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   top: {
     flexGrow: 1,
-    gap: 4,
     paddingTop: space.tight,
     paddingBottom: 6,
     justifyContent: 'flex-start',
   },
-  badge: { columnGap: 3, paddingHorizontal: 9, paddingVertical: 3, borderRadius: radius.button },
+  words: { gap: 4 },
+  badge: {
+    alignSelf: 'flex-start',
+    columnGap: 3,
+    paddingHorizontal: 9,
+    paddingVertical: 3,
+    borderRadius: radius.button,
+  },
 });

@@ -1,9 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { radius } from '../../theme';
 import { Words } from './Words';
-
-const OUTLINE = { borderRadius: radius.inset };
 
 export function Problem({ children }) {
   return children ? (
@@ -19,7 +17,7 @@ export const errorOf = (form, name) => (form.submitCount > 0 ? form.errors[name]
 export function Field({ form, name, label, hint, ...input }) {
   const error = errorOf(form, name);
   return (
-    <View>
+    <View style={styles.field}>
       <TextInput
         mode="outlined"
         label={label}
@@ -30,7 +28,7 @@ export function Field({ form, name, label, hint, ...input }) {
         onChangeText={form.handleChange(name)}
         onSubmitEditing={() => form.isSubmitting || form.submitForm()}
         autoCorrect={false}
-        outlineStyle={OUTLINE}
+        outlineStyle={styles.outline}
         {...input}
       />
       <Problem>{error}</Problem>
@@ -42,3 +40,5 @@ export function Field({ form, name, label, hint, ...input }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: 4 }, outline: { borderRadius: radius.field } });

@@ -5,7 +5,7 @@ import { Chip } from './buttons';
 import { Touch } from './Touch';
 import { Words } from './Words';
 
-/** Underlined text tabs. A choice is `{value, label, name?}`. */
+/** Underlined text tabs. A choice is `{value, label}`. */
 export function Tabs({ label, choices, value, onChange, kind = 'tab' }) {
   const palette = usePalette();
   return (
@@ -16,7 +16,7 @@ export function Tabs({ label, choices, value, onChange, kind = 'tab' }) {
           <Touch
             key={choice.value}
             role="tab"
-            label={choice.name ?? choice.label}
+            label={choice.label}
             aria-selected={chosen}
             onPress={() => onChange(choice.value)}
             style={styles.tab}

@@ -11,6 +11,7 @@ const TRAVEL = 20;
 /** A switch with its own spinner. It stays usable while `pending`. */
 export function Toggle({ label, value, pending, disabled, onChange }) {
   const palette = usePalette();
+  const onColour = disabled ? palette.caption : palette.accentFill;
   const [offset] = useState(() => new Animated.Value(value ? TRAVEL : 0));
 
   useEffect(() => {
@@ -33,12 +34,7 @@ export function Toggle({ label, value, pending, disabled, onChange }) {
         disabled={disabled}
         onPress={() => onChange(!value)}
       >
-        <View
-          style={[
-            styles.track,
-            { backgroundColor: value ? palette.accentFill : palette.switchOff },
-          ]}
-        >
+        <View style={[styles.track, { backgroundColor: value ? onColour : palette.switchOff }]}>
           <Animated.View
             style={[
               styles.knob,

@@ -45,16 +45,16 @@ export function IconButton({ icon, tone, style, ...props }) {
   );
 }
 
-export function Chip({ children, icon, chosen, ...props }) {
+export function Chip({ children, icon, iconTone, chosen, ...props }) {
   const palette = usePalette();
   const tone = chosen ? 'onFill' : 'text';
   const look = chosen
     ? { backgroundColor: palette.accentFill, borderColor: palette.accentFill }
     : { borderColor: palette.switchOff };
   return (
-    <Touch label={children} {...props}>
+    <Touch label={children} {...props} style={[styles.chipPlace, props.style]}>
       <Row style={[styles.chip, look]}>
-        {icon ? <Glyph name={icon} tone={tone} size={16} /> : null}
+        {icon ? <Glyph name={icon} tone={iconTone ?? tone} size={16} /> : null}
         <Words tone={tone} style={styles.chipText} numberOfLines={1}>
           {children}
         </Words>
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.button,
   },
-  chipText: { fontSize: 14 },
+  chipPlace: { maxWidth: 280 },
+  chipText: { fontSize: 14, flexShrink: 1 },
 });

@@ -43,10 +43,10 @@ export function Unloaded({ query, what }) {
 }
 
 /** An outlined line that stands out from the cards around it. Children go at its end. */
-export function Callout({ icon, tone, text, children }) {
+export function Callout({ icon, tone, text, busy, children }) {
   return (
     <Row style={[styles.callout, { borderColor: usePalette()[tone] }]}>
-      <Glyph name={icon} tone={tone} />
+      {busy ? <Spinner /> : <Glyph name={icon} tone={tone} />}
       <Fill>
         <Words style={styles.calloutText}>{text}</Words>
       </Fill>

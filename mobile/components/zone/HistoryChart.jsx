@@ -38,9 +38,9 @@ export function HistoryChart({ points, unit, timeFormat }) {
 
   const last = points.length - 1;
   const touch = (position) => setTouched(Math.min(last, Math.max(0, position)));
-  const follow = ({ nativeEvent }) =>
-    touch(Math.floor((nativeEvent.locationX / width) * points.length));
+  const follow = ({ nativeEvent }) => touch(chart.positionAt(nativeEvent.locationX));
   const point = points[touched];
+  const marked = touched ?? last;
   const timeAt = (position) => atHome(points[position].at).format(timeFormat);
 
   return (
@@ -56,9 +56,9 @@ export function HistoryChart({ points, unit, timeFormat }) {
           aria-label="Temperature history"
           aria-valuemin={0}
           aria-valuemax={last}
-          aria-valuenow={touched ?? last}
-          aria-valuetext={readOff(point ?? points[last], unit)}
-          {...steppable({ onStep: (direction) => touch((touched ?? last) + direction) })}
+          aria-valuenow={marked}
+          aria-valuetext={readOff(points[marked], unit)}
+          {...steppable({ onStep: (direction) => touch(marked + direction) })}
           onLayout={({ nativeEvent }) =>
             nativeEvent.layout.width && setWidth(nativeEvent.layout.width)
           }
@@ -95,11 +95,11 @@ export function HistoryChart({ points, unit, timeFormat }) {
                   stroke={palette.caption}
                 />
               ) : null}
-              {point?.ambientC == null ? null : (
+              {points[marked].ambientC === null ? null : (
                 <Circle
-                  cx={chart.x(touched)}
-                  cy={chart.y(point.ambientC)}
-                  r={4}
+                  cx={chart.x(marked)}
+                  cy={chart.y(points[marked].ambientC)}
+                  r={3}
                   fill={palette.text}
                 />
               )}

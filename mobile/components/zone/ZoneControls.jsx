@@ -62,10 +62,10 @@ export function ZoneControls({ zoneId }) {
         <View style={styles.override}>
           <Callout
             icon="hand-back-right-outline"
+            busy={zone.resuming}
             tone="accent"
             text={`Override until ${zone.override}`}
           >
-            <Spinner active={zone.resuming} />
             <TextButton disabled={!zone.usable} onPress={() => dispatch(resumeSchedule(zoneId))}>
               Resume schedule
             </TextButton>
