@@ -28,6 +28,12 @@ export const systemsSlice = createSlice({
       state.loaded = true;
       for (const system of systems) take(state, system);
       for (const id of knownIds) if (!systems.some((system) => system.id === id)) remove(state, id);
+      // Live events may have brought some systems ahead of the list, in any order.
+      const ids = [...new Set([...systems.map(({ id }) => id), ...state.ids])];
+      state.ids = copyWithStructuralSharing(
+        original(state).ids,
+        ids.filter((id) => state.byId[id]),
+      );
     },
   },
 });
