@@ -43,7 +43,10 @@ function startRelay({ relay, unitLinks, systems, live, log }) {
     onReport: (serial, payload) => unitLinks.receive(serial, payload, systems.takeReport),
     onNotice: (payload) =>
       showNotice(payload).catch((error) => logFailure(log, 'read a notice', error)),
-    onGap: live.reconnectAll,
+    onGap() {
+      live.reconnectAll();
+      unitLinks.noteGap();
+    },
   });
 }
 
@@ -59,7 +62,7 @@ function choresOf({ db, now, limits, health, relay, live, systems, unitLinks }, 
       await probeWriting(db, now());
       health.noteBack('database');
     }
-    if (health.isWhole()) unitLinks.askForMissed();
+    if (health.isWhole()) await unitLinks.askForMissed();
   }
   return [
     { what: 'wake systems', every: 100, run: systems.wakeDue },

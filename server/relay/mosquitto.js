@@ -40,7 +40,7 @@ export function mosquittoRelay({ settings, health }) {
   }
 
   return {
-    /** `onGap` is called after a time in which other servers' notices were missed. */
+    /** `onGap` is called after a time in which reports and other servers' notices were missed. */
     async start({ onReport, onNotice, onGap }) {
       client = await connectToBroker(settings.brokerUrl);
       watchConnection(onGap);

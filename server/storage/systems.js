@@ -31,6 +31,9 @@ export const rowsBySerials = (db, serials) =>
     [JSON.stringify(serials)],
   );
 
+export const allSerials = async (db) =>
+  (await db.all('SELECT serial FROM systems')).map((row) => row.serial);
+
 export async function serialsDue(db, now, limit) {
   const sql = 'SELECT serial FROM systems WHERE wake_at <= ? ORDER BY wake_at LIMIT ?';
   return (await db.all(sql, [now, limit])).map((row) => row.serial);

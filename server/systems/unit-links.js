@@ -3,6 +3,7 @@ import { logFailure } from '../chores.js';
 import { Unavailable } from '../errors.js';
 import { createRateLimit } from '../limits.js';
 import { newId } from '../secrets.js';
+import { allSerials } from '../storage/systems.js';
 
 function reportIn(payload) {
   try {
@@ -15,12 +16,13 @@ function reportIn(payload) {
 }
 
 /** The server's side of the unit protocol, over either relay. */
-export function createUnitLinks({ relay, now, limits, log }) {
+export function createUnitLinks({ db, relay, now, limits, log }) {
   const overLimit = createRateLimit(limits.reports, now);
   const complainedLately = createRateLimit({ max: 1, within: MINUTE }, now);
   const answersDue = new Map();
   const listeners = new Map();
   const missed = new Set();
+  let missedAny = false;
 
   // Answers to our own commands stand outside the limit, or a burst of taps would time out.
   function admits(serial, payload) {
@@ -71,8 +73,13 @@ export function createUnitLinks({ relay, now, limits, log }) {
       }
     },
 
+    /** Units that got back to the broker before this server did have reported to nobody. */
+    noteGap: () => (missedAny = true),
+
     /** A report that could not be stored is out of date by now, so a new one is asked for. */
-    askForMissed() {
+    async askForMissed() {
+      if (missedAny) for (const serial of await allSerials(db)) missed.add(serial);
+      missedAny = false;
       for (const serial of missed) askForReport(serial);
       missed.clear();
     },

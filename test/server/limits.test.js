@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { onBothBackends } from '../support/backends.js';
 import { PASSWORD, assertRefused, openSocket } from '../support/client.js';
+import { startTestServer } from '../support/server.js';
 import { until } from '../support/wait.js';
 
 const times = (count, work) => Promise.all(Array.from({ length: count }, (_, at) => work(at)));
@@ -118,4 +119,21 @@ onBothBackends('Limits', options, (context) => {
     const deaf = await (await context.server.signUp()).live({ autoPong: false });
     assert.deepEqual([await mute.closed, await deaf.closed], [4408, 1006]);
   });
+});
+
+it('drops a socket that stops reading, rather than hold its events', async (t) => {
+  const limits = { reports: { max: Infinity, within: 1 }, socketPing: 600_000 };
+  const server = await startTestServer({ limits });
+  t.after(server.close);
+  const { owner, unit, system } = await server.home({ raw: true, autoAnswer: true });
+  const live = await owner.live();
+  live.socket.pause();
+  const faults = Array.from({ length: 64 }, (_, at) => ({ code: `F${at}` }));
+  // Some 25 MB of events, which is more than the system's own buffers hold.
+  for (let round = 0; round < 10; round++) {
+    await times(100, () => unit.report({ faults }));
+    await owner.patch(`/systems/${system.id}`, { name: 'Home' });
+  }
+  live.socket.resume();
+  assert.equal(await live.closed, 1006);
 });

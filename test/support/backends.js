@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { chownSync, existsSync, readdirSync, writeFileSync } from 'node:fs';
+import { chownSync, existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import { launch, makeTempDir, removeDir } from './processes.js';
@@ -18,7 +18,7 @@ const BINS = [
 ];
 const LIBS = ['/usr/lib', '/usr/local/lib', '/opt/homebrew/lib', ...inside('/usr/lib')];
 
-export const program = (name) => find(name, BINS);
+const program = (name) => find(name, BINS);
 const PLUGIN = find('mosquitto_dynamic_security.so', LIBS);
 const INSTALLED = PLUGIN && ['initdb', 'postgres', 'mosquitto', 'mosquitto_ctrl'].every(program);
 
@@ -79,18 +79,14 @@ export async function startMosquitto() {
   ];
   writeFileSync(join(dir, 'mosquitto.conf'), `${settings.join('\n')}\n`, { mode: 0o644 });
   await run('mosquitto_ctrl', ['dynsec', 'init', 'access.json', 'hvac', 'test-password']);
-  const service = await daemon('mosquitto', ['-c', 'mosquitto.conf'], /running/);
-  const admin = ['-h', '127.0.0.1', '-p', port, '-u', 'hvac', '-P', 'test-password', 'dynsec'];
+  // What `mosquitto_ctrl dynsec addRoleACL` does, without the wait that each call of it takes.
+  const accessFile = join(dir, 'access.json');
+  const access = JSON.parse(readFileSync(accessFile, 'utf8'));
   for (const topic of ['units/+/command', 'servers/+']) {
-    await run('mosquitto_ctrl', [
-      ...admin,
-      'addRoleACL',
-      'admin',
-      'publishClientSend',
-      topic,
-      'allow',
-    ]);
+    access.roles[0].acls.push({ acltype: 'publishClientSend', topic, allow: true });
   }
+  writeFileSync(accessFile, JSON.stringify(access));
+  const service = await daemon('mosquitto', ['-c', 'mosquitto.conf'], /running/);
   return { ...service, url: `mqtt://hvac:test-password@127.0.0.1:${port}` };
 }
 

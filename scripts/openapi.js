@@ -1,0 +1,146 @@
+// Writes docs/openapi.json from the server's routes: node scripts/openapi.js
+import { readFileSync, writeFileSync } from 'node:fs';
+import { STATUS_CODES } from 'node:http';
+import { fileURLToPath } from 'node:url';
+import { payloadSchemas } from '#core';
+import { statusOf } from '../server/http/errors.js';
+import { ROUTES } from '../server/http/routes/index.js';
+
+export const OPENAPI_FILE = new URL('../docs/openapi.json', import.meta.url);
+
+/** The fields of each answer, as `name:type`. `?` marks one that may be null or absent. */
+const ANSWERS = {
+  Health: 'status:string',
+  SignedIn: 'token:string user:User',
+  User: 'id:string email:string tempUnit:string pushToken:string? createdAt:time',
+  State: `id:string ownerId:string serial:string name:string timeZone:string type:string
+    supportsModeControl:boolean hasFancoil:boolean modes:string[] power:boolean mode:string?
+    fancoilSpeed:string? resting:boolean connection:string lastSeenAt:time faults:object[]
+    activeAlarms:integer alarms:object[] lastAlarmAt:time? presets:Preset[] revision:integer
+    serverTime:time zones:Zone[]`,
+  Zone: `id:string systemId:string index:integer name:string reported:boolean on:boolean
+    ambientC:number? targetC:number? targetRange:object? demand:string? spill:boolean
+    valveOpen:boolean? overrideUntil:time? timerUntil:time? scheduleEnabled:boolean
+    scheduleVersion:integer outlets:Outlet[]`,
+  Outlet: `id:string zoneId:string index:integer name:string outputPct:integer
+    positionPct:integer? adjustable:boolean`,
+  Preset: 'id:string name:string zones:object[]',
+  Schedule: 'enabled:boolean slots:Slot[] version:integer',
+  Slot: 'id:string zoneId:string weekday:integer start:string end:string targetC:number',
+  Command: `id:string systemId:string kind:string payload:object source:string status:string
+    createdAt:time revision:integer? reason:string?`,
+  Alarm: `id:string systemId:string zoneId:string? zoneName:string? origin:string code:string
+    severity:string evidence:object raisedAt:time clearedAt:time? acknowledged:boolean
+    title:string message:string nextStep:string`,
+  HistoryPoint: 'at:time ambientC:number? targetC:number? call:string? callingShare:number',
+  ActivityEntry: `id:string systemId:string at:time source:string status:string reason:string?
+    changes:object[]`,
+  Failure: 'error:Reason',
+  Reason: 'code:string message:string',
+};
+
+const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
+
+function typeNamed(name) {
+  if (name.endsWith('?')) return { anyOf: [typeNamed(name.slice(0, -1)), { type: 'null' }] };
+  if (name.endsWith('[]')) return { type: 'array', items: typeNamed(name.slice(0, -2)) };
+  if (name === 'time') return { type: 'string', format: 'date-time' };
+  return name in ANSWERS ? { $ref: `#/components/schemas/${name}` } : { type: name };
+}
+
+function answerSchema(fields) {
+  const types = Object.fromEntries(fields.split(/\s+/).map((field) => field.split(':')));
+  const required = Object.keys(types).filter((name) => !types[name].endsWith('?'));
+  return { type: 'object', required, properties: mapValues(types, typeNamed) };
+}
+
+function inputSchema({ type, fields, innerType, oneOf, nullable, tests }) {
+  // The one field with no type of its own is a command's payload, which depends on its kind.
+  if (type === 'mixed') {
+    const payloadOf = ([title, schema]) => ({ title, ...inputSchema(schema.describe()) });
+    return { anyOf: Object.entries(payloadSchemas).map(payloadOf) };
+  }
+  const { min, max } = Object.assign({}, ...tests.map(({ params }) => params));
+  return {
+    type: nullable ? [type, 'null'] : type,
+    ...(oneOf.length > 0 && { enum: oneOf }),
+    ...(type === 'number' && { minimum: min, maximum: max }),
+    ...(innerType && { items: inputSchema(innerType), minItems: min, maxItems: max }),
+    ...(fields && {
+      required: Object.keys(fields).filter((name) => !fields[name].optional),
+      properties: mapValues(fields, inputSchema),
+    }),
+  };
+}
+
+const json = (schema) => ({ 'application/json': { schema } });
+
+function responsesOf({ url, open, body, query, status = 200, answer, refusals = [] }) {
+  const shape = Array.isArray(answer) ? `${answer[0]}[]` : answer;
+  const responses = {
+    [status]: { description: STATUS_CODES[status], content: shape && json(typeNamed(shape)) },
+  };
+  const codes = [
+    (body || query) && 'invalid',
+    !open && 'unauthorized',
+    url.includes(':') && 'not_found',
+    body && 'too_large',
+    ...refusals,
+    'unavailable',
+  ];
+  for (const code of codes.filter(Boolean)) {
+    const description = [responses[statusOf(code)]?.description, code].filter(Boolean).join(', ');
+    responses[statusOf(code)] = { description, content: json(typeNamed('Failure')) };
+  }
+  return responses;
+}
+
+function operationOf(route) {
+  const inPath = [...route.url.matchAll(/:(\w+)/g)].map(([, name]) => ({
+    name,
+    in: 'path',
+    required: true,
+    schema: { type: 'string' },
+  }));
+  const inQuery = Object.entries(route.query?.describe().fields ?? {}).map(([name, field]) => ({
+    name,
+    in: 'query',
+    required: !field.optional,
+    schema: inputSchema(field),
+  }));
+  return {
+    summary: route.summary,
+    security: route.open ? [] : [{ session: [] }],
+    parameters: [...inPath, ...inQuery],
+    requestBody: route.body && {
+      required: true,
+      content: json(inputSchema(route.body.describe())),
+    },
+    responses: responsesOf(route),
+  };
+}
+
+export function describeApi() {
+  const { version } = JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8'));
+  const paths = {};
+  for (const route of ROUTES) {
+    const path = route.url.replace(/:(\w+)/g, '{$1}');
+    paths[path] = { ...paths[path], [route.method.toLowerCase()]: operationOf(route) };
+  }
+  return {
+    openapi: '3.1.0',
+    info: { title: 'Hvac Zone Control', version },
+    paths,
+    components: {
+      securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+      schemas: mapValues(ANSWERS, answerSchema),
+    },
+  };
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) {
+  const { format, resolveConfig } = await import('prettier');
+  const options = { ...(await resolveConfig(OPENAPI_FILE)), parser: 'json' };
+  writeFileSync(OPENAPI_FILE, await format(JSON.stringify(describeApi()), options));
+}
