@@ -20,11 +20,11 @@ const canReopen = (alarm, now) =>
   now - alarm.clearedAt <= THRESHOLDS.reopenWithin &&
   !(alarm.severity === 'fault' && alarm.acknowledged);
 
-/** `cause` is `{origin, code, zoneId, severity, evidence}`. Does nothing while it is active. */
-export function raise(turn, cause) {
+/** `cause` is `{origin, code, zoneId, severity, evidence}`. While active, only `worse` is news. */
+export function raise(turn, cause, worse = false) {
   const { system, now } = turn;
   const known = system.alarms.find((alarm) => sameCause(alarm, cause));
-  if (known && isActive(known) && known.severity === cause.severity) return;
+  if (known && isActive(known) && known.severity === cause.severity && !worse) return;
   if (known && isActive(known)) clear(turn, known);
   else if (known?.severity === cause.severity && canReopen(known, now)) {
     record(turn, { ...known, evidence: cause.evidence, clearedAt: null });
@@ -52,14 +52,9 @@ export const activeDetection = (system, code, zoneId = null) =>
     (alarm) => isActive(alarm) && sameCause(alarm, { origin: 'server', code, zoneId }),
   );
 
-export function raiseDetection(turn, code, zoneId, evidence) {
-  raise(turn, {
-    origin: 'server',
-    code,
-    zoneId,
-    severity: DETECTED_CODES[code].severity,
-    evidence,
-  });
+export function raiseDetection(turn, code, zoneId, evidence, worse) {
+  const { severity } = DETECTED_CODES[code];
+  raise(turn, { origin: 'server', code, zoneId, severity, evidence }, worse);
 }
 
 export function clearDetection(turn, code, zoneId = null) {

@@ -9,6 +9,7 @@ import { suddenDrop } from './rules/sudden-drop.js';
 /**
  * A rule is `(memory, room) => ({memory, alarm})`. Its memory is its own, stored with the zone, and
  * undefined at first. `alarm` is the evidence to raise it, false to clear it, or absent to leave it.
+ * With `worse: true` too, an alarm that is already active gives way to a new one.
  */
 const RULES = Object.entries({
   Z01: noReading,
@@ -33,9 +34,9 @@ function watchRoom(turn, zone, elapsed) {
     offsetAt,
   };
   for (const [code, rule] of RULES) {
-    const { memory, alarm } = rule(zone.watch[code], room);
+    const { memory, alarm, worse } = rule(zone.watch[code], room);
     zone.watch[code] = memory;
-    if (alarm) raiseDetection(turn, code, zone.id, alarm);
+    if (alarm) raiseDetection(turn, code, zone.id, alarm, worse);
     else if (alarm === false) clearDetection(turn, code, zone.id);
   }
 }

@@ -14,6 +14,7 @@ export const THRESHOLDS = {
     progressC: 0.3,
     flickerC: 0.3,
     slideC: 1,
+    worseC: 3,
     nearC: 0.5,
     settle: HOUR,
     forget: 2 * DAY,

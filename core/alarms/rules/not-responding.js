@@ -66,5 +66,12 @@ export function notResponding(effort, room) {
   const { ms, shortMs, lostC } = memory.stall;
   const overdue = (lostC >= slideC ? ms : shortMs) >= (onFloor ? afterOnFloors : after);
   if (!calling || !overdue || towards(call, ambientC, targetC) < shortC) return { memory };
-  return { memory, alarm: { call, ambientC, targetC, minutes: Math.floor(ms / MINUTE) } };
+
+  // An open alarm must not hide heating that dies altogether: a much colder room is news again.
+  const worse = towards(call, ambientC, memory.toldC) >= THRESHOLDS.Z03.worseC;
+  return {
+    memory: { ...memory, toldC: worse ? ambientC : (memory.toldC ?? ambientC) },
+    alarm: { call, ambientC, targetC, minutes: Math.floor(ms / MINUTE) },
+    worse,
+  };
 }

@@ -124,3 +124,12 @@ test('Z03 ends after an hour just under the target, or two days of not being far
     assert.ok(!home.active.includes('Z03'));
   }
 });
+
+test('a room that falls 3 °C further while its alarm is open is announced again', () => {
+  const home = coldRoomWithAlarm();
+  home.unit.reads(60, 16, 15, 14.1);
+  assert.deepEqual(home.notices, ['Z03']);
+  home.unit.reads(60, 14, 13);
+  assert.deepEqual([home.notices, home.active], [['Z03', 'Z03'], ['Z03']]);
+  assert.match(home.wordsOf('Z03').message, /14\.0 °C/);
+});
