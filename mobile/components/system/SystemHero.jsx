@@ -19,9 +19,10 @@ function sceneOf({ system, connection, canControl }) {
   const { status, calling } = systemStatus(system);
   const offline = connection === 'offline';
   const doing = `${calling} of ${countOf(system.zones.length, 'zone')} calling`;
+  const note = { fault: 'By a fault', off: 'No zone gets air' }[status] ?? doing;
   return {
     title: offline ? 'Offline' : SYSTEM_STATUS[status],
-    note: offline ? 'Last known state' : status === 'fault' ? 'By a fault' : doing,
+    note: offline ? 'Last known state' : note,
     windows: system.zones.map((zone) => windowOf(system, zone, canControl)).join(' '),
   };
 }

@@ -58,7 +58,7 @@ export function Screen({ header, footer, wide, children }) {
       >
         {children}
       </ScrollView>
-      {footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+      {footer ? <View style={[columnStyle, styles.footer]}>{footer}</View> : null}
     </KeyboardAvoidingView>
   );
 }
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     paddingHorizontal: space.padding,
   },
-  wide: { maxWidth: 1180 },
+  wide: { maxWidth: 1400, paddingHorizontal: 24 },
   content: { flexGrow: 1, gap: space.gap, paddingTop: 4, paddingBottom: space.padding },
   footer: { gap: space.tight, paddingVertical: space.tight },
   title: { paddingTop: 24, paddingBottom: 4 },

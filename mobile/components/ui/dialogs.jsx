@@ -170,6 +170,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: space.padding,
     paddingHorizontal: 20,
+    paddingTop: 4,
     paddingBottom: space.padding,
   },
   item: { columnGap: space.gap },

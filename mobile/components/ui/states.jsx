@@ -45,9 +45,9 @@ export function Unloaded({ query, what }) {
 /** An outlined line that stands out from the cards around it. Children go at its end. */
 export function Callout({ icon, tone, text, busy, children }) {
   return (
-    <Row style={[styles.callout, { borderColor: usePalette()[tone] }]}>
+    <Row wrap style={[styles.callout, { borderColor: usePalette()[tone] }]}>
       {busy ? <Spinner /> : <Glyph name={icon} tone={tone} />}
-      <Fill>
+      <Fill style={styles.calloutWords}>
         <Words style={styles.calloutText}>{text}</Words>
       </Fill>
       {children}
@@ -66,9 +66,12 @@ const styles = StyleSheet.create({
   text: { textAlign: 'center', maxWidth: 320 },
   callout: {
     minHeight: size.touch,
+    justifyContent: 'flex-end',
+    alignContent: 'center',
     paddingHorizontal: space.gap,
     borderWidth: 1,
     borderRadius: radius.inset,
   },
+  calloutWords: { minWidth: 130 },
   calloutText: { fontSize: 14, lineHeight: 19, paddingVertical: space.tight },
 });

@@ -15,9 +15,7 @@ function positionNote({ positionPct, outputPct, adjustable, pending }, view) {
   if (view.spill) return `held at ${positionPct}% for duct protection`;
   if (positionPct === outputPct) return null;
   if (view.stuck) return `stuck at ${positionPct}%`;
-  return positionPct === 0 && !view.served
-    ? 'shut until the zone gets air'
-    : `moving, at ${positionPct}%`;
+  return positionPct === 0 && !view.served ? 'shut for now' : `moving, at ${positionPct}%`;
 }
 
 const outletsOf = ({ system, zone, canControl }) => ({

@@ -1,6 +1,6 @@
 import { formatDegrees, meanOutput, zoneStatus } from '@hvac-zone-control/core';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { SEVERITY_LOOKS, worstOf } from '../../helpers/alarmWords';
 import { ZONE_STATUS } from '../../helpers/statusWords';
@@ -55,6 +55,7 @@ function summaryOf(view) {
 export const ZoneCard = memo(function ZoneCard({ zoneId, chosen, onOpen }) {
   const dispatch = useDispatch();
   const palette = usePalette();
+  const roomy = useWindowDimensions().width >= 360;
   const card = useZone(zoneId, summaryOf);
   if (!card) return null;
   const spoken = [card.name, card.ambient, card.status, card.target, card.alarm];
@@ -88,7 +89,7 @@ export const ZoneCard = memo(function ZoneCard({ zoneId, chosen, onOpen }) {
         <Row style={styles.output}>
           {card.output === null ? null : (
             <>
-              <Glyph name="air-filter" tone="caption" size={14} />
+              {roomy ? <Glyph name="air-filter" tone="caption" size={14} /> : null}
               <Words kind="caption" tone="caption">
                 {card.output}%
               </Words>
