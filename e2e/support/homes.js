@@ -1,5 +1,19 @@
-import { OFFLINE_AFTER, SECOND } from '#core';
+import { OFFLINE_AFTER, SECOND, createEquipment, setEquipment } from '#core';
 import { until } from '../../test/support/wait.js';
+
+export const LONG_NAME = 'Grandmother’s winter garden W2';
+
+/** Simulated equipment with `count` zones; the seventh and eighth have the longest names. */
+export function withZones(type, count) {
+  const equipment = createEquipment(type);
+  const zones = Array.from({ length: count }, (_, at) => ({
+    ...equipment.zones[at % equipment.zones.length],
+    index: at + 1,
+    ...(at === 6 && { name: LONG_NAME }),
+    ...(at === 7 && { name: 'W'.repeat(30) }),
+  }));
+  return setEquipment({ ...equipment, zones }, {});
+}
 
 /** Unplugs a unit and moves the server's clock on until it counts as offline. */
 export async function takeOffline(server, { owner, unit, system }) {

@@ -1,19 +1,6 @@
-import { createEquipment, setEquipment, setFault } from '#core';
+import { setEquipment, setFault } from '#core';
 import { addSlot, button, fill, open, sees, seesNo, tab, tap, toggle } from './actions.js';
-import { takeOffline } from './homes.js';
-
-const LONG_NAME = 'Grandmother’s winter garden W2';
-
-function withZones(type, count) {
-  const equipment = createEquipment(type);
-  const zones = Array.from({ length: count }, (_, at) => ({
-    ...equipment.zones[at % equipment.zones.length],
-    index: at + 1,
-    ...(at === 6 && { name: LONG_NAME }),
-    ...(at === 7 && { name: 'W'.repeat(30) }),
-  }));
-  return setEquipment({ ...equipment, zones }, {});
-}
+import { LONG_NAME, takeOffline, withZones } from './homes.js';
 
 /** An account at its limits: 20 systems, of one zone and of eight, with the longest names. */
 async function crowdedAccount(server) {
