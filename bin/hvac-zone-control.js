@@ -61,9 +61,12 @@ program
 program
   .command('unit')
   .description('run a communication unit, with its secret in HVAC_UNIT_SECRET')
-  .requiredOption('--driver <name>', 'the kind of equipment: stand-in')
+  .requiredOption('--driver <name>', 'the kind of equipment: stand-in, airzone or advantage-air')
   .option('--relay <url>', 'the relay, such as mqtts://relay.example.com:8883')
   .option('--serial <serial>', 'the serial that "provision" printed')
+  .option('--controller <url>', 'the zone controller, such as http://192.168.1.40:3000')
+  .option('--system <id>', 'which of the controller’s systems, if not the first')
+  .option('--zones <list>', 'which of its zones, up to 8, such as 1-6,9,10')
   .option('--type <type>', 'what the stand-in simulates: ducted, floor or floor_gen2')
   .option('--check', 'read the equipment once and print it; needs no relay')
   .option('--json', 'with --check, print a report instead of a table')

@@ -21,6 +21,11 @@ export async function unit(options, command) {
   if (!options.check && !(options.relay && options.serial)) {
     command.error('Give --relay and --serial to run the unit, or --check to read the equipment');
   }
-  const driver = await createDriver(options.driver, options);
+  const driver = await createDriver(options.driver, {
+    ...options,
+    dataDir: process.env.HVAC_DATA_DIR || 'hvac-data',
+    // A check keeps standard output for what it found.
+    say: options.check ? console.error : console.log,
+  });
   await (options.check ? check : run)(driver, options);
 }
