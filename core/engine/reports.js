@@ -30,6 +30,8 @@ const isStale = (link, report) =>
 
 function changesIn(system, report) {
   return settingsIn(report).filter((setting) => {
+    // A valve that cannot be set opens and closes with demand, which is nobody's choice.
+    if (setting.field === 'valveOpen' && report.type !== 'floor_gen2') return false;
     const before = valueIn(system, setting);
     return before != null && before !== setting.value;
   });

@@ -92,3 +92,13 @@ test('one system cannot reach the zone of another that has the same index and na
   ours.setZone(2, { on: false });
   has(theirs.zone(2), { name: 'Kitchen', on: true });
 });
+
+test('a valve that only follows demand is nobody’s change', () => {
+  const home = simulatedHome('floor');
+  const before = home.lastActivity;
+  for (const valveOpen of [true, false]) {
+    quirkFirstZone(home, { valveOpen });
+    assert.equal(home.zone(1).valveOpen, valveOpen);
+  }
+  assert.deepEqual(home.lastActivity, before);
+});
