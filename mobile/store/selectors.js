@@ -65,8 +65,10 @@ export function selectConnection(state, systemId) {
   return connectionOf(system.faults, Date.parse(system.lastSeenAt), selectServerNow(state));
 }
 
+export const allowsControl = (connection) => connection === 'online' || connection === 'fault';
+
 export const selectCanControl = (state, systemId) =>
-  ['online', 'fault'].includes(selectConnection(state, systemId));
+  allowsControl(selectConnection(state, systemId));
 
 export const selectActiveAlarms = createSelector([selectConfirmedSystems], (systems) =>
   systems.flatMap((system) => system.alarms).sort(raisedLast),
