@@ -5,6 +5,8 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { sourcesIn, unlessFresh } from './freshness.js';
 import { MOBILE, expo } from './run.js';
 
+export const DIST = path.join(MOBILE, 'dist');
+
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 export async function compressFolder(folder) {
@@ -20,6 +22,18 @@ export async function compressFolder(folder) {
   );
 }
 
+/** Lets the browser fetch the fonts while it is still reading the script that asks for them. */
+async function preloadFonts(folder) {
+  const names = await readdir(folder, { recursive: true });
+  const links = names
+    .filter((name) => name.endsWith('.ttf'))
+    .map((name) => name.replaceAll(path.sep, '/'))
+    .map((name) => `<link rel="preload" as="font" href="/app/${name}" crossorigin />`);
+  const page = path.join(folder, 'index.html');
+  const html = await readFile(page, 'utf8');
+  await writeFile(page, html.replace('</head>', `${links.join('')}</head>`));
+}
+
 export function buildWebIfStale() {
   const files = ['package-lock.json', ...sourcesIn('core'), ...sourcesIn('mobile')];
   const facts = [process.env.EXPO_PUBLIC_API_URL];
@@ -27,6 +41,7 @@ export function buildWebIfStale() {
     // On the error stream, so that `npm pack` still prints only its tarball's name.
     console.error('Building the web app. This takes about a minute...');
     await expo(['export', '--platform', 'web'], { stdio: ['ignore', 'ignore', 'inherit'] });
-    await compressFolder(path.join(MOBILE, 'dist'));
+    await preloadFonts(DIST);
+    await compressFolder(DIST);
   });
 }

@@ -1,39 +1,44 @@
-import { systemIdOf } from '@hvac-zone-control/core';
+import { SECOND, systemIdOf } from '@hvac-zone-control/core';
 import { shallowEqual, useSelector } from 'react-redux';
 import {
-  selectCanControl,
+  allowsControl,
   selectConnection,
   selectServerNow,
   selectSystem,
   selectTempUnit,
-  selectZone,
 } from '../store/selectors';
 
 // A component names what it shows, so it is drawn again only when that changes, not at each report.
 
 function viewOf(state, systemId) {
-  const system = selectSystem(state, systemId);
-  return (
-    system && {
-      system,
-      connection: selectConnection(state, systemId),
-      canControl: selectCanControl(state, systemId),
-      now: selectServerNow(state),
-      unit: selectTempUnit(state),
-    }
-  );
+  const connection = selectConnection(state, systemId);
+  return {
+    system: selectSystem(state, systemId),
+    connection,
+    canControl: allowsControl(connection),
+    now: Math.ceil(selectServerNow(state) / SECOND) * SECOND,
+    unit: selectTempUnit(state),
+  };
+}
+
+// Most changes to the store concern another system, and need no new picking.
+function picking(systemId, pick) {
+  let last;
+  let picked;
+  return (state) => {
+    const view = viewOf(state, systemId);
+    if (!shallowEqual(view, last)) picked = view.system && pick(view);
+    last = view;
+    return picked;
+  };
 }
 
 /** `pick({system, connection, canControl, now, unit})`, or undefined if there is no such system. */
-export const useSystem = (systemId, pick) =>
-  useSelector((state) => {
-    const view = viewOf(state, systemId);
-    return view && pick(view);
-  }, shallowEqual);
+export const useSystem = (systemId, pick) => useSelector(picking(systemId, pick), shallowEqual);
 
 /** As `useSystem`, with the `zone` too. */
 export const useZone = (zoneId, pick) =>
-  useSelector((state) => {
-    const zone = selectZone(state, zoneId);
-    return zone && pick({ ...viewOf(state, systemIdOf(zoneId)), zone });
-  }, shallowEqual);
+  useSystem(systemIdOf(zoneId), (view) => {
+    const zone = view.system.zones.find(({ id }) => id === zoneId);
+    return zone && pick({ ...view, zone });
+  });

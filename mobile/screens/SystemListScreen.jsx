@@ -95,6 +95,7 @@ export function SystemListScreen({ navigation }) {
       {ids.length ? (
         <Grid
           ids={ids}
+          firstRows={FIT_ON_A_SCREEN + 1}
           columns={isTablet ? 3 : 1}
           renderItem={(systemId) => <SystemCard systemId={systemId} onOpen={open} />}
         />

@@ -1,4 +1,4 @@
-import { SECOND, connectionOf, systemIdOf } from '@hvac-zone-control/core';
+import { SECOND, connectionOf } from '@hvac-zone-control/core';
 import { createSelector } from '@reduxjs/toolkit';
 import { raisedLast } from '../helpers/alarmWords';
 
@@ -54,9 +54,6 @@ export const selectSystem = createSelector(
     return { ...withValues(system, values), zones };
   },
 );
-
-export const selectZone = (state, zoneId) =>
-  selectSystem(state, systemIdOf(zoneId))?.zones.find(({ id }) => id === zoneId);
 
 /** The unit's connection, or 'unknown' while it is the phone that cannot tell. */
 export function selectConnection(state, systemId) {

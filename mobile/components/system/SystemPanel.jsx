@@ -87,6 +87,7 @@ export function SystemPanel({ systemId, beside, chosenZoneId, onOpenZone }) {
         <Grid
           ids={zoneIds}
           columns={columns}
+          firstRows={2}
           renderItem={(zoneId) => (
             <ZoneCard zoneId={zoneId} chosen={zoneId === chosenZoneId} onOpen={onOpenZone} />
           )}

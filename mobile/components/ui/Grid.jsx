@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { space } from '../../theme';
 
-/** Cards in rows of equal height. `renderItem` gets each of `ids`. */
-export function Grid({ ids, columns, renderItem }) {
+/** Cards in rows of equal height, one for each of `ids`. The `firstRows` are painted first. */
+export function Grid({ ids, columns, firstRows, renderItem }) {
+  const shown = useAfterFirstPaint() ? ids : ids.slice(0, firstRows * columns);
   return (
     <View style={styles.grid}>
-      {ids.map((id) => (
+      {shown.map((id) => (
         <View key={id} style={[styles.cell, { width: `${Math.floor(1e4 / columns) / 100}%` }]}>
           {renderItem(id)}
         </View>

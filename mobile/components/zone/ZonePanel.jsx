@@ -1,7 +1,9 @@
 import { systemIdOf } from '@hvac-zone-control/core';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { useZone } from '../../hooks/useSystem';
+import { records } from '../../store/records';
 import { selectReadOnly } from '../../store/selectors';
 import { renameOutlet, renameZone } from '../../store/systemActions';
 import { AlarmBanner } from '../alarms/AlarmBanner';
@@ -42,7 +44,10 @@ function ZoneMenu({ zoneId, name }) {
 /** One zone: the whole screen on a phone, and with `beside`, a tablet's right half. */
 export function ZonePanel({ zoneId, beside }) {
   const navigation = useNavigation();
+  const painted = useAfterFirstPaint();
   const name = useZone(zoneId, ({ zone }) => zone.name);
+  // Fetched ahead, so that the schedule opens at once.
+  records.endpoints.schedule.useQuerySubscription(zoneId, { skip: !painted });
   if (name === undefined) return <Missing what="Zone" />;
   const systemId = systemIdOf(zoneId);
   const header = (
@@ -57,7 +62,7 @@ export function ZonePanel({ zoneId, beside }) {
       <AlarmBanner systemId={systemId} zoneId={zoneId} />
       <ZoneControls zoneId={zoneId} />
       <OutletsCard zoneId={zoneId} />
-      <HistoryCard zoneId={zoneId} />
+      {painted ? <HistoryCard zoneId={zoneId} /> : null}
     </Screen>
   );
 }
