@@ -50,17 +50,21 @@ browserTest('polling alone confirms a command and follows the wall', async (worl
   await settlesOn(toggle(page, 'Bedroom'), false);
 });
 
-browserTest('the app catches up by itself after the server restarts', async (world) => {
-  const { page, unit } = await homeOnPhone(world);
-  await sees(page, 'Online');
-  await world.server.stop();
-  await sees(page, 'The server is not answering');
-  assert.ok(await toggle(page, 'Bedroom').isDisabled());
-  unit.changeAtWall({ zones: [{ index: 3, on: true }] });
-  await world.server.start();
-  await settlesOn(toggle(page, 'Bedroom'), true);
-  await seesNo(page, 'The server is not answering');
-});
+browserTest(
+  'the app catches up by itself after the server is killed and restarted',
+  async (world) => {
+    const { page, unit } = await homeOnPhone(world);
+    await sees(page, 'Online');
+    await world.server.stop('SIGKILL');
+    await sees(page, 'The server is not answering');
+    assert.ok(await toggle(page, 'Bedroom').isDisabled());
+    unit.changeAtWall({ zones: [{ index: 3, on: true }] });
+    await world.server.start();
+    await settlesOn(toggle(page, 'Bedroom'), true);
+    await seesNo(page, 'The server is not answering');
+  },
+  { ownProcess: true },
+);
 
 browserTest('Undo after All off puts back switches and timers', async (world) => {
   const { page, unit } = await homeOnPhone(world, { zone: 3 });

@@ -11,9 +11,9 @@ after(() => browser.close());
  * A test with its own real `server`, and `phone(options)` to open the app against it. It fails if
  * the app logs an error or a warning on any of its phones.
  */
-export function browserTest(name, body) {
+export function browserTest(name, body, serverOptions) {
   test(name, async () => {
-    const server = await startTestServer();
+    const server = await startTestServer(serverOptions);
     const pages = [];
     async function phone({ url = server.url, ...options } = {}) {
       pages.push(await openPhone(browser, url, options));
