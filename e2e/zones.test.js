@@ -222,3 +222,27 @@ browserTest('a tablet shows the system and the chosen zone side by side', async 
   await tap(page, 'Back');
   await sees(page, 'Add system');
 });
+
+browserTest(
+  'switches, timers, Undo, presets and outlets all work in the demo',
+  async ({ phone }) => {
+    const page = await phone();
+    await tap(page, 'Try demo');
+    await open(page, 'Home');
+    await open(page, 'Guest room');
+    await tap(page, 'Run for 2 h');
+    await slide(slider(page, 'Outlet 1'), 70);
+    await settlesOn(slider(page, 'Outlet 1'), '70%');
+    await tap(page, 'Back');
+    await tap(page, 'All off');
+    await settlesOn(toggle(page, 'Guest room'), false);
+    await tap(page, 'Undo');
+    await settlesOn(toggle(page, 'Guest room'), true);
+    await sees(page, '2 h left');
+    await tap(page, 'Apply Night');
+    await settlesOn(toggle(page, 'Guest room'), false);
+    await button(page, 'Apply Night, matches now').waitFor();
+    await open(page, 'Activity');
+    await sees(page, 'Guest room: Outlet 1 70%');
+  },
+);

@@ -1,6 +1,5 @@
 import { SOURCE_NAMES, describeActivity, settingsIn } from '@hvac-zone-control/core';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { Missing } from '../components/system/Missing';
 import { Glyph } from '../components/ui/Glyph';
 import { Card, Fill, Row } from '../components/ui/layout';
@@ -52,15 +51,10 @@ function Entry({ entry }) {
 export function ActivityScreen({ route }) {
   const { systemId } = route.params;
   const query = useActivityInfiniteQuery(systemId);
-  const settings = useSelector(({ systems }) => {
-    const system = systems.byId[systemId];
-    return (
-      system &&
-      settingsIn(system)
-        .map(({ value }) => value)
-        .join()
-    );
-  });
+  // A change of setting, or a command of ours that has ended, means a new entry.
+  const settings = useSystem(systemId, ({ system }) =>
+    JSON.stringify([settingsIn(system), system.pending, system.zones.map((zone) => zone.pending)]),
+  );
   useRefetchOn(query, settings);
   if (settings === undefined) return <Missing what="System" />;
   return (

@@ -18,14 +18,19 @@ function positionNote({ positionPct, outputPct, adjustable, pending }, view) {
   return positionPct === 0 && !view.served ? 'shut for now' : `moving, at ${positionPct}%`;
 }
 
+function shareOf(system, zone) {
+  if (!system.power) return { share: 0, shareNote: 'Power is off' };
+  const share = airShares(system.zones)[zone.id];
+  return { share, shareNote: zone.on || zone.spill ? `About ${share}% of the air` : 'Zone is off' };
+}
+
 const outletsOf = ({ system, zone, canControl }) => ({
   name: zone.name,
   outlets: zone.outlets,
-  on: zone.on,
   spill: zone.spill,
   served: Boolean(zone.demand),
   stuck: system.faults.some((fault) => fault.code === 'E04' && fault.zone === zone.index),
-  share: airShares(system.zones)[zone.id],
+  ...shareOf(system, zone),
   live: canControl,
   disabled: !canControl || !system.power || !zone.reported,
 });
@@ -65,7 +70,7 @@ export function OutletsCard({ zoneId, named }) {
           </Words>
         </Fill>
         <Words kind="caption" tone="caption">
-          {view.on || view.spill ? `About ${view.share}% of the air` : 'Zone is off'}
+          {view.shareNote}
         </Words>
       </Row>
       {named ? <ShareBar share={view.share} /> : null}
