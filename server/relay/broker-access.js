@@ -9,16 +9,17 @@ const PATIENCE = 30 * SECOND;
 const HARMLESS = ['Role already exists', 'Client not found'];
 
 // A role for each unit, as Mosquitto 2.0 does not put the user's name into a role's topics.
+export const roleOf = (serial) => ({
+  rolename: serial,
+  acls: [
+    { acltype: 'publishClientSend', topic: reportTopic(serial), allow: true },
+    { acltype: 'subscribeLiteral', topic: commandTopic(serial), allow: true },
+    { acltype: 'publishClientReceive', topic: commandTopic(serial), allow: true },
+  ],
+});
+
 const commandsFor = ({ serial, secret }) => [
-  {
-    command: 'createRole',
-    rolename: serial,
-    acls: [
-      { acltype: 'publishClientSend', topic: reportTopic(serial), allow: true },
-      { acltype: 'subscribeLiteral', topic: commandTopic(serial), allow: true },
-      { acltype: 'publishClientReceive', topic: commandTopic(serial), allow: true },
-    ],
-  },
+  { command: 'createRole', ...roleOf(serial) },
   // Deleting also ends a connection that was made with the old secret.
   { command: 'deleteClient', username: serial },
   {
