@@ -21,8 +21,9 @@ async function openChannel() {
 }
 
 // Android 13 reports "denied" before it has ever asked, so only a final no counts as one.
-const permissionOf = ({ granted, canAskAgain }) => {
-  if (granted) return 'granted';
+// It also reports `granted` beside a denied `status` once the app's notifications are switched off.
+const permissionOf = ({ status, granted, canAskAgain }) => {
+  if (granted) return status === 'denied' ? 'denied' : 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 };
 
@@ -33,7 +34,7 @@ export const notifications = {
   async request() {
     // Android shows its question only once the app has a channel.
     await openChannel();
-    return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
+    return permissionOf(await Notifications.requestPermissionsAsync());
   },
 
   async show({ title, body, data }) {

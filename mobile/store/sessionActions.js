@@ -1,4 +1,5 @@
 import { createDemoClient } from '../api/demo/demoClient';
+import { createDemoWorld } from '../api/demo/demoWorld';
 import { phoneTimeZone } from '../services/timeZone';
 import { openConnection } from './connection';
 import { clockRestored } from './linkSlice';
@@ -62,7 +63,7 @@ export const changePreferences =
 export const startDemo =
   () =>
   async (dispatch, _getState, { services }) => {
-    const client = createDemoClient({ timeZone: phoneTimeZone() });
+    const client = createDemoClient(createDemoWorld(phoneTimeZone()));
     dispatch(connect('demo', null, client));
     await services.cache.demo.write(true);
   };

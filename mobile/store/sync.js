@@ -75,7 +75,10 @@ export function startSync({ client, network, dispatch, getState, onCommand, onNe
       onNews();
     },
     command: ({ command }) => onCommand(command),
-    removed: ({ systemId }) => dispatch(systemRemoved(systemId)),
+    removed({ systemId }) {
+      dispatch(systemRemoved(systemId));
+      onNews();
+    },
   };
 
   const socket = client.listen({

@@ -24,6 +24,7 @@ export function Sheet({ title, holds, closeLabel = 'Cancel', onClose, action, ch
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
