@@ -16,7 +16,7 @@ const SIGNED_OUT = {
 };
 
 /** What the phone runs now and then while the app is closed. */
-export async function checkInBackground() {
+async function checkInBackground() {
   const [session, preferences] = await Promise.all([vault.read(), cache.preferences.read()]);
   // With nothing that could be shown, alarms stay unannounced until the app is next opened.
   const audible = preferences?.alerts !== false && (await notifications.permission()) === 'granted';
