@@ -1,5 +1,5 @@
 import { SECOND } from '@hvac-zone-control/core';
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, prepareAutoBatched } from '@reduxjs/toolkit';
 
 // A delayed message makes the server's clock look slow, so the highest recent offset is the best.
 const OFFSET_LASTS = 30 * SECOND;
@@ -23,13 +23,17 @@ export const linkSlice = createSlice({
       state.phoneOnline = online;
       if (!online) state.server = 'connecting';
     },
-    serverHeard(state, { payload: { serverTime, phoneNow } }) {
-      state.phoneNow = state.heardAt = phoneNow;
-      if (!serverTime) return;
-      const offset = Date.parse(serverTime) - phoneNow;
-      if (offset > state.clockOffset || Math.abs(phoneNow - state.offsetAt) > OFFSET_LASTS) {
-        Object.assign(state, { clockOffset: offset, offsetAt: phoneNow });
-      }
+    // Comes with every event, so screens hear of it along with the event itself.
+    serverHeard: {
+      prepare: prepareAutoBatched(),
+      reducer(state, { payload: { serverTime, phoneNow } }) {
+        state.phoneNow = state.heardAt = phoneNow;
+        if (!serverTime) return;
+        const offset = Date.parse(serverTime) - phoneNow;
+        if (offset > state.clockOffset || Math.abs(phoneNow - state.offsetAt) > OFFSET_LASTS) {
+          Object.assign(state, { clockOffset: offset, offsetAt: phoneNow });
+        }
+      },
     },
     /** `connecting` until the systems are known to be current, then `up`; or `away`. */
     serverStatusChanged(state, { payload }) {

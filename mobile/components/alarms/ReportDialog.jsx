@@ -5,7 +5,7 @@ import { shareSheet } from '../../services/share';
 import { useActivityInfiniteQuery, useHistoryQuery } from '../../store/records';
 import { selectTempUnit } from '../../store/selectors';
 import { MainButton } from '../ui/buttons';
-import { Sheet } from '../ui/dialogs';
+import { Sheet } from '../ui/Sheet';
 import { Loading } from '../ui/states';
 import { Words } from '../ui/Words';
 

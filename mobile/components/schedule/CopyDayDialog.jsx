@@ -1,7 +1,7 @@
 import { array, object } from 'yup';
 import { WEEKDAYS } from '../../helpers/timeWords';
 import { Chip } from '../ui/buttons';
-import { FormDialog } from '../ui/dialogs';
+import { FormDialog } from '../ui/formDialogs';
 import { Problem, errorOf } from '../ui/Field';
 import { Row } from '../ui/layout';
 import { Words } from '../ui/Words';

@@ -1,6 +1,6 @@
 import { readTypedTarget, slotFormSchema, temperatureDigits } from '@hvac-zone-control/core';
 import { View } from 'react-native';
-import { FormDialog } from '../ui/dialogs';
+import { FormDialog } from '../ui/formDialogs';
 import { Field, Problem, errorOf } from '../ui/Field';
 import { Fill, Row } from '../ui/layout';
 import { Words } from '../ui/Words';

@@ -3,7 +3,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useSystem } from '../../hooks/useSystem';
 import { selectIsDemo } from '../../store/selectors';
 import { editSystem, removeSystem } from '../../store/systemActions';
-import { ActionSheet, ConfirmDialog, FormDialog } from '../ui/dialogs';
+import { ActionSheet } from '../ui/ActionSheet';
+import { ConfirmDialog, FormDialog } from '../ui/formDialogs';
 import { Field } from '../ui/Field';
 
 export function SystemSettings({ systemId, onClose }) {

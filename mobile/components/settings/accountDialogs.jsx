@@ -2,7 +2,7 @@ import { passwordChangeSchema } from '@hvac-zone-control/core';
 import { useDispatch } from 'react-redux';
 import { messageShown } from '../../store/messagesSlice';
 import { changePassword, deleteAccount, signOut } from '../../store/sessionActions';
-import { ConfirmDialog, FormDialog } from '../ui/dialogs';
+import { ConfirmDialog, FormDialog } from '../ui/formDialogs';
 import { Field } from '../ui/Field';
 
 const SECRET = { secureTextEntry: true, autoCapitalize: 'none' };

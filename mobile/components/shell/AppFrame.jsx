@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
@@ -8,14 +8,17 @@ import { DemoBanner } from './DemoBanner';
 import { FootMessage } from './FootMessage';
 import { OfflineBanner } from './OfflineBanner';
 
-/** What surrounds every screen: the safe area, the banners and the message at the foot. */
+/** What surrounds every screen: the safe area, room for the keyboard, banners and the foot message. */
 export function AppFrame({ children }) {
   const { dark, palette } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
   const mode = useSelector((state) => state.session.mode);
   const isDemo = mode === 'demo';
   return (
-    <View style={[styles.fill, { backgroundColor: palette.background }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: palette.background }]}
+    >
       <StatusBar style={dark && !isDemo ? 'light' : 'dark'} />
       <View
         style={{ paddingTop: top, backgroundColor: isDemo ? palette.accentFill : palette.clear }}
@@ -28,7 +31,7 @@ export function AppFrame({ children }) {
         </View>
       </View>
       <FootMessage />
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

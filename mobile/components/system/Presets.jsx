@@ -6,7 +6,8 @@ import { applyPreset } from '../../store/controlActions';
 import { selectReadOnly } from '../../store/selectors';
 import { deletePreset, editPreset, savePreset } from '../../store/systemActions';
 import { Chip } from '../ui/buttons';
-import { ActionSheet, ConfirmDialog, NameDialog } from '../ui/dialogs';
+import { ActionSheet } from '../ui/ActionSheet';
+import { ConfirmDialog, NameDialog } from '../ui/formDialogs';
 import { Row } from '../ui/layout';
 
 const WHAT_IT_KEEPS = 'switches, targets and outlets';

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectReadOnly } from '../../store/selectors';
 import { editSystem } from '../../store/systemActions';
-import { MenuButton, NameDialog } from '../ui/dialogs';
+import { MenuButton } from '../ui/ActionSheet';
+import { NameDialog } from '../ui/formDialogs';
 
 export function SystemMenu({ systemId, name }) {
   const dispatch = useDispatch();

@@ -62,7 +62,7 @@ export function SystemPanel({ systemId, beside, chosenZoneId, onOpenZone }) {
   );
   const open = (screen) => () => navigation.navigate(screen, { systemId });
   return (
-    <ScrollView>
+    <ScrollView keyboardShouldPersistTaps="handled">
       <Dusk style={[styles.sky, beside && styles.framed]}>
         <TopBar title={view.name} tone="onSky">
           <SystemMenu systemId={systemId} name={view.name} />

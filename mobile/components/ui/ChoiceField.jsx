@@ -1,10 +1,11 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { usePalette } from '../../hooks/usePalette';
 import { opacity, size } from '../../theme';
 import { MainButton } from './buttons';
-import { Sheet } from './dialogs';
+import { Sheet } from './Sheet';
 import { Glyph } from './Glyph';
 import { Row } from './layout';
 import { Spinner } from './Spinner';
@@ -58,6 +59,8 @@ function WheelChoice({ label, choices, value, disabled, onChange, children }) {
 // Elsewhere the picker opens its own list, and lies unseen over our words to take the tap.
 function ListChoice({ label, choices, value, disabled, onChange, children }) {
   const palette = usePalette();
+  // On the web the picker loads all of react-native-web, which the screen need not wait for.
+  const painted = useAfterFirstPaint();
   const [focused, setFocused] = useState(false);
   const listed = choices.some((choice) => choice.value === value);
   return (
@@ -68,18 +71,20 @@ function ListChoice({ label, choices, value, disabled, onChange, children }) {
       >
         {children}
       </View>
-      <Picker
-        accessibilityLabel={label}
-        prompt={label}
-        enabled={!disabled}
-        selectedValue={listed ? value : ''}
-        onValueChange={(chosen) => chosen && chosen !== value && onChange(chosen)}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
-        style={styles.unseen}
-      >
-        {itemsOf(listed ? choices : [{ value: '', label: '–' }, ...choices])}
-      </Picker>
+      {painted ? (
+        <Picker
+          accessibilityLabel={label}
+          prompt={label}
+          enabled={!disabled}
+          selectedValue={listed ? value : ''}
+          onValueChange={(chosen) => chosen && chosen !== value && onChange(chosen)}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={styles.unseen}
+        >
+          {itemsOf(listed ? choices : [{ value: '', label: '–' }, ...choices])}
+        </Picker>
+      ) : null}
     </View>
   );
 }

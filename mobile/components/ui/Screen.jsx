@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { size, space } from '../../theme';
 import { IconButton } from './buttons';
 import { Fill, Row } from './layout';
@@ -45,12 +44,11 @@ export function TopBar({ title, tone, back = true, children }) {
   );
 }
 
-/** A scrolling column, clear of the keyboard, between a fixed `header` and a pinned `footer`. */
+/** A scrolling column between a fixed `header` and a pinned `footer`. */
 export function Screen({ header, footer, wide, children }) {
   const column = [columnStyle, wide && styles.wide];
-  const { top } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.screen}>
+    <View style={styles.screen}>
       {header ? <View style={column}>{header}</View> : null}
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -59,7 +57,7 @@ export function Screen({ header, footer, wide, children }) {
         {children}
       </ScrollView>
       {footer ? <View style={[columnStyle, styles.footer]}>{footer}</View> : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, Platform, Share } from 'react-native';
+import { Dimensions, Modal, Platform, Share } from 'react-native';
 import { vault } from '../../services/vault';
 import { labelled, openApp, tap, type, wait } from '../support/app';
 import { DENIED, device, emit } from '../support/device';
@@ -146,4 +146,23 @@ test('the demo raises a fault with no call, and forgets it on exit', async () =>
   await tap('Exit', 'Try demo');
   expect(labelled(/^Home, Online/)).toBeOnTheScreen();
   expect(server.calls).toEqual([]);
+});
+
+test('a screen reader moves the target', async () => {
+  await open(HOME, KITCHEN);
+  fireEvent(labelled('Target'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+  await wait();
+  expect(unit().zones[1].targetC).toBe(20.5);
+});
+
+test('a menu and the dialog that it opens share one modal', async () => {
+  await open(HOME, 'System menu');
+  const modal = screen.UNSAFE_getByType(Modal);
+  await tap('Rename');
+  expect(screen.UNSAFE_getByType(Modal)).toBe(modal);
+  type('Name', ' Villa ');
+  await tap('Save');
+  expect(server.home.state().name).toBe('Villa');
 });

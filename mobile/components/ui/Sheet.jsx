@@ -1,0 +1,77 @@
+import { createContext, useContext } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog, ThemeProvider, useTheme } from 'react-native-paper';
+import { radius, space } from '../../theme';
+import { TextButton } from './buttons';
+import { Row } from './layout';
+import { Words } from './Words';
+
+const InOverlay = createContext(false);
+
+/**
+ * Keeps the keyboard's focus inside, and takes Escape and Android's back button. Dialogs that follow
+ * each other share one, as an iPhone cannot present a Modal while it is dismissing another.
+ */
+export function Overlay({ label, onClose, children }) {
+  if (useContext(InOverlay)) return children;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={styles.fill}>
+          <InOverlay value>{children}</InOverlay>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+/** A Paper dialog, shown while it is mounted. With `holds`, a stray tap outside does not close it. */
+export function Sheet({ title, holds, closeLabel = 'Cancel', onClose, action, children }) {
+  const theme = useTheme();
+  // A field's label is drawn on the theme's background, which here is the dialog's own.
+  const inner = { ...theme, colors: { ...theme.colors, background: theme.palette.card } };
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Dialog visible dismissable={!holds} onDismiss={onClose} style={styles.dialog}>
+        <Words kind="heading" role="heading" style={styles.title}>
+          {title}
+        </Words>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ThemeProvider theme={inner}>{children}</ThemeProvider>
+        </ScrollView>
+        <Row wrap style={styles.actions}>
+          <TextButton onPress={onClose}>{closeLabel}</TextButton>
+          {action}
+        </Row>
+      </Dialog>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  dialog: {
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: 440,
+    maxHeight: '90%',
+    marginHorizontal: 0,
+    borderRadius: radius.card,
+  },
+  title: { paddingHorizontal: 20, paddingTop: 0 },
+  content: { gap: space.gap, paddingHorizontal: 20, paddingVertical: space.gap },
+  actions: {
+    justifyContent: 'flex-end',
+    columnGap: space.padding,
+    paddingHorizontal: 20,
+    paddingTop: 4,
+    paddingBottom: space.padding,
+  },
+});

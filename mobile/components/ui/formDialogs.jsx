@@ -1,0 +1,61 @@
+import { nameSchema, record } from '@hvac-zone-control/core';
+import { useForm } from '../../hooks/useForm';
+import { MainButton } from './buttons';
+import { Field, Problem } from './Field';
+import { Sheet } from './Sheet';
+import { Words } from './Words';
+
+/** A form in a dialog that closes once `onSubmit` has worked. `children` is a function of the form. */
+export function FormDialog({
+  title,
+  submitLabel = 'Save',
+  onSubmit,
+  onClose,
+  children,
+  ...options
+}) {
+  const form = useForm({
+    ...options,
+    async onSubmit(values) {
+      await onSubmit(values);
+      onClose();
+    },
+  });
+  const submit = (
+    <MainButton small busy={form.isSubmitting} onPress={form.submitForm}>
+      {submitLabel}
+    </MainButton>
+  );
+  return (
+    <Sheet title={title} holds={form.dirty} onClose={onClose} action={submit}>
+      {children(form)}
+      <Problem>{form.status}</Problem>
+    </Sheet>
+  );
+}
+
+const NO_FIELDS = record({});
+
+export function ConfirmDialog({ text, ...dialog }) {
+  return (
+    <FormDialog schema={NO_FIELDS} initialValues={{}} {...dialog}>
+      {() => <Words>{text}</Words>}
+    </FormDialog>
+  );
+}
+
+export function NameDialog({ name = '', hint, onSave, ...dialog }) {
+  return (
+    <FormDialog
+      schema={nameSchema}
+      initialValues={{ name }}
+      fieldOfCode={{ invalid: 'name', name_taken: 'name' }}
+      onSubmit={(values) => onSave(values.name)}
+      {...dialog}
+    >
+      {(form) => (
+        <Field form={form} name="name" label="Name" hint={hint} autoFocus selectTextOnFocus />
+      )}
+    </FormDialog>
+  );
+}
