@@ -83,3 +83,11 @@ export async function addSlot(page, start, end, target) {
 
 export const notifications = (page) =>
   page.evaluate(() => window.shownNotifications.map(({ title }) => title));
+
+/** Clears the alarm notices away. Each also goes by itself, so a tap may find it gone. */
+export const dismissNotices = (page) =>
+  until(async () => {
+    if ((await button(page, 'Dismiss').count()) === 0) return true;
+    await button(page, 'Dismiss').click({ timeout: 1000 });
+    return false;
+  });

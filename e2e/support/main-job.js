@@ -9,7 +9,6 @@ import {
   slide,
   slider,
   tab,
-  tap,
   toggle,
 } from './actions.js';
 import { openPhone } from './browser.js';
@@ -47,7 +46,7 @@ export async function doMainJob(browser, startTry) {
     await slide(slider(page, 'Outlet 1'), 90);
     await settlesOn(slider(page, 'Outlet 1'), '90%');
     cli.type('fault 1 E03');
-    await tap(page, 'Dismiss');
+    await sees(page, 'Indoor unit not responding (E03)');
     await seesTheAlarm(page);
 
     assert.equal(await cli.stop('SIGINT'), 0);

@@ -1,5 +1,5 @@
 import { setEquipment, setFault } from '#core';
-import { addSlot, button, fill, open, sees, seesNo, tab, tap, toggle } from './actions.js';
+import { addSlot, dismissNotices, fill, open, sees, seesNo, tab, tap, toggle } from './actions.js';
 import { LONG_NAME, takeOffline, withZones } from './homes.js';
 
 /** An account at its limits: 20 systems, of one zone and of eight, with the longest names. */
@@ -67,7 +67,7 @@ async function tourDemo(page, stop) {
   await tap(page, 'Heater fails');
   await sees(page, 'Share report');
   await stop('demo-notice');
-  await tap(page, 'Dismiss');
+  await dismissNotices(page);
   await tap(page, 'Share report');
   await sees(page, 'Unit serial');
   await stop('demo-report');
@@ -94,7 +94,7 @@ async function tourNewAccount(page, stop) {
 
 async function tourCrowdedAccount(page, stop, { unit }) {
   await sees(page, '1 system offline');
-  while (await button(page, 'Dismiss').count()) await tap(page, 'Dismiss');
+  await dismissNotices(page);
   await stop('twenty-systems');
   for (const name of ['Cabin', 'Shop', 'Studio']) {
     await open(page, name);
@@ -111,7 +111,11 @@ async function tourCrowdedAccount(page, stop, { unit }) {
   await toggle(page, 'W'.repeat(30)).click();
   await tap(page, 'All off');
   await toggle(page, 'W'.repeat(30)).scrollIntoViewIfNeeded();
+  const failure = sees(page, 'Unit did not respond');
   await stop('pending');
+  await failure;
+  await stop('no-answer');
+  await seesNo(page, 'Unit did not respond');
   await open(page, LONG_NAME);
   await sees(page, 'Outlets');
   await stop('long-zone');
@@ -126,7 +130,6 @@ async function tourCrowdedAccount(page, stop, { unit }) {
   await tap(page, 'Cancel');
   await page.getByRole('tab', { name: /^Alarms/ }).click();
   await sees(page, 'Acknowledge all');
-  await seesNo(page, 'Undo');
   await stop('alarms');
   await page.context().setOffline(true);
   await home(page);

@@ -4,8 +4,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { undo } from '../../store/controlActions';
 import { messageDismissed } from '../../store/messagesSlice';
 import { radius, size, space } from '../../theme';
+import { Glyph } from '../ui/Glyph';
 
 const SHOWN_FOR = 8000;
+
+const CloseIcon = () => <Glyph name="close" />;
 
 export function FootMessage() {
   const dispatch = useDispatch();
@@ -19,6 +22,7 @@ export function FootMessage() {
       duration={SHOWN_FOR}
       onDismiss={dismiss}
       onIconPress={message.undo ? undefined : dismiss}
+      icon={CloseIcon}
       iconAccessibilityLabel="Dismiss message"
       action={
         message.undo && {
