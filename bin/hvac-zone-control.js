@@ -87,6 +87,9 @@ program
   .description('copy the database to a new file, also while the server runs')
   .action(from('operator', 'backup'));
 
+// A full disk or a closed pipe costs the line, never the process that runs the heating.
+for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
+
 try {
   await program.parseAsync();
 } catch (error) {

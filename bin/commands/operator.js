@@ -6,18 +6,24 @@ const UNITS_AT_ONCE = 200;
 
 const settings = () => readSettings(process.env);
 
+// A secret is shown only once, so failing to print it must not pass for success.
+const printSecret = (line) =>
+  new Promise((resolve, reject) => {
+    process.stdout.write(`${line}\n`, (error) => (error ? reject(error) : resolve()));
+  });
+
 export async function provision({ count, serial }, command) {
   if (serial !== undefined && count > 1)
     command.error('--serial names one unit: leave out --count');
   for (let left = count; left > 0; left -= UNITS_AT_ONCE) {
     const step = { count: Math.min(left, UNITS_AT_ONCE), serial };
     for (const unit of await operator.provision(settings(), step))
-      console.log(JSON.stringify(unit));
+      await printSecret(JSON.stringify(unit));
   }
 }
 
 export async function resetPassword(email) {
-  console.log(await operator.resetPassword(settings(), email));
+  await printSecret(await operator.resetPassword(settings(), email));
 }
 
 export async function unlink(serial) {

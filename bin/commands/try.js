@@ -46,7 +46,7 @@ export async function tryOut() {
   const server = await startServer(settings, { logDestination: process.stderr });
   const closers = [server.stop];
   try {
-    const fleet = loadFleet(settings.dataDir, newUnitCredentials);
+    const fleet = loadFleet(settings.dataDir, newUnitCredentials, console.error);
     await registerUnits(server.parts, fleet.members);
     // The embedded relay is this very process, reached by an address that its certificate lacks.
     const tls = { rejectUnauthorized: Boolean(settings.brokerUrl) };
