@@ -52,6 +52,8 @@ export function mosquittoRelay({ settings, health }) {
       await subscribe().catch((error) => {
         throw setupProblem(`The broker does not let this server subscribe: ${error.message}`);
       });
+      // The units stayed on the broker while no server listened, so they will not report unasked.
+      onGap();
       return withoutCredentials(settings.brokerUrl);
     },
     send: (serial, payload) => publish(commandTopic(serial), payload),
