@@ -1,36 +1,14 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import fc from 'fast-check';
 import { commandTopic, reportTopic } from '#core';
-import { ROUTES } from '../../server/http/routes/index.js';
 import { onBothBackends } from '../support/backends.js';
-import { assertRefused, createClient, openSocket, signIn } from '../support/client.js';
-import { runCli } from '../support/processes.js';
+import { assertRefused, openSocket, signIn } from '../support/client.js';
 import { connectAs } from '../support/raw-unit.js';
-import { until } from '../support/wait.js';
+import { add, fullHome, post, times } from './support/calls.js';
 
 const OPEN = ['/', '/app', '/app/*', '/health', '/auth/register', '/auth/login', '/live'];
 
-/** A home with one of everything, and `fill`, which puts its ids into a route's address. */
-async function fullHome(server) {
-  const home = await server.home({ raw: true, autoAnswer: true });
-  const { owner, unit, system } = home;
-  await unit.report({ faults: [{ code: 'E03' }] });
-  const ids = {
-    systemId: system.id,
-    zoneId: system.zones[0].id,
-    outletId: system.zones[0].outlets[0].id,
-    alarmId: (await owner.stateWhen(system, (state) => state.activeAlarms)).alarms[0].id,
-    commandId: (await owner.command(system, 'power', { power: true })).id,
-    presetId: (await owner.post(`/systems/${system.id}/presets`, { name: 'Day' })).presets[0].id,
-  };
-  return {
-    ...home,
-    fill: (url) => url.replace(/:(\w+)/g, (_, name) => ids[name] ?? assert.fail(name)),
-  };
-}
-
-onBothBackends('Access', {}, (context) => {
+onBothBackends('Access', { env: { HVAC_LOG_LEVEL: 'debug' } }, (context) => {
   it('refuses every route and the socket to all but the owner', async () => {
     const { server } = context;
     const { owner, fill } = await fullHome(server);
@@ -56,20 +34,6 @@ onBothBackends('Access', {}, (context) => {
     }
   });
 
-  it('ends other sessions with a new password, and frees the unit with the account', async () => {
-    const { server } = context;
-    const { owner, unit } = await server.home();
-    const [own, other] = [await owner.live(), await (await signIn(server.url, owner)).live()];
-    const change = { password: 'not it', newPassword: 'another password' };
-    assertRefused(await owner.call('POST', '/auth/password', change), 403, 'wrong_password');
-    await owner.post('/auth/password', { ...change, password: owner.password });
-    assert.equal(await other.closed, 4401);
-    assert.equal((await owner.patch('/me', { tempUnit: 'F', pushToken: 'abc' })).pushToken, 'abc');
-    await owner.delete('/account');
-    assert.equal(await own.closed, 4401);
-    assert.equal((await (await server.signUp()).pair(unit)).serial, unit.serial);
-  });
-
   it('keeps a unit to its own topics, and on the relay', async () => {
     const { server } = context;
     const { owner, unit, system } = await server.home({ raw: true, autoAnswer: true });
@@ -89,89 +53,42 @@ onBothBackends('Access', {}, (context) => {
     assert.deepEqual(await owner.get(`/systems/${system.id}/alarms`), []);
   });
 
-  it('neither stores nor logs a secret', async () => {
+  it('finds no zone or outlet of another home in a command', async () => {
+    const [{ owner, system }, other] = await times(2, () => context.server.home());
+    const [theirs] = other.system.zones;
+    const outlets = [{ outletId: theirs.outlets[0].id, outputPct: 0 }];
+    for (const change of [
+      { zoneId: theirs.id, on: false },
+      { zoneId: system.zones[0].id, outlets },
+    ]) {
+      assertRefused(await post(owner, system, 'zones', { zones: [change] }), 404, 'not_found');
+    }
+  });
+
+  it('neither stores, logs nor repeats a secret', async () => {
     const { server } = context;
-    const { owner, unit } = await server.home();
-    let seen = server.log();
+    const { owner, unit, system } = await server.home();
+    const live = await owner.live();
+    const { email, password, token } = owner;
+    const answers = [
+      await owner.call('POST', '/auth/login', `{"password":"${password}`),
+      await owner.call('POST', '/auth/login', { email, password: [password] }),
+      await owner.call('POST', '/auth/register', { email, password }),
+      await owner.call('GET', `/nowhere/${token}?token=${token}`),
+      await add(owner, unit),
+      await add(owner, { ...unit, pairingCode: [unit.pairingCode] }),
+      await owner.call('GET', '/me'),
+      await owner.call('GET', '/systems'),
+    ];
+    await assert.rejects(connectAs(server.relayUrl, { serial: unit.secret, secret: unit.secret }));
+    await owner.command(system, 'power', { power: false });
+    let seen = server.log() + JSON.stringify([answers, live.events]);
+    assert.doesNotMatch(seen, /argon2|Hash|test-password/);
     for (const table of ['users', 'sessions', 'units', 'systems', 'attempts']) {
       seen += JSON.stringify(await server.parts.db.all(`SELECT * FROM ${table}`));
     }
     assert.ok(seen.includes(unit.serial));
-    for (const secret of [owner.password, owner.token, unit.secret, `"${unit.pairingCode}"`]) {
-      assert.ok(!seen.includes(secret));
-    }
-  });
-
-  it('obeys the operator’s tools while serving', async () => {
-    const { server } = context;
-    const { owner, unit, system } = await server.home({ raw: true });
-    const live = await owner.live();
-    const fresh = JSON.parse(
-      (await runCli(['provision', '--serial', unit.serial], server.env)).stdout,
-    );
-    await until(() => !unit.client.connected);
-    await server.standIn({ credentials: fresh });
-    assert.equal((await owner.state(system)).serial, fresh.serial);
-    await runCli(['unlink', unit.serial.toLowerCase()], server.env);
-    assert.equal((await live.next('removed')).systemId, system.id);
-    const { stdout } = await runCli(['reset-password', owner.email], server.env);
-    assert.equal(await live.closed, 4401);
-    const back = await signIn(server.url, { email: owner.email, password: stdout.trim() });
-    assert.deepEqual(await back.get('/systems'), []);
-  });
-
-  it('answers malformed requests and reports without failing', async () => {
-    const { server } = context;
-    const { owner, unit, system, fill } = await fullHome(server);
-    const text = fc.string({ unit: 'binary' });
-    const junk = fc.oneof(
-      fc.jsonValue({ maxDepth: 2 }),
-      text,
-      fc.constantFrom('zones', '\0', 'a/b'),
-    );
-    const routes = ROUTES.filter(
-      ({ method, url }) => method !== 'DELETE' && url !== '/auth/logout',
-    );
-    const request = fc.asyncProperty(
-      fc.constantFrom(...routes),
-      junk,
-      junk,
-      text,
-      async (route, a, b, word) => {
-        const keys = Object.keys(route.body?.fields ?? {});
-        const body = keys.length
-          ? Object.fromEntries(keys.map((key, at) => [key, at % 2 ? a : b]))
-          : a;
-        const query = new URLSearchParams({ before: word, zoneId: word });
-        const answer = await owner.call(
-          route.method,
-          `${fill(route.url)}?${query}`,
-          route.method === 'GET' ? undefined : body,
-        );
-        assert.ok(answer.status < 500);
-      },
-    );
-    await fc.assert(request, { seed: 7, numRuns: 400 });
-    for (const path of [
-      '/systems/%00/state',
-      '/systems/%zz/state',
-      `/systems/${'a'.repeat(300)}/state`,
-      '/app/%00.js',
-    ]) {
-      assert.match(
-        String((await createClient(server.url, owner.token).call('GET', path)).status),
-        /^40[04]$/,
-      );
-    }
-    const keys = fc.constantFrom(...Object.keys(unit.nextReport()));
-    for (const [key, value] of fc.sample(fc.tuple(keys, junk), { seed: 7, numRuns: 200 })) {
-      server.clock.skip(25);
-      await unit.report({ [key]: value });
-    }
-    await unit.publish('not JSON');
-    await until(
-      async () => (await owner.command(system, 'power', { power: false })).status === 'confirmed',
-    );
-    assert.doesNotMatch(server.log(), /"level":"error"/);
+    for (const secret of [password, token, unit.secret]) assert.ok(!seen.includes(secret));
+    assert.doesNotMatch(seen, new RegExp(`\\b${unit.pairingCode}\\b`));
   });
 });

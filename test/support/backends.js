@@ -18,7 +18,7 @@ const BINS = [
 ];
 const LIBS = ['/usr/lib', '/usr/local/lib', '/opt/homebrew/lib', ...inside('/usr/lib')];
 
-const program = (name) => find(name, BINS);
+export const program = (name) => find(name, BINS);
 const PLUGIN = find('mosquitto_dynamic_security.so', LIBS);
 const INSTALLED = PLUGIN && ['initdb', 'postgres', 'mosquitto', 'mosquitto_ctrl'].every(program);
 
@@ -65,11 +65,15 @@ export async function startPostgres() {
   return { ...service, url: `postgres://hvac@127.0.0.1:${port}/postgres` };
 }
 
-/** Set up as docs/operating.md says. */
-export async function startMosquitto() {
+/** Set up as docs/operating.md says; with a certificate's `{cert, key}`, over TLS. */
+export async function startMosquitto(tls) {
   const { dir, port, run, daemon } = await createService();
   const settings = [
     `listener ${port} 127.0.0.1`,
+    ...Object.entries(tls ?? {}).map(([kind, file]) => {
+      writeFileSync(join(dir, kind), readFileSync(file), { mode: 0o644 });
+      return `${kind}file ${join(dir, kind)}`;
+    }),
     `plugin ${PLUGIN}`,
     `plugin_opt_config_file ${join(dir, 'access.json')}`,
     'set_tcp_nodelay true',
@@ -87,7 +91,7 @@ export async function startMosquitto() {
   }
   writeFileSync(accessFile, JSON.stringify(access));
   const service = await daemon('mosquitto', ['-c', 'mosquitto.conf'], /running/);
-  return { ...service, url: `mqtt://hvac:test-password@127.0.0.1:${port}` };
+  return { ...service, url: `mqtt${tls ? 's' : ''}://hvac:test-password@127.0.0.1:${port}` };
 }
 
 function suite(title, shared, options, define) {

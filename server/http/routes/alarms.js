@@ -1,4 +1,4 @@
-import { exactText, found, isActive, newestFirst, record } from '#core';
+import { PAGE_SIZE, exactText, found, isActive, newestFirst, record } from '#core';
 import { alarmById, clearedAlarms } from '../../storage/records.js';
 import { alarmOf } from '../../systems/views.js';
 import { isId } from '../access.js';
@@ -24,7 +24,7 @@ export const ALARM_ROUTES = [
   {
     method: 'GET',
     url: '/systems/:systemId/alarms',
-    summary: 'Every active alarm, then 50 of history; with `before`, the 50 older than that alarm',
+    summary: `Every active alarm, then ${PAGE_SIZE} of history; with \`before\`, the ${PAGE_SIZE} older than that alarm`,
     query: record({ before: exactText('before') }),
     answer: ['Alarm'],
     async handle({ db, systems }, { session, place, query: { before } }) {

@@ -1,27 +1,11 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { DAY, HOUR, MINUTE, SECOND } from '#core';
-import { pruneStep } from '../../server/storage/prune.js';
 import { onBothBackends } from '../support/backends.js';
 import { assertRefused } from '../support/client.js';
 import { until } from '../support/wait.js';
 
-onBothBackends('Running a home', {}, (context) => {
-  it('sends the state before the confirmation, and logs the change', async () => {
-    const { owner, system } = await context.server.home();
-    const live = await owner.live();
-    const sent = await owner.send(system, 'zones', {
-      zones: [{ zoneId: system.zones[2].id, on: true }],
-    });
-    const { state } = await live.next('state', (event) => event.state.zones[2].on);
-    const { command } = await live.next('command');
-    assert.deepEqual([command.status, command.revision], ['confirmed', state.revision]);
-    assert.deepEqual(await owner.outcome(sent), command);
-    const [entry] = await owner.get(`/systems/${system.id}/activity`);
-    assert.equal(entry.source, 'app');
-    assert.deepEqual(await owner.get(`/systems/${system.id}/activity?before=${entry.id}`), []);
-  });
-
+onBothBackends('Across a restart', {}, (context) => {
   it('keeps names, presets and schedules, and refuses a stale schedule', async () => {
     const { owner, system } = await context.server.home({ timeZone: 'america/new york' });
     const [zone] = system.zones;
@@ -46,32 +30,24 @@ onBothBackends('Running a home', {}, (context) => {
     assert.deepEqual((await owner.delete(preset)).presets, []);
   });
 
-  it('raises, acknowledges and clears an alarm', async () => {
-    const { owner, unit, system } = await context.server.home();
-    const live = await owner.live();
-    unit.raiseFault('E03');
-    const { alarm } = await live.next('alarm');
-    assert.equal((await owner.state(system)).connection, 'fault');
-    assert.equal((await owner.post(`/alarms/${alarm.id}/ack`)).acknowledged, true);
-    unit.clearFault('E03');
-    await live.next('alarm', (event) => event.alarm.clearedAt);
-    const history = await owner.get(`/systems/${system.id}/alarms`);
-    assert.deepEqual(
-      history.map(({ id }) => id),
-      [alarm.id],
-    );
-    assert.deepEqual(await owner.get(`/systems/${system.id}/alarms?before=${alarm.id}`), []);
-  });
-
-  it('fails an unanswered command across a restart, and sends it only once', async () => {
+  it('never sends a command again, nor one that the unit missed', async () => {
     const { server } = context;
-    const { owner, unit, system } = await server.home({ raw: true });
-    const sent = await owner.send(system, 'power', { power: false });
-    await unit.nextCommand();
+    const { owner, unit, system } = await server.home();
+    const arrived = [];
+    unit.link.on('command', (payload) => arrived.push(JSON.parse(payload).set.mode));
+    unit.ignoreCommands();
+    const unanswered = await owner.send(system, 'mode', { mode: 'cool' });
+    await until(() => arrived.includes('cool'));
+    await unit.unplug();
+    const missed = await owner.send(system, 'mode', { mode: 'dry' });
     await server.restart();
+    unit.plug();
+    await unit.connected();
+    await owner.command(system, 'mode', { mode: 'fan' });
     server.clock.skip(11 * SECOND);
-    assert.equal((await owner.outcome(sent)).reason, 'Unit did not respond');
-    assert.equal(unit.commands.length, 1);
+    for (const sent of [unanswered, missed])
+      assert.equal((await owner.outcome(sent)).reason, 'Unit did not respond');
+    assert.deepEqual(arrived.filter(Boolean), ['cool', 'fan']);
   });
 
   it('ends a timer and starts a slot that fell due while it was stopped', async () => {
@@ -122,23 +98,5 @@ onBothBackends('Running a home', {}, (context) => {
     );
     const points = await owner.get(`/systems/${system.id}/history?zoneId=${system.zones[0].id}`);
     assert.ok(points.some(({ ambientC }) => ambientC === 3));
-  });
-
-  it('deletes old records, and ends sessions that go unused', async () => {
-    const { server } = context;
-    const { owner, system } = await server.home();
-    const { id } = await owner.command(system, 'power', { power: false });
-    server.clock.skip(31 * DAY);
-    await until(
-      async () => !(await pruneStep(server.parts.db, server.clock.now(), server.parts.limits)),
-    );
-    assertRefused(
-      await owner.call('GET', `/systems/${system.id}/commands/${id}`),
-      404,
-      'not_found',
-    );
-    assert.deepEqual(await owner.get(`/systems/${system.id}/activity`), []);
-    server.clock.skip(91 * DAY);
-    assertRefused(await owner.call('GET', '/me'), 401, 'unauthorized');
   });
 });
