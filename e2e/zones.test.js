@@ -246,3 +246,19 @@ browserTest(
     await sees(page, 'Guest room: Outlet 1 70%');
   },
 );
+
+browserTest('scrolling across a slider with a finger changes no outlet', async (world) => {
+  const { page, unit } = await homeOnPhone(world, { zone: 4, hasTouch: true });
+  await sees(page, 'Heating');
+  await slider(page, 'Temperature history').waitFor();
+  const devtools = await page.context().newCDPSession(page);
+  const { x, y } = await slider(page, 'All outlets').boundingBox();
+  const swipe = { x: x + 40, y: y + 20, yDistance: -120, gestureSourceType: 'touch' };
+  await devtools.send('Input.synthesizeScrollGesture', swipe);
+
+  unit.changeAtWall({ zones: [{ index: 4, outlets: [{ index: 1, outputPct: 20 }] }] });
+  await settlesOn(slider(page, 'Outlet 1'), '20%');
+  await toggle(page, 'Zone on').click();
+  await settlesOn(toggle(page, 'Zone on'), false);
+  assert.deepEqual(outputsOf(unit, 4), [20, 60]);
+});

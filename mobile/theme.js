@@ -11,6 +11,7 @@ export const fonts = {
 export const typeScale = {
   caption: { fontSize: 12, lineHeight: 17, fontFamily: fonts.regular },
   tag: { fontSize: 12, lineHeight: 17, fontFamily: fonts.bold },
+  note: { fontSize: 13, lineHeight: 18, fontFamily: fonts.medium },
   body: { fontSize: 15, lineHeight: 21, fontFamily: fonts.regular },
   label: { fontSize: 15, lineHeight: 21, fontFamily: fonts.semibold },
   heading: { fontSize: 18, lineHeight: 25, fontFamily: fonts.semibold },
@@ -65,7 +66,7 @@ const dark = {
   fault: fixed.faultFill,
   key: '#F8F8F8',
   thumb: '#FFFFFF',
-  shadow: 'rgba(0, 0, 0, 0.25)',
+  shadow: '0 1px 6px rgba(0, 0, 0, 0.25)',
 };
 
 const light = {
@@ -86,7 +87,7 @@ const light = {
   fault: '#BE2424',
   key: '#ECE9E7',
   thumb: '#984B00',
-  shadow: 'rgba(57, 53, 53, 0.14)',
+  shadow: '0 1px 6px rgba(57, 53, 53, 0.14)',
 };
 
 const paperFonts = configureFonts({ config: { fontFamily: fonts.medium, fontWeight: 'normal' } });

@@ -93,6 +93,7 @@ async function tourNewAccount(page, stop) {
 }
 
 async function tourCrowdedAccount(page, stop, { unit }) {
+  await sees(page, 'Indoor unit not responding (E03)');
   await sees(page, '1 system offline');
   await dismissNotices(page);
   await stop('twenty-systems');

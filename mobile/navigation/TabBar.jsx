@@ -32,7 +32,11 @@ export function TabBar({ state, navigation, insets }) {
         { marginBottom: insets.bottom },
         isTablet && [
           styles.floating,
-          { backgroundColor: palette.card, marginBottom: insets.bottom + space.gap },
+          {
+            backgroundColor: palette.card,
+            boxShadow: palette.shadow,
+            marginBottom: insets.bottom + space.gap,
+          },
         ],
       ]}
     >

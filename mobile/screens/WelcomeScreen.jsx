@@ -43,7 +43,7 @@ export function WelcomeScreen() {
   const serverUrl = useSelector((state) => state.preferences.serverUrl);
   const farewell = useSelector((state) => state.session.farewell);
   const [method, setMethod] = useState('signIn');
-  const [attempt] = useAttempt();
+  const [attempt, startingDemo] = useAttempt();
   const way = WAYS_IN.find(({ value }) => value === method);
   const form = useForm({
     schema: way.schema,
@@ -105,7 +105,7 @@ export function WelcomeScreen() {
         <MainButton busy={form.isSubmitting} onPress={form.submitForm}>
           {way.label}
         </MainButton>
-        <MainButton outlined onPress={() => attempt(startDemo())}>
+        <MainButton outlined busy={startingDemo} onPress={() => attempt(startDemo())}>
           Try demo
         </MainButton>
       </View>

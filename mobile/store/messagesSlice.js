@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** The message at the foot, and alarm notices, which wait their turn at the top. */
+/** The message at the foot, and alarm notices, which take turns at the top, faults first. */
 export const messagesSlice = createSlice({
   name: 'messages',
   initialState: { count: 0, foot: null, notices: [] },
@@ -14,6 +14,7 @@ export const messagesSlice = createSlice({
     },
     noticeArrived(state, { payload }) {
       state.notices.push({ id: ++state.count, ...payload });
+      state.notices.sort((a, b) => (b.severity === 'fault') - (a.severity === 'fault'));
     },
     noticeDismissed(state, { payload: id }) {
       state.notices = state.notices.filter((notice) => notice.id !== id);

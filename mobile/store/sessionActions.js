@@ -15,6 +15,8 @@ const ignore = () => undefined;
 
 const connect = (mode, user, client) => (dispatch, getState, extra) => {
   const { services } = extra;
+  // Sign in and Try demo can both be under way; the first to finish wins.
+  if (extra.connection) return;
   dispatch(sessionStarted({ mode, user }));
   const isDemo = mode === 'demo';
   extra.connection = openConnection({ client, services, isDemo, dispatch, getState });
@@ -63,9 +65,10 @@ export const changePreferences =
 export const startDemo =
   () =>
   async (dispatch, _getState, { services }) => {
+    // First, so that the button shows its spinner while the demo lives through its first day.
+    await services.cache.demo.write(true);
     const client = createDemoClient(createDemoWorld(phoneTimeZone()));
     dispatch(connect('demo', null, client));
-    await services.cache.demo.write(true);
   };
 
 export const exitDemo =

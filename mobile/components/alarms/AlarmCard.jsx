@@ -70,7 +70,7 @@ export const AlarmCard = memo(function AlarmCard({ alarm, singledOut }) {
           {view.where}
         </Words>
         <Words>{view.message}</Words>
-        <Words tone="caption" style={styles.nextStep}>
+        <Words kind="note" tone="caption">
           {view.nextStep}
         </Words>
       </View>
@@ -88,6 +88,5 @@ const styles = StyleSheet.create({
   card: { borderWidth: 1 },
   words: { gap: 6, paddingVertical: space.tight },
   code: { maxWidth: '35%' },
-  nextStep: { fontSize: 13, lineHeight: 18 },
   actions: { justifyContent: 'space-between', paddingVertical: 4 },
 });

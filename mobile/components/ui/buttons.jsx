@@ -55,7 +55,7 @@ export function Chip({ children, icon, iconTone, chosen, ...props }) {
     <Touch label={children} {...props} style={[styles.chipPlace, props.style]}>
       <Row style={[styles.chip, look]}>
         {icon ? <Glyph name={icon} tone={iconTone ?? tone} size={16} /> : null}
-        <Words tone={tone} style={styles.chipText} numberOfLines={1}>
+        <Words kind="note" tone={tone} style={styles.chipText} numberOfLines={1}>
           {children}
         </Words>
       </Row>
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   chipPlace: { maxWidth: 280 },
-  chipText: { fontSize: 14, flexShrink: 1 },
+  chipText: { flexShrink: 1 },
 });

@@ -4,7 +4,7 @@ import { radius, space } from '../../theme';
 
 export function Card({ style, ...props }) {
   const palette = usePalette();
-  const look = { backgroundColor: palette.card, boxShadow: `0 1px 6px ${palette.shadow}` };
+  const look = { backgroundColor: palette.card, boxShadow: palette.shadow };
   return <View style={[styles.card, look, style]} {...props} />;
 }
 

@@ -48,7 +48,9 @@ export function Callout({ icon, tone, text, busy, children }) {
     <Row wrap style={[styles.callout, { borderColor: usePalette()[tone] }]}>
       {busy ? <Spinner /> : <Glyph name={icon} tone={tone} />}
       <Fill style={styles.calloutWords}>
-        <Words style={styles.calloutText}>{text}</Words>
+        <Words kind="note" style={styles.calloutText}>
+          {text}
+        </Words>
       </Fill>
       {children}
     </Row>
@@ -72,6 +74,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.inset,
   },
-  calloutWords: { minWidth: 130 },
-  calloutText: { fontSize: 14, lineHeight: 19, paddingVertical: space.tight },
+  calloutWords: { minWidth: 120 },
+  calloutText: { paddingVertical: space.tight },
 });

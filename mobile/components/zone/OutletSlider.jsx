@@ -27,6 +27,12 @@ export function OutletSlider({ name, label, note, value, mixed, pending, disable
     if (outputPct !== value || mixed) onChange(outputPct, options);
   }
 
+  // With no finger on it, this is a screen reader's step, or the slider's echo of our own value.
+  function move(outputPct) {
+    if (held !== null) setHeld(outputPct);
+    else if (outputPct !== value) onChange(outputPct, { rest: true });
+  }
+
   function release(outputPct) {
     commit(outputPct);
     setHeld(null);
@@ -89,5 +95,5 @@ export function OutletSlider({ name, label, note, value, mixed, pending, disable
 
 const styles = StyleSheet.create({
   words: { paddingTop: 4 },
-  slider: { height: size.touch, marginTop: -4, flexGrow: 0 },
+  slider: { height: size.touch, marginTop: -4, flexGrow: 0, touchAction: 'pan-y' },
 });

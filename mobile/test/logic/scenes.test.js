@@ -20,3 +20,11 @@ test.each([0, 3, 6, 9, 12, 15, 18, 21])(
     }
   },
 );
+
+test('the demo opens with no active alarm, at any hour', () => {
+  for (let hour = 0; hour < 24; hour++) {
+    jest.setSystemTime(new Date(2027, 0, 11, hour, 20));
+    const alarms = createDemoWorld('UTC').homes.flatMap((home) => home.state().alarms);
+    expect([hour, alarms]).toEqual([hour, []]);
+  }
+});
