@@ -74,8 +74,9 @@ export async function createApp(parts, webRoot) {
   await registerWebApp(app, webRoot);
   for (const route of ROUTES) registerRoute(app, parts, route);
   // A browser cannot give a socket a header, so the token is its first message.
-  app.get('/live', { websocket: true, config: { open: true } }, (socket) =>
-    serveSocket(parts, socket),
-  );
+  const wsHandler = (socket) => serveSocket(parts, socket);
+  app.get('/live', { wsHandler, config: { open: true } }, () => {
+    throw new Refusal('invalid', 'Open this address as a WebSocket');
+  });
   return app;
 }

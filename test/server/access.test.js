@@ -49,8 +49,19 @@ onBothBackends('Access', { env: { HVAC_LOG_LEVEL: 'debug' } }, (context) => {
       JSON.stringify(unit.nextReport({ faults: [{ code: 'E03' }] })),
     );
     await client.endAsync();
+    // The embedded relay ends a connection at its first forbidden message.
+    const again = await connectAs(server.relayUrl, other);
+    again.publish(
+      commandTopic(unit.serial),
+      JSON.stringify({ v: 1, id: 'x', set: { mode: 'dry' } }),
+    );
+    await again.endAsync();
     assert.equal((await owner.command(system, 'power', { power: false })).status, 'confirmed');
     assert.deepEqual(await owner.get(`/systems/${system.id}/alarms`), []);
+    assert.deepEqual(
+      unit.commands.map(({ set }) => set),
+      [{ power: false }],
+    );
   });
 
   it('finds no zone or outlet of another home in a command', async () => {

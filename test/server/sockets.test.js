@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { LIMITS } from '../../server/limits.js';
-import { openSocket } from '../support/client.js';
+import { assertRefused, openSocket } from '../support/client.js';
 import { serverFor } from '../support/scoped.js';
 import { times } from './support/calls.js';
+
+it('tells a plain request that the address is for a WebSocket', async (t) => {
+  const { anonymous } = await serverFor(t);
+  assertRefused(await anonymous.call('GET', '/live'), 400, 'invalid');
+});
 
 it('pings a socket, and drops those that never greet or never answer', async (t) => {
   const server = await serverFor(t, { limits: { socketGreeting: 1500, socketPing: 1500 } });
