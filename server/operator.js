@@ -7,7 +7,8 @@ import { newPassword, newUnitCredentials } from './secrets.js';
 import { forgiveAttempts } from './storage/attempts.js';
 import { openDatabase } from './storage/database.js';
 import { leaveNotice } from './storage/notices.js';
-import { deleteSystem, placeBySerial } from './storage/systems.js';
+import { removeSystem } from './storage/removal.js';
+import { placeBySerial } from './storage/systems.js';
 import { hasSecret, saveUnit, unitBySerial } from './storage/units.js';
 import { replacePassword, userByEmail } from './storage/users.js';
 
@@ -72,7 +73,7 @@ export async function unlink(settings, typedSerial) {
     db.transaction(async (tx) => {
       const place = await placeBySerial(tx, serial);
       if (!place) throw setupProblem(`No account has a unit with the serial ${serial}`);
-      await deleteSystem(tx, place.id);
+      await removeSystem(tx, place.id);
       const notice = { type: 'removed', ownerId: place.ownerId, systemId: place.id };
       await leaveNotice(tx, notice, Date.now());
     }),

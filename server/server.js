@@ -12,6 +12,7 @@ import { createLog } from './log.js';
 import { openDatabase } from './storage/database.js';
 import { followNotices, probeWriting } from './storage/notices.js';
 import { pruneStep } from './storage/prune.js';
+import { clearUpStep } from './storage/removal.js';
 import { createSystems } from './systems/systems.js';
 import { createUnitLinks } from './systems/unit-links.js';
 
@@ -68,6 +69,7 @@ function choresOf({ db, now, limits, health, relay, live, systems, unitLinks }, 
     { what: 'wake systems', every: 100, run: systems.wakeDue },
     { what: 'follow the operator’s tools', every: 250, run: followOperator },
     { what: 'recover from an outage', every: 500, run: recover },
+    { what: 'delete removed systems’ records', every: SECOND, run: () => clearUpStep(db) },
     { what: 'delete old records', every: MINUTE, run: () => pruneStep(db, now(), limits) },
   ];
 }

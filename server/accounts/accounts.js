@@ -1,6 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import { Refusal, isoUtc } from '#core';
 import { newId, newToken } from '../secrets.js';
+import { removeSystemsOf } from '../storage/removal.js';
 import * as users from '../storage/users.js';
 import { beginSession, signedOut } from './sessions.js';
 
@@ -79,6 +80,7 @@ export function createAccounts({ db, now, attempt, announce }) {
     async remove({ user }) {
       await db.transaction(async (tx) => {
         await users.lockUser(tx, user.id);
+        await removeSystemsOf(tx, user.id);
         await users.deleteUser(tx, user.id);
       });
       await announceChange(user);

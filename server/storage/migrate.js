@@ -1,7 +1,8 @@
 import { setupProblem } from '../errors.js';
 import * as firstRelease from './migrations/001-first-release.js';
+import * as lighterWrites from './migrations/002-lighter-writes.js';
 
-const MIGRATIONS = { '001-first-release': firstRelease };
+const MIGRATIONS = { '001-first-release': firstRelease, '002-lighter-writes': lighterWrites };
 const NAMES = Object.keys(MIGRATIONS);
 
 const migrationSource = {

@@ -1,6 +1,7 @@
+import { PAGE_SIZE } from '#core';
+
 // What systems leave behind them: finished commands, alarms, activity and samples.
 
-const PAGE = 50;
 const NEWEST = Number.MAX_SAFE_INTEGER;
 
 const WRITERS = Object.entries({
@@ -46,7 +47,7 @@ export async function clearedAlarms(db, systemId, raisedBefore = NEWEST) {
   const rows = await db.all(
     `SELECT document FROM alarms WHERE system_id = ? AND raised_at < ? AND cleared_at IS NOT NULL
      ORDER BY raised_at DESC LIMIT ?`,
-    [systemId, raisedBefore, PAGE],
+    [systemId, raisedBefore, PAGE_SIZE],
   );
   return rows.map((row) => JSON.parse(row.document));
 }
@@ -54,13 +55,18 @@ export async function clearedAlarms(db, systemId, raisedBefore = NEWEST) {
 export async function activityBefore(db, systemId, id = NEWEST) {
   const rows = await db.all(
     'SELECT id, document FROM activity WHERE system_id = ? AND id < ? ORDER BY id DESC LIMIT ?',
-    [systemId, id, PAGE],
+    [systemId, id, PAGE_SIZE],
   );
   return rows.map((row) => ({ id: String(row.id), ...JSON.parse(row.document) }));
 }
 
-export async function samplesSince(db, systemId, since) {
+/** Samples with one zone's row each. It is cut out of the text, as parsing all eight is most of the work. */
+export async function samplesSince(db, systemId, zoneIndex, since) {
   const sql = 'SELECT at, zones FROM samples WHERE system_id = ? AND at >= ? ORDER BY at';
   const rows = await db.all(sql, [systemId, since]);
-  return rows.map(({ at, zones }) => ({ at, zones: JSON.parse(zones) }));
+  const zoneRow = new RegExp(`\\[${zoneIndex},.*?]`);
+  return rows.map(({ at, zones }) => ({
+    at,
+    zones: JSON.parse(`[${zoneRow.exec(zones)?.[0] ?? ''}]`),
+  }));
 }

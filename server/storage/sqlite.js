@@ -10,6 +10,8 @@ function prepareConnection(connection, done) {
     connection.pragma('journal_mode = WAL');
     // WAL's own default syncs only at checkpoints, so a power cut could undo an answered request.
     connection.pragma('synchronous = FULL');
+    // A checkpoint holds up everything, so many short ones are better than the default's long ones.
+    connection.pragma('wal_autocheckpoint = 300');
     connection.pragma('foreign_keys = ON');
     connection.statements = new Map();
     done(null, connection);

@@ -1,4 +1,10 @@
-const documentOf = (row) => row && JSON.parse(row.document);
+import { documentOf, slotsOf, systemOf } from './documents.js';
+
+const WHOLE = `SELECT serial, revision, wake_at AS "wakeAt", document, slots
+  FROM systems JOIN schedules ON system_id = id`;
+const BY_ID = `${WHOLE} WHERE id = ?`;
+const BY_OWNER = `${WHOLE} WHERE owner_id = ? ORDER BY created_at, id`;
+const BY_SERIALS = `${WHOLE} WHERE serial IN (SELECT value FROM json_each(?))`;
 
 /** A system's `place` is `{id, ownerId, serial}`, none of which ever changes. */
 const PLACE = 'id, owner_id AS "ownerId", serial';
@@ -9,13 +15,13 @@ export const placeById = (db, id) => db.one(PLACE_BY_ID, [id]);
 
 export const placeBySerial = (db, serial) => db.one(PLACE_BY_SERIAL, [serial]);
 
-export const systemById = async (db, id) =>
-  documentOf(await db.one('SELECT document FROM systems WHERE id = ?', [id]));
-
-export async function systemsOfOwner(db, ownerId) {
-  const sql = 'SELECT document FROM systems WHERE owner_id = ? ORDER BY created_at, id';
-  return (await db.all(sql, [ownerId])).map(documentOf);
+export async function systemById(db, id) {
+  const row = await db.one(BY_ID, [id]);
+  return row && systemOf(row);
 }
+
+export const systemsOfOwner = async (db, ownerId) =>
+  (await db.all(BY_OWNER, [ownerId])).map(systemOf);
 
 /** How many systems an owner has, and when the newest was added. */
 export const tallyOfOwner = (db, ownerId) =>
@@ -24,12 +30,7 @@ export const tallyOfOwner = (db, ownerId) =>
   ]);
 
 /** Rows with the document still as text, so that one which cannot be read costs only itself. */
-export const rowsBySerials = (db, serials) =>
-  db.all(
-    `SELECT serial, revision, wake_at AS "wakeAt", document FROM systems
-     WHERE serial IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(serials)],
-  );
+export const rowsBySerials = (db, serials) => db.all(BY_SERIALS, [JSON.stringify(serials)]);
 
 export const allSerials = async (db) =>
   (await db.all('SELECT serial FROM systems')).map((row) => row.serial);
@@ -39,27 +40,28 @@ export async function serialsDue(db, now, limit) {
   return (await db.all(sql, [now, limit])).map((row) => row.serial);
 }
 
+export const saveSlots = (tx, system) =>
+  tx.run(
+    `INSERT INTO schedules (system_id, slots) VALUES (?, ?)
+     ON CONFLICT (system_id) DO UPDATE SET slots = excluded.slots`,
+    [system.id, slotsOf(system)],
+  );
+
 /** False if the unit has a system already. */
-export const insertSystem = async (db, { system, wakeAt }, createdAt) =>
-  (await db.run(
+export async function insertSystem(tx, { system, wakeAt }, createdAt) {
+  const { id, ownerId, serial, revision } = system;
+  const inserted = await tx.run(
     `INSERT INTO systems (id, owner_id, serial, created_at, revision, wake_at, document)
      VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT (serial) DO NOTHING`,
-    [
-      system.id,
-      system.ownerId,
-      system.serial,
-      createdAt,
-      system.revision,
-      wakeAt,
-      JSON.stringify(system),
-    ],
-  )) === 1;
+    [id, ownerId, serial, createdAt, revision, wakeAt, documentOf(system)],
+  );
+  if (inserted) await saveSlots(tx, system);
+  return inserted === 1;
+}
 
 /** False if someone else has changed or removed the system since it had `revision`. */
-export const updateSystem = async (db, { system, wakeAt }, revision) =>
+export const updateSystem = async (db, { system, wakeAt }, document, revision) =>
   (await db.run(
     'UPDATE systems SET revision = ?, wake_at = ?, document = ? WHERE id = ? AND revision = ?',
-    [system.revision, wakeAt, JSON.stringify(system), system.id, revision],
+    [system.revision, wakeAt, document, system.id, revision],
   )) === 1;
-
-export const deleteSystem = (db, id) => db.run('DELETE FROM systems WHERE id = ?', [id]);

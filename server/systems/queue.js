@@ -1,6 +1,7 @@
 import { Unavailable } from '../errors.js';
 
-const BATCH_SYSTEMS = 64;
+// A command waits out a batch at each of its steps, so a batch must take only a few milliseconds.
+const BATCH_SYSTEMS = 16;
 // Routine work shares one commit per pause, which leaves the disk free for owners' commands.
 const ROUTINE_PAUSE = 50;
 const MAX_WAITING_PER_SYSTEM = 1000;

@@ -1,19 +1,20 @@
 import { found } from '#core';
-import { deleteSystem, placeById, serialsDue, systemById } from '../storage/systems.js';
+import { removeSystem } from '../storage/removal.js';
+import { placeById, serialsDue, systemById } from '../storage/systems.js';
 import { committing } from './commit.js';
 import { createQueue } from './queue.js';
 
-const WAKES_AT_ONCE = 128;
+const WAKES_AT_ONCE = 64;
 
 /** Hosts the rules: every event for a system goes through here. */
 export function createSystems(parts) {
   const { db, now, announce, unitLinks } = parts;
   const places = new Map();
 
-  function perform({ system, effects }) {
+  function perform({ system, effects, looksTheSame }) {
     const about = { ownerId: system.ownerId, systemId: system.id };
     for (const message of effects.messages) unitLinks.send(system.serial, message);
-    announce({ type: 'state', ...about }, system);
+    if (!looksTheSame) announce({ type: 'state', ...about }, system);
     for (const command of effects.commands)
       announce({ type: 'command', ...about, command }, system);
     for (const alarm of effects.alarms) announce({ type: 'alarm', ...about, alarm }, system);
@@ -62,7 +63,7 @@ export function createSystems(parts) {
     },
 
     async remove({ id, ownerId }) {
-      found(await deleteSystem(db, id), 'System');
+      found(await db.transaction((tx) => removeSystem(tx, id)), 'System');
       places.delete(id);
       await announce({ type: 'removed', ownerId, systemId: id });
     },

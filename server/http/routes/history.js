@@ -1,8 +1,10 @@
 import {
   HISTORY_RANGES,
+  PAGE_SIZE,
   activityView,
   choice,
   exactText,
+  found,
   historyStart,
   historyView,
   record,
@@ -23,7 +25,11 @@ export const HISTORY_ROUTES = [
     async handle(parts, { place, query: { zoneId, range = '24h' } }) {
       const now = parts.now();
       const system = await parts.systems.read(place);
-      const samples = await samplesSince(parts.db, place.id, historyStart(range, now));
+      const { index } = found(
+        system.zones.find(({ id }) => id === zoneId),
+        'Zone',
+      );
+      const samples = await samplesSince(parts.db, place.id, index, historyStart(range, now));
       const offsetAt = calendarOf(system.timeZone);
       return historyView(system, zoneId, range, samples, { now, offsetAt });
     },
@@ -31,7 +37,7 @@ export const HISTORY_ROUTES = [
   {
     method: 'GET',
     url: '/systems/:systemId/activity',
-    summary: '50 entries of the activity log, newest first; with `before`, those older than it',
+    summary: `${PAGE_SIZE} entries of the activity log, newest first; with \`before\`, those older than it`,
     query: record({
       before: exactText('before').matches(/^\d{0,15}$/, 'before must be the id of an entry'),
     }),

@@ -1,0 +1,41 @@
+// A large account has over 100,000 records, and deleting them at once would hold up everyone else
+// for a second. So a system goes at once, which puts its records out of reach, and they follow in steps.
+
+const STEP = 100;
+
+const STEPS = Object.entries({
+  commands: 'system_id, id',
+  alarms: 'id',
+  activity: 'id',
+  samples: 'system_id, at',
+}).map(
+  ([table, key]) => `DELETE FROM ${table} WHERE (${key}) IN
+    (SELECT ${key} FROM ${table} WHERE system_id = ? LIMIT ${STEP})`,
+);
+
+const ANY_REMOVED = 'SELECT id FROM removed_systems LIMIT 1';
+
+/** Deletes a few of a removed system's records, and forgets it once none are left. */
+async function deleteRecords(tx, id) {
+  for (const sql of STEPS) if ((await tx.run(sql, [id])) === STEP) return;
+  await tx.run('DELETE FROM removed_systems WHERE id = ?', [id]);
+}
+
+const removeWhere = (column) => async (tx, value) => {
+  await tx.run(
+    `INSERT INTO removed_systems (id) SELECT id FROM systems WHERE ${column} = ? ON CONFLICT DO NOTHING`,
+    [value],
+  );
+  return tx.run(`DELETE FROM systems WHERE ${column} = ?`, [value]);
+};
+
+/** Both need a transaction, and resolve to the number of systems removed. */
+export const removeSystem = removeWhere('id');
+export const removeSystemsOf = removeWhere('owner_id');
+
+/** One step of clearing up after removed systems. True if there may be more. */
+export async function clearUpStep(db) {
+  const removed = await db.one(ANY_REMOVED);
+  if (removed) await db.transaction((tx) => deleteRecords(tx, removed.id));
+  return Boolean(removed);
+}
