@@ -11,6 +11,7 @@ import {
   settlesOn,
   slide,
   slider,
+  swipe,
   tab,
   tap,
   toggle,
@@ -247,18 +248,21 @@ browserTest(
   },
 );
 
-browserTest('scrolling across a slider with a finger changes no outlet', async (world) => {
-  const { page, unit } = await homeOnPhone(world, { zone: 4, hasTouch: true });
-  await sees(page, 'Heating');
-  await slider(page, 'Temperature history').waitFor();
-  const devtools = await page.context().newCDPSession(page);
-  const { x, y } = await slider(page, 'All outlets').boundingBox();
-  const swipe = { x: x + 40, y: y + 20, yDistance: -120, gestureSourceType: 'touch' };
-  await devtools.send('Input.synthesizeScrollGesture', swipe);
+browserTest(
+  'a finger that scrolls across a slider changes nothing, and one that drags does',
+  async (world) => {
+    const { page, unit } = await homeOnPhone(world, { zone: 4, hasTouch: true });
+    await sees(page, 'Heating');
+    await slider(page, 'Temperature history').waitFor();
+    await swipe(slider(page, 'All outlets'), 0, -100);
 
-  unit.changeAtWall({ zones: [{ index: 4, outlets: [{ index: 1, outputPct: 20 }] }] });
-  await settlesOn(slider(page, 'Outlet 1'), '20%');
-  await toggle(page, 'Zone on').click();
-  await settlesOn(toggle(page, 'Zone on'), false);
-  assert.deepEqual(outputsOf(unit, 4), [20, 60]);
-});
+    unit.changeAtWall({ zones: [{ index: 4, outlets: [{ index: 1, outputPct: 20 }] }] });
+    await settlesOn(slider(page, 'Outlet 1'), '20%');
+    await toggle(page, 'Zone on').click();
+    await settlesOn(toggle(page, 'Zone on'), false);
+    assert.deepEqual(outputsOf(unit, 4), [20, 60]);
+
+    await swipe(slider(page, 'Outlet 2'), 300, 0);
+    await until(() => outputsOf(unit, 4)[1] === 100);
+  },
+);

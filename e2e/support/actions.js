@@ -91,3 +91,16 @@ export const dismissNotices = (page) =>
     await button(page, 'Dismiss').click({ timeout: 1000 });
     return false;
   });
+
+/** Puts a finger near the left end of `control`, moves it by `dx` and `dy`, and lifts it. */
+export async function swipe(control, dx, dy) {
+  await control.scrollIntoViewIfNeeded();
+  const { x, y } = await control.boundingBox();
+  const devtools = await control.page().context().newCDPSession(control.page());
+  const touch = (type, touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const at = (share) => [{ x: x + 40 + dx * share, y: y + 20 + dy * share }];
+  await touch('touchStart', at(0));
+  for (let step = 1; step <= 10; step++) await touch('touchMove', at(step / 10));
+  await touch('touchEnd', []);
+}

@@ -21,6 +21,7 @@ function stepFrom(value, direction) {
 export function OutletSlider({ name, label, note, value, mixed, pending, disabled, onChange }) {
   const palette = usePalette();
   const [held, setHeld] = useState(null);
+  const [renewals, setRenewals] = useState(0);
   const shown = held ?? value;
 
   function commit(outputPct, options) {
@@ -38,13 +39,20 @@ export function OutletSlider({ name, label, note, value, mixed, pending, disable
     setHeld(null);
   }
 
+  // The web slider follows a finger even once that scrolls the page. Only a new one forgets it.
+  function letGo() {
+    setHeld(null);
+    setRenewals(renewals + 1);
+  }
+
   // On phones the slider is the system's own, which screen readers already know how to move.
   const webProps = Platform.OS === 'web' && {
     ...steppable({
       disabled,
       onStep: (direction) => commit(stepFrom(value, direction), { rest: true }),
     }),
-    onResponderTerminate: () => setHeld(null),
+    onPointerCancel: letGo,
+    onResponderTerminate: letGo,
     trackHeight: 6,
   };
 
@@ -64,6 +72,7 @@ export function OutletSlider({ name, label, note, value, mixed, pending, disable
       </Row>
       {onChange ? (
         <Slider
+          key={renewals}
           accessibilityLabel={label}
           aria-valuemin={0}
           aria-valuemax={100}
@@ -78,9 +87,7 @@ export function OutletSlider({ name, label, note, value, mixed, pending, disable
           disabled={disabled}
           tapToSeek
           onSlidingStart={() => setHeld(value)}
-          onValueChange={(moved) =>
-            held === null ? commit(moved, { rest: true }) : setHeld(moved)
-          }
+          onValueChange={move}
           onSlidingComplete={release}
           minimumTrackTintColor={disabled ? palette.outline : palette.accentFill}
           maximumTrackTintColor={palette.track}
