@@ -75,7 +75,9 @@ export function createQueue(commit) {
       if (!waiting.has(serial)) waiting.set(serial, []);
       const jobs = waiting.get(serial);
       if (jobs.length >= MAX_WAITING_PER_SYSTEM) throw new Unavailable();
-      jobs.push({ eventFor: job.eventFor, resolve, reject });
+      // Settled jobs linger until a full collection, and a fleet's results would fill the heap.
+      const settle = job.needsResult ? resolve : () => resolve();
+      jobs.push({ eventFor: job.eventFor, resolve: settle, reject });
       if (job.urgent) urgent.add(serial);
       schedule();
     });

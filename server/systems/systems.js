@@ -42,7 +42,8 @@ export function createSystems(parts) {
     async request({ id, serial }, event) {
       // The unit may have been removed and paired anew, by someone else.
       const eventFor = ({ system }) => (system.id === id ? event : null);
-      return found(await queue.add(serial, { eventFor, urgent: true }), 'System');
+      const job = { eventFor, urgent: true, needsResult: true };
+      return found(await queue.add(serial, job), 'System');
     },
 
     takeReport(serial, report) {
