@@ -1,8 +1,7 @@
 import { setupProblem } from '../errors.js';
 import * as firstRelease from './migrations/001-first-release.js';
-import * as lighterWrites from './migrations/002-lighter-writes.js';
 
-const MIGRATIONS = { '001-first-release': firstRelease, '002-lighter-writes': lighterWrites };
+const MIGRATIONS = { '001-first-release': firstRelease };
 const NAMES = Object.keys(MIGRATIONS);
 
 const migrationSource = {

@@ -33,8 +33,16 @@ const TABLES = {
     table.bigInteger('wake_at').index();
     text(table, 'document');
   },
+  schedules(table) {
+    partOf(table, 'system_id', 'systems').primary();
+    text(table, 'slots');
+  },
+  // A removed system's commands, alarms, activity and samples go in steps, not by cascade.
+  removed_systems(table) {
+    text(table, 'id').primary();
+  },
   commands(table) {
-    partOf(table, 'system_id', 'systems');
+    text(table, 'system_id');
     text(table, 'id');
     time(table, 'at').index();
     text(table, 'document');
@@ -42,7 +50,7 @@ const TABLES = {
   },
   alarms(table) {
     text(table, 'id').primary();
-    partOf(table, 'system_id', 'systems');
+    text(table, 'system_id');
     time(table, 'raised_at');
     table.bigInteger('cleared_at').index();
     text(table, 'document');
@@ -50,16 +58,10 @@ const TABLES = {
   },
   activity(table) {
     table.bigIncrements('id');
-    partOf(table, 'system_id', 'systems');
+    text(table, 'system_id');
     time(table, 'at').index();
     text(table, 'document');
     table.index(['system_id', 'id']);
-  },
-  samples(table) {
-    partOf(table, 'system_id', 'systems');
-    time(table, 'at').index();
-    text(table, 'zones');
-    table.primary(['system_id', 'at']);
   },
   attempts(table) {
     text(table, 'id');
@@ -77,6 +79,13 @@ const TABLES = {
   },
 };
 
+// Without a row id, SQLite keeps a system's samples together instead of one to a page.
+const samplesTable = (dialect) => `CREATE TABLE samples (
+  system_id text NOT NULL, at bigint NOT NULL, zones text NOT NULL, PRIMARY KEY (system_id, at)
+) ${dialect === 'sqlite3' ? 'WITHOUT ROWID' : ''}`;
+
 export async function up(knex) {
   for (const [name, define] of Object.entries(TABLES)) await knex.schema.createTable(name, define);
+  await knex.raw(samplesTable(knex.client.dialect));
+  await knex.schema.alterTable('samples', (table) => table.index('at'));
 }
