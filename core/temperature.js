@@ -2,7 +2,7 @@ import { TARGET_RANGE } from './limits.js';
 
 export const roundTo = (value, perUnit) => Math.round(value * perUnit) / perUnit;
 
-export const toFahrenheit = (celsius) => (celsius * 9) / 5 + 32;
+const toFahrenheit = (celsius) => (celsius * 9) / 5 + 32;
 export const toCelsius = (fahrenheit) => ((fahrenheit - 32) * 5) / 9;
 
 export const inUnit = (celsius, unit) => (unit === 'F' ? toFahrenheit(celsius) : celsius);

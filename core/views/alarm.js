@@ -11,7 +11,7 @@ export const alarmFacts = (alarm, system, offsetAt) => ({
   clearedAt: isoLocal(alarm.clearedAt, offsetAt),
 });
 
-export const withWords = (facts, tempUnit) => ({ ...facts, ...describeAlarm(facts, tempUnit) });
+const withWords = (facts, tempUnit) => ({ ...facts, ...describeAlarm(facts, tempUnit) });
 
 export const alarmView = (alarm, system, { offsetAt, tempUnit }) =>
   withWords(alarmFacts(alarm, system, offsetAt), tempUnit);

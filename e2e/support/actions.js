@@ -30,9 +30,6 @@ export async function fill(page, values) {
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);
 }
 
-export const attributeBecomes = (control, name, value) =>
-  until(async () => (await control.getAttribute(name)) === String(value));
-
 /** Waits until a switch or slider shows `value` with no spinner. */
 export const settlesOn = (control, value) =>
   until(() =>

@@ -37,7 +37,7 @@ function shownFor(change, now) {
   ];
 }
 
-export const changeZones = (systemId, changes, options) => (dispatch, getState) =>
+const changeZones = (systemId, changes, options) => (dispatch, getState) =>
   dispatch(
     send(systemId, {
       request: { kind: 'zones', payload: { zones: changes } },
