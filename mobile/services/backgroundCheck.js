@@ -5,6 +5,7 @@ import { cache } from './cache';
 import { notifications } from './notifications';
 import { createLocalPushChannel } from './pushChannel';
 import { vault } from './vault';
+import { wipeAccount } from './wipeAccount';
 
 const TASK = 'check-alarms';
 const SHORTEST_INTERVAL_MINUTES = 15;
@@ -33,7 +34,7 @@ async function checkInBackground() {
     );
   } catch (error) {
     if (!signedOut) throw error;
-    await Promise.all([vault.clear(), cache.snapshot.clear(), cache.announced.clear()]);
+    await wipeAccount({ vault, cache });
     await notifications.show(SIGNED_OUT);
   }
 }

@@ -1,6 +1,7 @@
 import { createDemoClient } from '../api/demo/demoClient';
 import { createDemoWorld } from '../api/demo/demoWorld';
 import { phoneTimeZone } from '../services/timeZone';
+import { wipeAccount } from '../services/wipeAccount';
 import { openConnection } from './connection';
 import { clockRestored } from './linkSlice';
 import { DEFAULT_PREFERENCES, preferencesChanged } from './preferencesSlice';
@@ -32,10 +33,9 @@ const disconnect = (farewell) => (dispatch, _getState, extra) => {
 const forgetAccount =
   (farewell) =>
   async (dispatch, _getState, { services }) => {
-    const { vault, cache, backgroundCheck } = services;
     dispatch(disconnect(farewell));
-    await Promise.all([vault.clear(), cache.snapshot.clear(), cache.announced.clear()]);
-    await backgroundCheck?.stop().catch(ignore);
+    await wipeAccount(services);
+    await services.backgroundCheck?.stop().catch(ignore);
   };
 
 const openAccount =
