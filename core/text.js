@@ -22,7 +22,8 @@ export const cleanCode = (text) =>
 
 export const lengthOf = (text) => [...text].length;
 
-export const cutTo = (text, length) => [...text].slice(0, length).join('').trim();
+export const cutTo = (text, length) =>
+  (text.length > length ? [...text].slice(0, length).join('') : text).trim();
 
 export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 

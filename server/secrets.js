@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
+import { hash, randomBytes, randomInt, randomUUID, timingSafeEqual } from 'node:crypto';
 
 // No 0, O, 1 or I: a serial is read off a label.
 const SERIAL_SIGNS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
@@ -19,6 +19,6 @@ export const newUnitCredentials = (serial = drawn(SERIAL_SIGNS, 12)) => ({
 });
 
 /** For random values only, which need no slow hash: a whole fleet may sign in at once. */
-export const digestOf = (secret) => createHash('sha256').update(secret).digest('hex');
+export const digestOf = (secret) => hash('sha256', secret);
 
 export const sameDigest = (a, b) => timingSafeEqual(Buffer.from(a), Buffer.from(b));

@@ -43,11 +43,10 @@ function finish(turn, command, reason) {
   const { system } = turn;
   const { set, intents, deadline, ...kept } = command;
   system.commands = system.commands.filter((open) => open !== command);
-  turn.effects.commands.push(
-    reason
-      ? { ...kept, status: 'failed', reason }
-      : { ...kept, status: 'confirmed', revision: system.revision },
-  );
+  const outcome = reason
+    ? { status: 'failed', reason }
+    : { status: 'confirmed', revision: system.revision };
+  turn.effects.commands.push(Object.assign(kept, outcome));
   const notes = intents.filter((intent) => intent.field);
   logActivity(turn, command.source, [...settingsIn(set), ...notes], reason);
 }

@@ -31,11 +31,14 @@ export const blankSystem = ({ id, ownerId, serial, name, timeZone }, now) => ({
  * One event's work. Rules may assign to the turn's system, its `link`, its zones and their `watch`,
  * which are copies. Everything deeper is shared with the previous system: replace it, never edit it.
  */
-export const beginTurn = (system, host) => ({
-  ...host,
+export const beginTurn = (system, { now, newId, offsetAt, watchingSince }) => ({
+  now,
+  newId,
+  offsetAt,
+  watchingSince,
   system: {
     ...system,
-    revision: Math.max(system.revision + 1, host.now),
+    revision: Math.max(system.revision + 1, now),
     link: { ...system.link },
     zones: system.zones.map((zone) => ({ ...zone, watch: { ...zone.watch } })),
   },

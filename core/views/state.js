@@ -21,7 +21,7 @@ const zoneView = (system, zone, offsetAt) => ({
   timerUntil: isoLocal(zone.timerUntil, offsetAt),
   scheduleEnabled: zone.schedule.enabled,
   scheduleVersion: zone.schedule.version,
-  outlets: zone.outlets.map((outlet) => ({ ...outlet, zoneId: zone.id })),
+  outlets: zone.outlets.map((outlet) => ({ zoneId: zone.id, ...outlet })),
 });
 
 /** A system as the API shows it. */

@@ -43,6 +43,8 @@ export async function createApp(parts, webRoot) {
   const { settings, log } = parts;
   const app = Fastify({
     loggerInstance: log.child({}, { level: log.isLevelEnabled('warn') ? 'warn' : log.level }),
+    // Only failures are logged, so a request needs no logger of its own.
+    childLoggerFactory: (logger) => logger,
     https: settings.tls,
     trustProxy: settings.trustProxy,
     bodyLimit: MAX_MESSAGE_BYTES,

@@ -1,12 +1,13 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 const SELF = "'self'";
 const NONE = "'none'";
 
 export async function registerHeaders(app, { tls }) {
   const secure = Boolean(tls);
-  await app.register(helmet, {
+  // Fastify's plugin for helmet would work the same headers out afresh for each request.
+  const secureHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -31,6 +32,9 @@ export async function registerHeaders(app, { tls }) {
     originAgentCluster: secure,
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onSend', (request, reply, _payload, done) =>
+    secureHeaders(request.raw, reply.raw, done),
+  );
   // Any page may call: there are no cookies, so a page can act only with a token that it holds.
   await app.register(cors, {
     origin: '*',

@@ -83,8 +83,11 @@ export function embeddedRelay({ settings, db, log }) {
       server.on('error', (err) => log.error({ err }, 'The relay cannot accept a connection'));
       return urlOfServer(server, 'mqtt', settings);
     },
-    send: (serial, payload) =>
-      broker.publish({ topic: commandTopic(serial), payload, qos: 1, retain: false }, ignore),
+    send(serial, payload) {
+      // Only one client may hear the topic, so the broker need not search for its subscribers.
+      const [client, topic] = [broker.clients[serial], commandTopic(serial)];
+      if (client?.subscriptions[topic]) client.publish({ topic, payload, qos: 1 }, ignore);
+    },
     disconnect: (serial) => broker.clients[serial]?.close(),
     follow: ignore,
     unfollow: ignore,

@@ -6,6 +6,10 @@ import { connectToBroker, withoutCredentials } from './broker-client.js';
 const SHARED_REPORTS = `$share/servers/${reportTopic('+')}`;
 const NOTICES = 'servers/';
 
+// A clean session is sent nothing twice, so acknowledging gains a server nothing. It would only
+// have the broker hold back all but 20 messages, and owners' answers would wait among the rest.
+const UNANSWERED = { qos: 0 };
+
 const ignore = () => undefined;
 
 /** An outside broker, which several servers can share. It also carries their notices. */
@@ -13,12 +17,11 @@ export function mosquittoRelay({ settings, health }) {
   let client;
   let stopped = false;
 
-  const subscribe = () =>
-    client.subscribeAsync({ [SHARED_REPORTS]: { qos: 1 }, [`${NOTICES}+`]: { qos: 1 } });
+  const subscribe = () => client.subscribeAsync([SHARED_REPORTS, `${NOTICES}+`], UNANSWERED);
   const ownTopic = () => NOTICES + client.options.clientId;
 
-  function publish(topic, payload) {
-    if (client?.connected) client.publish(topic, payload, { qos: 1 }, ignore);
+  function publish(topic, payload, options) {
+    if (client?.connected) client.publish(topic, payload, options, ignore);
   }
 
   function watchConnection(onGap) {
@@ -56,12 +59,12 @@ export function mosquittoRelay({ settings, health }) {
       onGap();
       return withoutCredentials(settings.brokerUrl);
     },
-    send: (serial, payload) => publish(commandTopic(serial), payload),
-    tell: (notice) => publish(ownTopic(), JSON.stringify(notice)),
+    send: (serial, payload) => publish(commandTopic(serial), payload, { qos: 1 }),
+    tell: (notice) => publish(ownTopic(), JSON.stringify(notice), UNANSWERED),
     // The broker ends a unit's connection itself when its secret is replaced.
     disconnect: ignore,
     follow: (serial) =>
-      client.subscribeAsync(reportTopic(serial), { qos: 1 }).catch((error) => {
+      client.subscribeAsync(reportTopic(serial), UNANSWERED).catch((error) => {
         throw new Unavailable(error);
       }),
     unfollow: (serial) => client.connected && client.unsubscribe(reportTopic(serial), ignore),

@@ -5,12 +5,18 @@ import { migrate } from './migrate.js';
 
 const ignore = () => undefined;
 
-const queriesThrough = (execute) => ({
-  all: async (sql, values = []) => (await execute(sql, values)).rows,
-  one: async (sql, values = []) => (await execute(sql, values)).rows[0],
-  /** Resolves to the number of rows changed. */
-  run: async (sql, values = []) => (await execute(sql, values)).rowCount,
-});
+function queriesThrough(execute) {
+  const only = async (sql, values = []) => (await execute([[sql, values]]))[0];
+  return {
+    all: async (sql, values) => (await only(sql, values)).rows,
+    one: async (sql, values) => (await only(sql, values)).rows[0],
+    /** Resolves to the number of rows changed. */
+    run: async (sql, values) => (await only(sql, values)).rowCount,
+    /** Runs each `[sql, values]` in order, in one round trip. Resolves to their numbers of rows. */
+    runAll: async (writes) =>
+      writes.length ? (await execute(writes)).map(({ rowCount }) => rowCount) : [],
+  };
+}
 
 // Knex lends the connections. Queries go to the driver itself, which can keep them prepared.
 function databaseOn(knex, dialect, onOutage) {
@@ -21,9 +27,9 @@ function databaseOn(knex, dialect, onOutage) {
     return new Unavailable(cause);
   }
 
-  async function execute(connection, sql, values) {
+  async function execute(connection, queries) {
     try {
-      return await dialect.execute(connection, sql, values);
+      return await dialect.execute(connection, queries);
     } catch (error) {
       throw dialect.isOutage(error) ? outage(error) : error;
     }
@@ -41,7 +47,7 @@ function databaseOn(knex, dialect, onOutage) {
   }
 
   async function transact(connection, work) {
-    const tx = queriesThrough((sql, values) => execute(connection, sql, values));
+    const tx = queriesThrough((queries) => execute(connection, queries));
     /** Holds off every other transaction that locks the same key, in any process. */
     tx.lock = (key) => dialect.lock(tx, key);
     try {
@@ -56,7 +62,7 @@ function databaseOn(knex, dialect, onOutage) {
   }
 
   const db = {
-    ...queriesThrough((sql, values) => withConnection((each) => execute(each, sql, values))),
+    ...queriesThrough((queries) => withConnection((each) => execute(each, queries))),
     /** `work` must use only the `tx` that it is given: SQLite has one connection. */
     transaction: (work) => withConnection((connection) => transact(connection, work)),
     backUp: (file) => dialect.backUp(file, db),

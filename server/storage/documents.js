@@ -1,22 +1,7 @@
 // A system is stored in two parts. Its schedules' slots can outweigh all the rest, yet few events
 // read them and fewer change them, so they have a row of their own and are parsed on first use.
 
-const REMEMBERED = 256;
-
-/** The text of everything but the slots. */
-export const documentOf = (system) =>
-  JSON.stringify({
-    ...system,
-    zones: system.zones.map((zone) => {
-      const { enabled, version } = zone.schedule;
-      return { ...zone, schedule: { enabled, version } };
-    }),
-  });
-
-/** The text of the slots, by zone index. */
-export const slotsOf = ({ zones }) =>
-  JSON.stringify(Object.fromEntries(zones.map((zone) => [zone.index, zone.schedule.slots])));
-
+// JSON leaves its slots out, as they are no field of its own.
 class StoredSchedule {
   #readSlots;
 
@@ -31,6 +16,39 @@ class StoredSchedule {
   }
 }
 
+const withoutSlots = (zone) =>
+  zone.schedule instanceof StoredSchedule
+    ? zone
+    : { ...zone, schedule: new StoredSchedule(zone.schedule) };
+
+function sameFields(a, b, but) {
+  for (const field in a) if (a[field] !== b[field] && field !== but) return false;
+  for (const field in b) if (!(field in a)) return false;
+  return true;
+}
+
+// The rules copy a zone and its `watch`, and replace whatever else they change.
+const sameZones = (zones, others) =>
+  zones.length === others.length &&
+  zones.every((zone, at) => sameFields(zone, others[at], 'watch')) &&
+  zones.every(({ watch }, at) => sameFields(watch, others[at].watch));
+
+/**
+ * The `document`: the text of everything but the slots. Most of it is the `zonesText`, which is
+ * taken from the `earlier` `{system, zonesText}` if no zone has changed, as when a command leaves.
+ */
+export function textsOf({ zones, ...rest }, earlier) {
+  const zonesText =
+    earlier?.zonesText && sameZones(zones, earlier.system.zones)
+      ? earlier.zonesText
+      : JSON.stringify(zones.map(withoutSlots));
+  return { zonesText, document: `{"zones":${zonesText},${JSON.stringify(rest).slice(1)}` };
+}
+
+/** The text of the slots, by zone index. */
+export const slotsOf = ({ zones }) =>
+  JSON.stringify(Object.fromEntries(zones.map((zone) => [zone.index, zone.schedule.slots])));
+
 export function systemOf({ document, slots }) {
   const system = JSON.parse(document);
   let parsed;
@@ -39,23 +57,4 @@ export function systemOf({ document, slots }) {
     zone.schedule = new StoredSchedule(zone.schedule, readSlots);
   }
   return system;
-}
-
-/**
- * Spares parsing the systems that are being commanded, whose next event is moments away. The row is
- * still read, and a remembered system is used only if its text is the same, so none is ever stale.
- */
-export function createRecentSystems() {
-  const recent = new Map();
-  return {
-    systemOf(row) {
-      const known = recent.get(row.serial);
-      return known?.document === row.document ? known.system : systemOf(row);
-    },
-    noteSaved(system, document) {
-      if (!recent.delete(system.serial) && system.commands.length === 0) return;
-      recent.set(system.serial, { system, document });
-      if (recent.size > REMEMBERED) recent.delete(recent.keys().next().value);
-    },
-  };
 }

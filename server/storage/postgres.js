@@ -31,9 +31,19 @@ function discard(connection, error) {
   connection.__knex__disposed = error;
 }
 
-async function execute(connection, sql, values) {
+function sendTogether(connection, queries) {
+  const socket = connection.connection.stream;
+  socket.cork();
   try {
-    return await connection.query({ ...statementOf(sql), values });
+    return queries.map(([sql, values]) => connection.query(statementOf(sql), values));
+  } finally {
+    socket.uncork();
+  }
+}
+
+async function execute(connection, queries) {
+  try {
+    return await Promise.all(sendTogether(connection, queries));
   } catch (error) {
     if (isOutage(error)) discard(connection, error);
     throw error;
@@ -57,6 +67,7 @@ export const postgres = ({ databaseUrl }) => ({
     connection: {
       connectionString: databaseUrl,
       types,
+      pipeline: true,
       connectionTimeoutMillis: PATIENCE,
       query_timeout: PATIENCE,
       // A server that froze inside a transaction must not hold up the others.

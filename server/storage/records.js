@@ -24,13 +24,12 @@ const WRITERS = Object.entries({
   },
 });
 
-export const leavesRecords = (effects) => WRITERS.some(([kind]) => effects[kind].length > 0);
+export const recordWrites = (effects) =>
+  WRITERS.flatMap(([kind, { sql, values }]) =>
+    effects[kind].map((record) => [sql, [record.systemId, ...values(record)]]),
+  );
 
-export async function saveRecords(db, effects) {
-  for (const [kind, { sql, values }] of WRITERS) {
-    for (const record of effects[kind]) await db.run(sql, [record.systemId, ...values(record)]);
-  }
-}
+export const saveRecords = (db, effects) => db.runAll(recordWrites(effects));
 
 async function documentFrom(db, sql, values) {
   const row = await db.one(sql, values);

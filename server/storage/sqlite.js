@@ -21,7 +21,7 @@ function prepareConnection(connection, done) {
   }
 }
 
-function execute(connection, sql, values) {
+function execute(connection, [sql, values]) {
   const { statements } = connection;
   if (!statements.has(sql)) statements.set(sql, connection.prepare(sql));
   const statement = statements.get(sql);
@@ -47,7 +47,7 @@ export function sqlite({ dataDir }, { mustExist }) {
       useNullAsDefault: true,
       pool: { min: 1, max: 1, afterCreate: prepareConnection },
     },
-    execute,
+    execute: (connection, queries) => queries.map((query) => execute(connection, query)),
     isOutage: (error) => OUTAGE.test(error.code),
     // A deferred transaction fails outright if another process writes before it does.
     begin: 'BEGIN IMMEDIATE',

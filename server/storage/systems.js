@@ -1,6 +1,6 @@
-import { documentOf, slotsOf, systemOf } from './documents.js';
+import { slotsOf, systemOf, textsOf } from './documents.js';
 
-const WHOLE = `SELECT serial, revision, wake_at AS "wakeAt", document, slots
+const WHOLE = `SELECT serial, wake_at AS "wakeAt", document, slots
   FROM systems JOIN schedules ON system_id = id`;
 const BY_ID = `${WHOLE} WHERE id = ?`;
 const BY_OWNER = `${WHOLE} WHERE owner_id = ? ORDER BY created_at, id`;
@@ -29,7 +29,7 @@ export const tallyOfOwner = (db, ownerId) =>
     ownerId,
   ]);
 
-/** Rows with the document still as text, so that one which cannot be read costs only itself. */
+/** Rows with the document still as text. */
 export const rowsBySerials = (db, serials) => db.all(BY_SERIALS, [JSON.stringify(serials)]);
 
 export const allSerials = async (db) =>
@@ -40,12 +40,11 @@ export async function serialsDue(db, now, limit) {
   return (await db.all(sql, [now, limit])).map((row) => row.serial);
 }
 
-export const saveSlots = (tx, system) =>
-  tx.run(
-    `INSERT INTO schedules (system_id, slots) VALUES (?, ?)
-     ON CONFLICT (system_id) DO UPDATE SET slots = excluded.slots`,
-    [system.id, slotsOf(system)],
-  );
+export const slotsWrite = (system) => [
+  `INSERT INTO schedules (system_id, slots) VALUES (?, ?)
+   ON CONFLICT (system_id) DO UPDATE SET slots = excluded.slots`,
+  [system.id, slotsOf(system)],
+];
 
 /** False if the unit has a system already. */
 export async function insertSystem(tx, { system, wakeAt }, createdAt) {
@@ -53,15 +52,14 @@ export async function insertSystem(tx, { system, wakeAt }, createdAt) {
   const inserted = await tx.run(
     `INSERT INTO systems (id, owner_id, serial, created_at, revision, wake_at, document)
      VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT (serial) DO NOTHING`,
-    [id, ownerId, serial, createdAt, revision, wakeAt, documentOf(system)],
+    [id, ownerId, serial, createdAt, revision, wakeAt, textsOf(system).document],
   );
-  if (inserted) await saveSlots(tx, system);
+  if (inserted) await tx.run(...slotsWrite(system));
   return inserted === 1;
 }
 
-/** False if someone else has changed or removed the system since it had `revision`. */
-export const updateSystem = async (db, { system, wakeAt }, document, revision) =>
-  (await db.run(
-    'UPDATE systems SET revision = ?, wake_at = ?, document = ? WHERE id = ? AND revision = ?',
-    [system.revision, wakeAt, document, system.id, revision],
-  )) === 1;
+/** It changes no row if someone else has changed or removed the system since it had `revision`. */
+export const systemUpdate = (system, wakeAt, document, revision) => [
+  'UPDATE systems SET revision = ?, wake_at = ?, document = ? WHERE id = ? AND revision = ?',
+  [system.revision, wakeAt, document, system.id, revision],
+];

@@ -43,7 +43,10 @@ export function createSystems(parts) {
       // The unit may have been removed and paired anew, by someone else.
       const eventFor = ({ system }) => (system.id === id ? event : null);
       const job = { eventFor, urgent: true, needsResult: true };
-      return found(await queue.add(serial, job), 'System');
+      const turn = found(await queue.add(serial, job), 'System');
+      // The relay writes at the end of this round of the event loop. The unit is told first.
+      if (turn.effects.messages.length) await new Promise(setImmediate);
+      return turn;
     },
 
     takeReport(serial, report) {
