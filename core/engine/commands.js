@@ -1,4 +1,5 @@
 import { noteAnswer, noteTimeout } from '../alarms/unit-link.js';
+import { commandIdOf } from '../ids.js';
 import { COMMAND_TIMEOUT, NO_ANSWER_MESSAGE } from '../limits.js';
 import { MINUTE } from '../time.js';
 import { logActivity } from './activity.js';
@@ -15,7 +16,7 @@ export function sendCommand(turn, { kind, payload, source, set, intents = [], ex
   const { system, now } = turn;
   const { boot, uptimeMs, seenAt } = system.link;
   const deadline = Math.min(now + COMMAND_TIMEOUT, expiresAt ?? Infinity);
-  const id = turn.newId();
+  const id = commandIdOf(source, turn.newId());
   const command = {
     id,
     systemId: system.id,

@@ -6,6 +6,9 @@ const BATCH_SYSTEMS = 16;
 const ROUTINE_PAUSE = 50;
 const MAX_WAITING_PER_SYSTEM = 1000;
 
+/** An owner is waiting; a schedule's or timer's command would time out; or neither. */
+export const PRIORITY = { owner: 'owner', answer: 'answer', routine: 'routine' };
+
 /**
  * The one line to the database for changes to systems. Jobs of one serial keep their order, so an
  * urgent one takes the routine ones ahead of it along. `commit(batch)` gets a Map of serial to jobs,
@@ -13,33 +16,44 @@ const MAX_WAITING_PER_SYSTEM = 1000;
  */
 export function createQueue(commit) {
   const waiting = new Map();
-  const urgent = new Set();
-  let routineAt = 0;
+  const routine = new Set();
+  const answers = new Set();
+  const owners = new Set();
+  let routineAt = -Infinity;
   let wasUrgent = false;
   let running = null;
   let timer = null;
 
-  function take(serials) {
+  const hasUrgent = () => owners.size + answers.size > 0;
+
+  function line(serial, priority) {
+    if (priority === PRIORITY.owner) owners.add(serial);
+    else if (priority === PRIORITY.answer) answers.add(serial);
+    else routine.add(serial);
+  }
+
+  function take(...lines) {
     const batch = new Map();
-    for (const serial of serials) {
-      if (batch.size === BATCH_SYSTEMS) break;
-      batch.set(serial, waiting.get(serial));
-      waiting.delete(serial);
-      urgent.delete(serial);
+    for (const serials of lines) {
+      for (const serial of serials) {
+        if (batch.size === BATCH_SYSTEMS) return batch;
+        batch.set(serial, waiting.get(serial));
+        for (const holder of [waiting, routine, answers, owners]) holder.delete(serial);
+      }
     }
     return batch;
   }
 
   const routineWait = () =>
-    waiting.size - urgent.size >= BATCH_SYSTEMS ? 0 : routineAt + ROUTINE_PAUSE - performance.now();
+    routine.size >= BATCH_SYSTEMS ? 0 : routineAt + ROUTINE_PAUSE - performance.now();
 
   function nextBatch() {
     // Urgent work goes first, but a stream of it must not keep a fault waiting.
-    const overdue = wasUrgent && waiting.size > urgent.size && routineWait() <= 0;
-    wasUrgent = urgent.size > 0 && !overdue;
-    if (wasUrgent) return take(urgent);
+    const overdue = wasUrgent && routine.size > 0 && routineWait() <= 0;
+    wasUrgent = hasUrgent() && !overdue;
+    if (wasUrgent) return take(owners, answers);
     routineAt = performance.now();
-    return take(waiting.keys());
+    return take(routine, owners);
   }
 
   async function runBatch() {
@@ -49,7 +63,7 @@ export function createQueue(commit) {
     try {
       for (const serial of await commit(batch)) {
         waiting.set(serial, [...batch.get(serial), ...(waiting.get(serial) ?? [])]);
-        urgent.add(serial);
+        owners.add(serial);
       }
     } catch (error) {
       for (const job of [...batch.values()].flat()) job.reject(error);
@@ -60,7 +74,7 @@ export function createQueue(commit) {
 
   function schedule() {
     if (running || waiting.size === 0) return;
-    const wait = urgent.size ? 0 : routineWait();
+    const wait = hasUrgent() ? 0 : routineWait();
     if (wait <= 0) running = runBatch();
     else timer ??= setTimeout(endPause, wait);
   }
@@ -78,14 +92,14 @@ export function createQueue(commit) {
       // Settled jobs linger until a full collection, and a fleet's results would fill the heap.
       const settle = job.needsResult ? resolve : () => resolve();
       jobs.push({ eventFor: job.eventFor, resolve: settle, reject });
-      if (job.urgent) urgent.add(serial);
+      line(serial, job.priority);
       schedule();
     });
   }
 
   async function drain() {
     while (running || waiting.size) {
-      for (const serial of waiting.keys()) urgent.add(serial);
+      for (const serial of waiting.keys()) owners.add(serial);
       schedule();
       await running;
     }

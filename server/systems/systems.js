@@ -1,10 +1,15 @@
-import { found } from '#core';
+import { found, isOwnersCommand } from '#core';
 import { removeSystem } from '../storage/removal.js';
 import { placeById, serialsDue, systemById } from '../storage/systems.js';
 import { committing } from './commit.js';
-import { createQueue } from './queue.js';
+import { PRIORITY, createQueue } from './queue.js';
 
 const WAKES_AT_ONCE = 64;
+
+function priorityOf({ result }) {
+  if (!result) return PRIORITY.routine;
+  return isOwnersCommand(result.id) ? PRIORITY.owner : PRIORITY.answer;
+}
 
 /** Hosts the rules: every event for a system goes through here. */
 export function createSystems(parts) {
@@ -42,7 +47,7 @@ export function createSystems(parts) {
     async request({ id, serial }, event) {
       // The unit may have been removed and paired anew, by someone else.
       const eventFor = ({ system }) => (system.id === id ? event : null);
-      const job = { eventFor, urgent: true, needsResult: true };
+      const job = { eventFor, priority: PRIORITY.owner, needsResult: true };
       const turn = found(await queue.add(serial, job), 'System');
       // The relay writes at the end of this round of the event loop. The unit is told first.
       if (turn.effects.messages.length) await new Promise(setImmediate);
@@ -56,13 +61,14 @@ export function createSystems(parts) {
         type: 'report',
         report: { ...report, uptimeMs: report.uptimeMs + Math.max(0, now() - receivedAt) },
       });
-      return queue.add(serial, { eventFor, urgent: report.result !== null });
+      return queue.add(serial, { eventFor, priority: priorityOf(report) });
     },
 
     /** Wakes some of the systems whose time has come. True if there may be more. */
     async wakeDue() {
       const serials = await serialsDue(db, now(), WAKES_AT_ONCE);
-      await Promise.all(serials.map((serial) => queue.add(serial, { eventFor: tickIfDue })));
+      const job = { eventFor: tickIfDue, priority: PRIORITY.routine };
+      await Promise.all(serials.map((serial) => queue.add(serial, job)));
       return serials.length === WAKES_AT_ONCE;
     },
 

@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { PRIORITY, createQueue } from '../../server/systems/queue.js';
+
+/** Queues `[serial, priority, name]` jobs all at once, and resolves to their names by batch. */
+async function batchesOf(jobs) {
+  const batches = [];
+  const queue = createQueue(async (batch) => {
+    const taken = [...batch.values()].flat();
+    batches.push(taken.map((job) => job.eventFor()));
+    for (const job of taken) job.resolve();
+    return [];
+  });
+  await Promise.all(
+    jobs.map(([serial, priority, name = serial]) =>
+      queue.add(serial, { priority, eventFor: () => name }),
+    ),
+  );
+  return batches;
+}
+
+const many = (what, priority) => Array.from({ length: 100 }, (_, at) => [what + at, priority]);
+
+it('puts an owner ahead of the answers to a fleet’s schedules, and those ahead of reports', async () => {
+  const [first] = await batchesOf([
+    ...many('report', PRIORITY.routine),
+    ...many('answer', PRIORITY.answer),
+    ['tap', PRIORITY.owner],
+  ]);
+  assert.deepEqual(first.slice(0, 3), ['tap', 'answer0', 'answer1']);
+});
+
+it('keeps the order of one system’s jobs, whatever their priority', async () => {
+  const batches = await batchesOf([
+    ['unit', PRIORITY.routine, 'report'],
+    ['unit', PRIORITY.answer, 'answer'],
+    ['unit', PRIORITY.owner, 'tap'],
+  ]);
+  assert.deepEqual(batches, [['report', 'answer', 'tap']]);
+});
+
+it('does not let a stream of urgent work keep reports waiting', async () => {
+  const batches = await batchesOf([...many('tap', PRIORITY.owner), ['fault', PRIORITY.routine]]);
+  assert.ok(batches[1].includes('fault'));
+});
