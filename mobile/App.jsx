@@ -6,11 +6,11 @@ import MaterialDesignIcons from '@react-native-vector-icons/material-design-icon
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch, useSelector } from 'react-redux';
 import { AppFrame } from './components/shell/AppFrame';
+import { GestureRoot } from './components/shell/GestureRoot';
 import { RootNavigator } from './navigation/RootNavigator';
 import { restoreSession } from './store/sessionActions';
 import { themes } from './theme';
@@ -44,11 +44,11 @@ function ThemedApp() {
 export default function App({ store }) {
   return (
     <Provider store={store}>
-      <GestureHandlerRootView>
+      <GestureRoot>
         <SafeAreaProvider>
           <ThemedApp />
         </SafeAreaProvider>
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Provider>
   );
 }

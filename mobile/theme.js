@@ -1,5 +1,8 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, configureFonts } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { configureFonts } from 'react-native-paper';
+// Paper's Babel plugin does not know these two, and would bundle all of Paper for them.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 
 export const fonts = {
   regular: 'Manrope_400Regular',
@@ -8,7 +11,7 @@ export const fonts = {
   bold: 'Manrope_700Bold',
 };
 
-export const typeScale = {
+export const typeScale = StyleSheet.create({
   caption: { fontSize: 12, lineHeight: 17, fontFamily: fonts.regular },
   tag: { fontSize: 12, lineHeight: 17, fontFamily: fonts.bold },
   note: { fontSize: 13, lineHeight: 18, fontFamily: fonts.medium },
@@ -19,7 +22,7 @@ export const typeScale = {
   title: { fontSize: 32, lineHeight: 42, fontFamily: fonts.medium },
   value: { fontSize: 32, lineHeight: 40, fontFamily: fonts.bold },
   dial: { fontSize: 48, lineHeight: 58, fontFamily: fonts.bold },
-};
+});
 
 export const radius = { card: 24, button: 32, inset: 16, field: 10 };
 export const space = { padding: 16, gap: 12, tight: 8 };

@@ -1,4 +1,3 @@
-import { DAY, HOUR, MINUTE, SECOND, formatDuration } from '@hvac-zone-control/core';
 import moment from 'moment';
 
 // The server writes each time with the home's offset, so the app needs no table of time zones.
@@ -25,19 +24,6 @@ export function dayAndClock(isoTime, now, timeZone) {
 }
 
 export const clockOrDay = (...time) => dayAndClock(...time).replace(/^today /, '');
-
-export function age(isoTime, now) {
-  const ms = Math.max(0, now - Date.parse(isoTime));
-  if (ms < 2 * SECOND) return 'just now';
-  if (ms < MINUTE) return `${Math.floor(ms / SECOND)} s ago`;
-  if (ms < HOUR) return `${Math.floor(ms / MINUTE)} min ago`;
-  return ms < 2 * DAY ? `${Math.floor(ms / HOUR)} h ago` : `${Math.floor(ms / DAY)} days ago`;
-}
-
-export function timeLeft(isoTime, now) {
-  const minutes = Math.round((Date.parse(isoTime) - now) / MINUTE);
-  return minutes >= 1 ? `${formatDuration(minutes)} left` : 'ending';
-}
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0].map((weekday) => ({
   value: weekday,

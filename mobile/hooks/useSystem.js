@@ -1,4 +1,5 @@
 import { SECOND, systemIdOf } from '@hvac-zone-control/core';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { shallowEqual, useSelector } from 'react-redux';
 import {
   allowsControl,
@@ -10,7 +11,7 @@ import {
 
 // A component names what it shows, so it is drawn again only when that changes, not at each report.
 
-function viewOf(state, systemId) {
+const viewOf = weakMapMemoize((state, systemId) => {
   const connection = selectConnection(state, systemId);
   return {
     system: selectSystem(state, systemId),
@@ -19,7 +20,7 @@ function viewOf(state, systemId) {
     now: Math.ceil(selectServerNow(state) / SECOND) * SECOND,
     unit: selectTempUnit(state),
   };
-}
+});
 
 // Most changes to the store concern another system, and need no new picking.
 function picking(systemId, pick) {

@@ -2,9 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useCallback, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { AlarmNotice } from '../components/shell/AlarmNotice';
-import { AlarmsScreen } from '../screens/AlarmsScreen';
-import { SettingsScreen } from '../screens/SettingsScreen';
 import { watchNotificationTaps } from '../store/systemActions';
+import { later } from './later';
 import { SystemsStack } from './SystemsStack';
 import { TabBar } from './TabBar';
 
@@ -26,8 +25,8 @@ export function MainTabs({ navigation }) {
         screenOptions={{ headerShown: false }}
       >
         <Tab.Screen name="Systems" component={SystemsStack} />
-        <Tab.Screen name="Alarms" component={AlarmsScreen} />
-        <Tab.Screen name="Settings" component={SettingsScreen} />
+        <Tab.Screen name="Alarms" getComponent={later('AlarmsScreen')} />
+        <Tab.Screen name="Settings" getComponent={later('SettingsScreen')} />
       </Tab.Navigator>
       <AlarmNotice onOpen={openAlarm} />
     </>

@@ -1,11 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { ActivityScreen } from '../screens/ActivityScreen';
-import { AddSystemScreen } from '../screens/AddSystemScreen';
-import { AirScreen } from '../screens/AirScreen';
-import { ScheduleScreen } from '../screens/ScheduleScreen';
 import { SystemListScreen } from '../screens/SystemListScreen';
-import { SystemScreen } from '../screens/SystemScreen';
-import { ZoneScreen } from '../screens/ZoneScreen';
+import { later } from './later';
 import { stackOptions } from './stackOptions';
 
 const Stack = createStackNavigator();
@@ -17,12 +12,12 @@ export function SystemsStack() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="SystemList" component={SystemListScreen} />
-      <Stack.Screen name="AddSystem" component={AddSystemScreen} />
-      <Stack.Screen name="System" component={SystemScreen} />
-      <Stack.Screen name="Zone" component={ZoneScreen} options={WITH_SLIDERS} />
-      <Stack.Screen name="Air" component={AirScreen} options={WITH_SLIDERS} />
-      <Stack.Screen name="Activity" component={ActivityScreen} />
-      <Stack.Screen name="Schedule" component={ScheduleScreen} />
+      <Stack.Screen name="AddSystem" getComponent={later('AddSystemScreen')} />
+      <Stack.Screen name="System" getComponent={later('SystemScreen')} />
+      <Stack.Screen name="Zone" getComponent={later('ZoneScreen')} options={WITH_SLIDERS} />
+      <Stack.Screen name="Air" getComponent={later('AirScreen')} options={WITH_SLIDERS} />
+      <Stack.Screen name="Activity" getComponent={later('ActivityScreen')} />
+      <Stack.Screen name="Schedule" getComponent={later('ScheduleScreen')} />
     </Stack.Navigator>
   );
 }

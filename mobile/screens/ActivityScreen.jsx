@@ -1,4 +1,5 @@
-import { SOURCE_NAMES, describeActivity, settingsIn } from '@hvac-zone-control/core';
+import { MINUTE, SOURCE_NAMES, describeActivity, settingsIn } from '@hvac-zone-control/core';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Missing } from '../components/system/Missing';
 import { Glyph } from '../components/ui/Glyph';
@@ -21,20 +22,15 @@ const SOURCE_ICONS = {
   unit: 'router-wireless',
 };
 
-function Entry({ entry }) {
-  const view = useSystem(entry.systemId, ({ system, now, unit }) => ({
-    what: describeActivity(entry, unit).join('\n'),
-    when: dayAndClock(entry.at, now, system.timeZone),
-  }));
-  if (!view) return null;
+const Entry = memo(function Entry({ entry, unit, timeZone, minute }) {
   return (
     <Card role="article">
       <Row style={styles.entry}>
         <Glyph name={SOURCE_ICONS[entry.source]} tone="caption" />
         <Fill>
-          <Words>{view.what}</Words>
+          <Words>{describeActivity(entry, unit).join('\n')}</Words>
           <Words kind="caption" tone="caption">
-            {SOURCE_NAMES[entry.source]} · {view.when}
+            {SOURCE_NAMES[entry.source]} · {dayAndClock(entry.at, minute, timeZone)}
           </Words>
           {entry.reason ? (
             <Words kind="caption" tone="fault">
@@ -46,7 +42,7 @@ function Entry({ entry }) {
       </Row>
     </Card>
   );
-}
+});
 
 export function ActivityScreen({ route }) {
   const { systemId } = route.params;
@@ -55,6 +51,11 @@ export function ActivityScreen({ route }) {
   const settings = useSystem(systemId, ({ system }) =>
     JSON.stringify([settingsIn(system), system.pending, system.zones.map((zone) => zone.pending)]),
   );
+  const wording = useSystem(systemId, ({ system, now, unit }) => ({
+    unit,
+    timeZone: system.timeZone,
+    minute: now - (now % MINUTE),
+  }));
   useRefetchOn(query, settings);
   if (settings === undefined) return <Missing what="System" />;
   return (
@@ -65,7 +66,7 @@ export function ActivityScreen({ route }) {
       <PagedList
         query={query}
         what="the activity"
-        renderItem={(entry) => <Entry entry={entry} />}
+        renderItem={(entry) => <Entry entry={entry} {...wording} />}
         empty={
           <Empty
             icon="history"

@@ -4,12 +4,16 @@ import { Screen, TopBar } from '../components/ui/Screen';
 import { Callout } from '../components/ui/states';
 import { Words } from '../components/ui/Words';
 import { OutletsCard } from '../components/zone/OutletsCard';
+import { useFirstFew } from '../hooks/useAfterFirstPaint';
 import { useSystem } from '../hooks/useSystem';
+
+const FIT_ON_A_SCREEN = 4;
 
 export function AirScreen({ route }) {
   const { systemId } = route.params;
   const zoneIds = useSystem(systemId, ({ system }) => system.zones.map((zone) => zone.id));
   const power = useSystem(systemId, ({ system }) => system.power);
+  const shown = useFirstFew(zoneIds, FIT_ON_A_SCREEN);
   if (!zoneIds) return <Missing what="System" />;
   return (
     <Screen header={<TopBar title="Air balance" />}>
@@ -21,7 +25,7 @@ export function AirScreen({ route }) {
       {power ? null : (
         <Callout icon="power" tone="caption" text="Turn the system on to adjust outlets." />
       )}
-      {zoneIds.map((zoneId) => (
+      {shown.map((zoneId) => (
         <OutletsCard key={zoneId} zoneId={zoneId} named />
       ))}
     </Screen>

@@ -25,6 +25,26 @@ function paneAt(position, count) {
   };
 }
 
+const Pane = memo(function Pane({ colour, x, y }) {
+  const palette = usePalette();
+  const rings = GLOWING.includes(colour) ? [...GLOW_RINGS, 0] : [0];
+  return (
+    <G fill={palette[colour]}>
+      {rings.map((ring) => (
+        <Rect
+          key={ring}
+          x={x - ring}
+          y={y - ring}
+          width={PANE.width + 2 * ring}
+          height={PANE.height + 2 * ring}
+          rx={5 + ring}
+          opacity={ring ? 0.09 : 1}
+        />
+      ))}
+    </G>
+  );
+});
+
 /** The dusk house. `windows` names a palette colour for each zone, separated by spaces. */
 export const House = memo(function House({ windows, width }) {
   const palette = usePalette();
@@ -34,25 +54,9 @@ export const House = memo(function House({ windows, width }) {
       <Rect x={138} y={10} width={14} height={26} fill={palette.roof} />
       <Rect {...WALL} fill={palette.house} />
       <Path d="M0 46L96 0L192 46Z" fill={palette.roof} />
-      {colours.map((colour, position) => {
-        const { x, y } = paneAt(position, colours.length);
-        const rings = GLOWING.includes(colour) ? [...GLOW_RINGS, 0] : [0];
-        return (
-          <G key={position} fill={palette[colour]}>
-            {rings.map((ring) => (
-              <Rect
-                key={ring}
-                x={x - ring}
-                y={y - ring}
-                width={PANE.width + 2 * ring}
-                height={PANE.height + 2 * ring}
-                rx={5 + ring}
-                opacity={ring ? 0.09 : 1}
-              />
-            ))}
-          </G>
-        );
-      })}
+      {colours.map((colour, position) => (
+        <Pane key={position} colour={colour} {...paneAt(position, colours.length)} />
+      ))}
     </Svg>
   );
 });

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SEVERITY_LOOKS, worstOf } from '../../helpers/alarmWords';
 import { CONNECTION, MODE_LOOKS, SYSTEM_STATUS, modeLine } from '../../helpers/statusWords';
-import { age } from '../../helpers/timeWords';
+import { age } from '../../helpers/spanWords';
 import { usePalette } from '../../hooks/usePalette';
 import { useSystem } from '../../hooks/useSystem';
 import { radius, space } from '../../theme';

@@ -1,7 +1,7 @@
 import { countOf, systemStatus, zoneStatus } from '@hvac-zone-control/core';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SYSTEM_STATUS } from '../../helpers/statusWords';
-import { age } from '../../helpers/timeWords';
+import { age } from '../../helpers/spanWords';
 import { useSystem } from '../../hooks/useSystem';
 import { Fill, Row } from '../ui/layout';
 import { Words } from '../ui/Words';

@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { useSystem } from '../../hooks/useSystem';
 import { switchAll } from '../../store/controlActions';
 import { radius, space } from '../../theme';
 import { AlarmBanner } from '../alarms/AlarmBanner';
 import { TextButton } from '../ui/buttons';
 import { Grid } from '../ui/Grid';
-import { Card, Fill, Row, Rule } from '../ui/layout';
-import { ListRow } from '../ui/ListRow';
+import { Fill, Row } from '../ui/layout';
 import { TopBar } from '../ui/Screen';
 import { Empty } from '../ui/states';
 import { Words } from '../ui/Words';
@@ -18,6 +17,7 @@ import { OfflineNote } from './OfflineNote';
 import { Presets } from './Presets';
 import { SystemControls } from './SystemControls';
 import { SystemHero } from './SystemHero';
+import { SystemLinks } from './SystemLinks';
 import { SystemMenu } from './SystemMenu';
 
 const NARROWEST_CARD = 140;
@@ -47,25 +47,21 @@ function ZonesHeader({ systemId }) {
 
 /** A system and its zones: the whole screen on a phone, and with `beside`, a tablet's left half. */
 export function SystemPanel({ systemId, beside, chosenZoneId, onOpenZone }) {
-  const navigation = useNavigation();
+  const painted = useAfterFirstPaint();
   const { width, fontScale } = useWindowDimensions();
   const zoneIds = useSystem(systemId, ({ system }) => system.zones.map((zone) => zone.id));
-  const view = useSystem(systemId, ({ system }) => ({
-    name: system.name,
-    hasOutlets: system.zones.some((zone) => zone.outlets.length > 0),
-  }));
-  if (!view) return null;
+  const name = useSystem(systemId, ({ system }) => system.name);
+  if (!zoneIds) return null;
   const room = (beside ? 0.55 : 1) * width - 2 * space.padding;
   const columns = Math.max(
     1,
     Math.min(room > 560 ? 3 : 2, Math.floor(room / (NARROWEST_CARD * fontScale))),
   );
-  const open = (screen) => () => navigation.navigate(screen, { systemId });
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Dusk style={[styles.sky, beside && styles.framed]}>
-        <TopBar title={view.name} tone="onSky">
-          <SystemMenu systemId={systemId} name={view.name} />
+        <TopBar title={name} tone="onSky">
+          <SystemMenu systemId={systemId} name={name} />
         </TopBar>
         <SystemHero systemId={systemId} />
       </Dusk>
@@ -92,25 +88,7 @@ export function SystemPanel({ systemId, beside, chosenZoneId, onOpenZone }) {
             <ZoneCard zoneId={zoneId} chosen={zoneId === chosenZoneId} onOpen={onOpenZone} />
           )}
         />
-        <Card>
-          {view.hasOutlets ? (
-            <>
-              <ListRow
-                icon="weather-windy"
-                title="Air balance"
-                note="Every outlet in one place"
-                onPress={open('Air')}
-              />
-              <Rule />
-            </>
-          ) : null}
-          <ListRow
-            icon="history"
-            title="Activity"
-            note="What changed, and from where"
-            onPress={open('Activity')}
-          />
-        </Card>
+        {painted ? <SystemLinks systemId={systemId} /> : null}
       </View>
     </ScrollView>
   );

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
+import { useFirstFew } from '../../hooks/useAfterFirstPaint';
 import { space } from '../../theme';
 
 /** Cards in rows of equal height, one for each of `ids`. The `firstRows` are painted first. */
 export function Grid({ ids, columns, firstRows, renderItem }) {
-  const shown = useAfterFirstPaint() ? ids : ids.slice(0, firstRows * columns);
+  const shown = useFirstFew(ids, firstRows * columns);
   return (
     <View style={styles.grid}>
       {shown.map((id) => (

@@ -1,8 +1,8 @@
-import { useEffect, useState } from 'react';
-import { Animated, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { Row } from './layout';
 import { Spinner } from './Spinner';
+import { ToggleKnob } from './ToggleKnob';
 import { Touch } from './Touch';
 import { Words } from './Words';
 
@@ -12,17 +12,6 @@ const TRAVEL = 20;
 export function Toggle({ label, value, pending, disabled, onChange }) {
   const palette = usePalette();
   const onColour = disabled ? palette.caption : palette.accentFill;
-  const [offset] = useState(() => new Animated.Value(value ? TRAVEL : 0));
-
-  useEffect(() => {
-    const useNativeDriver = Platform.OS !== 'web';
-    Animated.timing(offset, {
-      toValue: value ? TRAVEL : 0,
-      duration: 120,
-      useNativeDriver,
-    }).start();
-  }, [offset, value]);
-
   return (
     <Row style={styles.row}>
       <Spinner active={Boolean(pending)} />
@@ -35,11 +24,10 @@ export function Toggle({ label, value, pending, disabled, onChange }) {
         onPress={() => onChange(!value)}
       >
         <View style={[styles.track, { backgroundColor: value ? onColour : palette.switchOff }]}>
-          <Animated.View
-            style={[
-              styles.knob,
-              { backgroundColor: palette.knob, transform: [{ translateX: offset }] },
-            ]}
+          <ToggleKnob
+            offset={value ? TRAVEL : 0}
+            duration={120}
+            style={[styles.knob, { backgroundColor: palette.knob }]}
           />
         </View>
       </Touch>

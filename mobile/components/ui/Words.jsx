@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { Text } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { typeScale } from '../../theme';
 
 /** Text in one of the theme's sizes (`kind`) and colours (`tone`). */
-export function Words({ kind = 'body', tone = 'text', style, ...props }) {
+export const Words = memo(function Words({ kind = 'body', tone = 'text', style, ...props }) {
   return <Text style={[typeScale[kind], { color: usePalette()[tone] }, style]} {...props} />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { radius, space } from '../../theme';
@@ -17,9 +18,9 @@ export function Fill({ style, ...props }) {
   return <View style={[styles.fill, style]} {...props} />;
 }
 
-export function Rule() {
+export const Rule = memo(function Rule() {
   return <View style={[styles.rule, { backgroundColor: usePalette().divider }]} />;
-}
+});
 
 const styles = StyleSheet.create({
   card: {

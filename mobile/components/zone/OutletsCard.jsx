@@ -1,4 +1,5 @@
 import { airShares, meanOutput } from '@hvac-zone-control/core';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { usePalette } from '../../hooks/usePalette';
@@ -45,7 +46,7 @@ function ShareBar({ share }) {
 }
 
 /** A zone's outlets. With `named` it stands among other zones', so it carries the zone's name. */
-export function OutletsCard({ zoneId, named }) {
+export const OutletsCard = memo(function OutletsCard({ zoneId, named }) {
   const dispatch = useDispatch();
   const view = useZone(zoneId, outletsOf);
   if (!view?.outlets.length) return null;
@@ -102,7 +103,7 @@ export function OutletsCard({ zoneId, named }) {
       ))}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   top: { paddingVertical: space.tight },

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { SEVERITY_LOOKS, worstOf } from '../../helpers/alarmWords';
 import { ZONE_STATUS } from '../../helpers/statusWords';
-import { timeLeft } from '../../helpers/timeWords';
+import { timeLeft } from '../../helpers/spanWords';
 import { usePalette } from '../../hooks/usePalette';
 import { useZone } from '../../hooks/useSystem';
 import { changeZone } from '../../store/controlActions';

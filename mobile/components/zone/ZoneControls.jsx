@@ -2,7 +2,8 @@ import { formatDegrees, formatDuration, zoneStatus } from '@hvac-zone-control/co
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { ZONE_STATUS } from '../../helpers/statusWords';
-import { clockOrDay, timeLeft } from '../../helpers/timeWords';
+import { timeLeft } from '../../helpers/spanWords';
+import { clockOrDay } from '../../helpers/timeWords';
 import { useZone } from '../../hooks/useSystem';
 import { changeZone, resumeSchedule } from '../../store/controlActions';
 import { space } from '../../theme';

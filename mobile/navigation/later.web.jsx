@@ -1,0 +1,44 @@
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { Unloaded } from '../components/ui/states';
+import { selectReadOnly } from '../store/selectors';
+
+const FAILED = { isError: true, error: { message: 'Check your connection.' } };
+
+let screens = null;
+
+/** Fetches the script of the later screens. Resolves to whether it has come. */
+export async function fetchLater() {
+  screens ??= (await import('./laterScreens').catch(() => null))?.SCREENS;
+  return Boolean(screens);
+}
+
+function Awaited({ onCome }) {
+  const readOnly = useSelector(selectReadOnly);
+  const [failed, setFailed] = useState(false);
+
+  useEffect(() => {
+    fetchLater().then((came) => (came ? onCome(screens) : setFailed(true)));
+  }, [onCome, readOnly]);
+
+  // A server that answers but lacks the script was upgraded, and only a new page knows its name.
+  async function refetch() {
+    if (await fetchLater()) onCome(screens);
+    else if (!readOnly) window.location.reload();
+  }
+
+  return <Unloaded query={failed ? { ...FAILED, refetch } : {}} what="this screen" />;
+}
+
+// Not React's `lazy`, which holds a screen back for 300 ms even if its script is there already.
+function Later({ name, ...props }) {
+  const [loaded, setLoaded] = useState(screens);
+  const Screen = loaded?.[name];
+  return Screen ? <Screen {...props} /> : <Awaited onCome={setLoaded} />;
+}
+
+const components = {};
+
+/** A navigator's `getComponent` for one of the later screens. */
+export const later = (name) => () =>
+  (components[name] ??= (props) => <Later name={name} {...props} />);
