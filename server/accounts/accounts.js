@@ -19,12 +19,9 @@ export function createAccounts({ db, now, attempt, announce }) {
   // Checked in place of an unknown email's, so that the answer takes as long either way.
   const decoyHash = hash(newToken());
 
-  const isPassword = (user, { email, password }, address) =>
-    attempt(
-      [{ kind: 'passwords', subject: email, address }],
-      async () => verify(user?.passwordHash ?? (await decoyHash), password),
-      (right) => !right,
-    );
+  /** `check()` counts as a guess at the password of `email` if it comes to nothing. */
+  const guess = (email, address, check) =>
+    attempt([{ kind: 'passwords', subject: email, address }], check, (result) => !result);
 
   const announceChange = (user) => announce({ type: 'account', ownerId: user.id });
 
@@ -47,7 +44,8 @@ export function createAccounts({ db, now, attempt, announce }) {
 
     async signIn(form, address) {
       const user = await users.userByEmail(db, form.email);
-      if (!(await isPassword(user, form, address))) throw wrongSignIn();
+      const check = async () => verify(user?.passwordHash ?? (await decoyHash), form.password);
+      if (!(await guess(form.email, address, check))) throw wrongSignIn();
       return db.transaction(async (tx) => {
         // The password may have been changed while it was being checked.
         const current = await users.lockUser(tx, user.id);
@@ -62,10 +60,13 @@ export function createAccounts({ db, now, attempt, announce }) {
     },
 
     async changePassword({ user, tokenHash }, { password, newPassword }, address) {
-      if (!(await isPassword(user, { email: user.email, password }, address))) {
-        throw new Refusal('wrong_password', 'That is not your current password');
-      }
-      const passwordHash = await hash(newPassword);
+      const passwordHash = await guess(user.email, address, async () => {
+        // Both are slow on purpose, so they run side by side.
+        const both = [verify(user.passwordHash, password), hash(newPassword)];
+        const [right, newHash] = await Promise.all(both);
+        return right && newHash;
+      });
+      if (!passwordHash) throw new Refusal('wrong_password', 'That is not your current password');
       await db.transaction((tx) => users.replacePassword(tx, user.id, passwordHash, tokenHash));
       await announceChange(user);
     },
