@@ -38,8 +38,8 @@ async function write(db, changes) {
 }
 
 /**
- * Loads and saves systems in batches. Those that are being commanded are remembered instead of read,
- * as their next event is moments away. Another process may have changed one since, so nothing that
+ * Loads and saves systems in batches. Those that were lately commanded are remembered instead of read,
+ * as their next event may be moments away. Another process may have changed one since, so nothing that
  * came of a remembered system counts until a write has found its revision still in place.
  */
 export function createSystemStore(db) {

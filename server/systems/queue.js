@@ -2,6 +2,8 @@ import { Unavailable } from '../errors.js';
 
 // A command waits out a batch at each of its steps, so a batch must take only a few milliseconds.
 const BATCH_SYSTEMS = 16;
+// However busy owners are, a command that the unit has answered must not time out here.
+const KEPT_FOR_ANSWERS = BATCH_SYSTEMS / 2;
 // Routine work shares one commit per pause, which leaves the disk free for owners' commands.
 const ROUTINE_PAUSE = 50;
 const MAX_WAITING_PER_SYSTEM = 1000;
@@ -32,16 +34,13 @@ export function createQueue(commit) {
     else routine.add(serial);
   }
 
-  function take(...lines) {
-    const batch = new Map();
-    for (const serials of lines) {
-      for (const serial of serials) {
-        if (batch.size === BATCH_SYSTEMS) return batch;
-        batch.set(serial, waiting.get(serial));
-        for (const holder of [waiting, routine, answers, owners]) holder.delete(serial);
-      }
+  /** Adds from the head of a line until the batch has `size` systems. */
+  function fill(batch, serials, size = BATCH_SYSTEMS) {
+    for (const serial of serials) {
+      if (batch.size >= size) return;
+      batch.set(serial, waiting.get(serial));
+      for (const holder of [waiting, routine, answers, owners]) holder.delete(serial);
     }
-    return batch;
   }
 
   const routineWait = () =>
@@ -51,9 +50,16 @@ export function createQueue(commit) {
     // Urgent work goes first, but a stream of it must not keep a fault waiting.
     const overdue = wasUrgent && routine.size > 0 && routineWait() <= 0;
     wasUrgent = hasUrgent() && !overdue;
-    if (wasUrgent) return take(owners, answers);
-    routineAt = performance.now();
-    return take(routine, owners);
+    const batch = new Map();
+    if (wasUrgent) {
+      fill(batch, answers, KEPT_FOR_ANSWERS);
+    } else {
+      routineAt = performance.now();
+      fill(batch, routine);
+    }
+    fill(batch, owners);
+    fill(batch, answers);
+    return batch;
   }
 
   async function runBatch() {
@@ -63,7 +69,7 @@ export function createQueue(commit) {
     try {
       for (const serial of await commit(batch)) {
         waiting.set(serial, [...batch.get(serial), ...(waiting.get(serial) ?? [])]);
-        owners.add(serial);
+        for (const { priority } of waiting.get(serial)) line(serial, priority);
       }
     } catch (error) {
       for (const job of [...batch.values()].flat()) job.reject(error);
@@ -91,7 +97,7 @@ export function createQueue(commit) {
       if (jobs.length >= MAX_WAITING_PER_SYSTEM) throw new Unavailable();
       // Settled jobs linger until a full collection, and a fleet's results would fill the heap.
       const settle = job.needsResult ? resolve : () => resolve();
-      jobs.push({ eventFor: job.eventFor, resolve: settle, reject });
+      jobs.push({ eventFor: job.eventFor, priority: job.priority, resolve: settle, reject });
       line(serial, job.priority);
       schedule();
     });
