@@ -4,7 +4,7 @@ import { MAX_MESSAGE_BYTES, Refusal, SECOND, parse } from '#core';
 import { CLOSE, serveSocket } from '../live/socket.js';
 import { checkAccess } from './access.js';
 import { answerError } from './errors.js';
-import { registerHeaders } from './headers.js';
+import { registerHeaders, securing } from './headers.js';
 import { ROUTES } from './routes/index.js';
 import { registerWebApp } from './web-app.js';
 
@@ -41,6 +41,7 @@ function registerRoute(app, parts, route) {
 
 export async function createApp(parts, webRoot) {
   const { settings, log } = parts;
+  const secure = securing(settings);
   const app = Fastify({
     loggerInstance: log.child({}, { level: log.isLevelEnabled('warn') ? 'warn' : log.level }),
     // Only failures are logged, so a request needs no logger of its own.
@@ -49,7 +50,9 @@ export async function createApp(parts, webRoot) {
     trustProxy: settings.trustProxy,
     bodyLimit: MAX_MESSAGE_BYTES,
     requestTimeout: 30 * SECOND,
-    frameworkErrors: answerError,
+    // These come before any hook.
+    frameworkErrors: (error, request, reply) =>
+      secure(request, reply, () => answerError(error, request, reply)),
     return503OnClosing: false,
   });
   app.decorateRequest('session', null);
@@ -72,7 +75,7 @@ export async function createApp(parts, webRoot) {
       for (const socket of app.websocketServer.clients) socket.close(CLOSE.reconnect);
     },
   });
-  await registerHeaders(app, settings);
+  await registerHeaders(app, secure);
   await registerWebApp(app, webRoot);
   for (const route of ROUTES) registerRoute(app, parts, route);
   // A browser cannot give a socket a header, so the token is its first message.

@@ -4,10 +4,13 @@ import helmet from 'helmet';
 const SELF = "'self'";
 const NONE = "'none'";
 
-export async function registerHeaders(app, { tls }) {
+/**
+ * Returns `secure(request, reply, next)`, which sets the security headers. Fastify's plugin for
+ * helmet would work them out afresh for each request.
+ */
+export function securing({ tls }) {
   const secure = Boolean(tls);
-  // Fastify's plugin for helmet would work the same headers out afresh for each request.
-  const secureHeaders = helmet({
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -32,9 +35,11 @@ export async function registerHeaders(app, { tls }) {
     originAgentCluster: secure,
     xFrameOptions: { action: 'deny' },
   });
-  app.addHook('onSend', (request, reply, _payload, done) =>
-    secureHeaders(request.raw, reply.raw, done),
-  );
+  return (request, reply, next) => setHeaders(request.raw, reply.raw, next);
+}
+
+export async function registerHeaders(app, secure) {
+  app.addHook('onSend', (request, reply, _payload, done) => secure(request, reply, done));
   // Any page may call: there are no cookies, so a page can act only with a token that it holds.
   await app.register(cors, {
     origin: '*',

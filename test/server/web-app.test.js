@@ -22,3 +22,18 @@ it('serves the web app compressed, cached and under a strict policy', async (t) 
   );
   assert.equal((await anonymous.call('GET', '/app/gone.js')).status, 404);
 });
+
+it('gives every kind of answer its security headers', async (t) => {
+  const { anonymous } = await serverFor(t);
+  for (const path of [
+    '/health',
+    '/systems',
+    '/nothing',
+    '/%zz',
+    `/systems/${'a'.repeat(200)}/state`,
+  ]) {
+    const { headers } = await anonymous.call('GET', path);
+    assert.equal(headers.get('x-content-type-options'), 'nosniff', path);
+    assert.match(headers.get('content-security-policy'), /default-src 'self'/, path);
+  }
+});
