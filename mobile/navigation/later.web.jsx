@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { Unloaded } from '../components/ui/states';
-import { selectReadOnly } from '../store/selectors';
+import { selectIsDemo, selectReadOnly } from '../store/selectors';
 
 const FAILED = { isError: true, error: { message: 'Check your connection.' } };
 
@@ -14,17 +14,17 @@ export async function fetchLater() {
 }
 
 function Awaited({ onCome }) {
-  const readOnly = useSelector(selectReadOnly);
+  const serverAnswers = useSelector((state) => !selectReadOnly(state) && !selectIsDemo(state));
   const [failed, setFailed] = useState(false);
 
   useEffect(() => {
     fetchLater().then((came) => (came ? onCome(screens) : setFailed(true)));
-  }, [onCome, readOnly]);
+  }, [onCome, serverAnswers]);
 
   // A server that answers but lacks the script was upgraded, and only a new page knows its name.
   async function refetch() {
     if (await fetchLater()) onCome(screens);
-    else if (!readOnly) window.location.reload();
+    else if (serverAnswers) window.location.reload();
   }
 
   return <Unloaded query={failed ? { ...FAILED, refetch } : {}} what="this screen" />;

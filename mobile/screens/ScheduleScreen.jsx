@@ -15,7 +15,7 @@ import { MainButton, TextButton } from '../components/ui/buttons';
 import { Problem } from '../components/ui/Field';
 import { Card } from '../components/ui/layout';
 import { Screen, TopBar } from '../components/ui/Screen';
-import { Empty, Unloaded } from '../components/ui/states';
+import { Empty, Outdated, Unloaded } from '../components/ui/states';
 import { Tabs } from '../components/ui/Tabs';
 import { ToggleRow } from '../components/ui/Toggle';
 import { WEEKDAYS, atHome, isElsewhere, zoneLabel } from '../helpers/timeWords';
@@ -40,7 +40,8 @@ function slotAfter(slots, weekday) {
   return { weekday, start: clockOfMinutes(start), end: clockOfMinutes(start + 120), targetC: 21 };
 }
 
-function ScheduleEditor({ zoneId, zone, schedule, header }) {
+function ScheduleEditor({ zoneId, zone, query, header }) {
+  const schedule = query.currentData;
   const dispatch = useDispatch();
   const readOnly = useSelector(selectReadOnly);
   const [attempt, busy] = useAttempt();
@@ -68,6 +69,7 @@ function ScheduleEditor({ zoneId, zone, schedule, header }) {
   );
   return (
     <Screen header={header} footer={footer}>
+      <Outdated query={query} />
       <Card>
         <ToggleRow
           title="Schedule on"
@@ -133,7 +135,7 @@ export function ScheduleScreen({ route }) {
   if (!zone) return <Missing what="Zone" />;
   const header = <TopBar title={`${zone.name} schedule`} />;
   return query.currentData ? (
-    <ScheduleEditor zoneId={zoneId} zone={zone} schedule={query.currentData} header={header} />
+    <ScheduleEditor zoneId={zoneId} zone={zone} query={query} header={header} />
   ) : (
     <Screen header={header}>
       <Unloaded query={query} what="the schedule" />

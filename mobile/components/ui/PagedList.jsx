@@ -1,10 +1,10 @@
 import { FlatList } from 'react-native';
 import { TextButton } from './buttons';
 import { columnStyle, contentStyle } from './Screen';
-import { Unloaded } from './states';
+import { Outdated, Unloaded, isOutdated } from './states';
 
 /** A list that draws only the rows in view. */
-export function LongList({ items, renderItem, empty, footer }) {
+export function LongList({ items, renderItem, empty, header, footer }) {
   return (
     <FlatList
       data={items}
@@ -12,6 +12,7 @@ export function LongList({ items, renderItem, empty, footer }) {
       keyExtractor={(item) => String(item.id)}
       initialNumToRender={6}
       tabIndex={0}
+      ListHeaderComponent={header}
       ListEmptyComponent={empty}
       ListFooterComponent={footer}
       contentContainerStyle={[columnStyle, contentStyle]}
@@ -28,5 +29,12 @@ export function PagedList({ query, what, arrange = (items) => items, ...list }) 
     </TextButton>
   );
   const items = arrange(query.currentData.pages.flatMap((page) => page.items));
-  return <LongList items={items} footer={query.hasNextPage ? older : null} {...list} />;
+  return (
+    <LongList
+      items={items}
+      header={isOutdated(query) ? <Outdated query={query} /> : null}
+      footer={query.hasNextPage ? older : null}
+      {...list}
+    />
+  );
 }

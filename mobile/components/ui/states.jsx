@@ -42,6 +42,18 @@ export function Unloaded({ query, what }) {
   );
 }
 
+export const isOutdated = ({ currentData, isError, isFetching, isFetchNextPageError }) =>
+  Boolean(currentData) && isError && !isFetching && !isFetchNextPageError;
+
+/** Goes above a query's data, and says so if it could not be brought up to date. */
+export function Outdated({ query }) {
+  return isOutdated(query) ? (
+    <Callout icon="cloud-off-outline" tone="caption" text="This may be out of date.">
+      <TextButton onPress={() => query.refetch()}>Try again</TextButton>
+    </Callout>
+  ) : null;
+}
+
 /** An outlined line that stands out from the cards around it. Children go at its end. */
 export function Callout({ icon, tone, text, busy, children }) {
   return (

@@ -5,7 +5,7 @@ import { useRefetchOn } from '../../hooks/useRefetchOn';
 import { useZone } from '../../hooks/useSystem';
 import { useHistoryQuery } from '../../store/records';
 import { Card, Row } from '../ui/layout';
-import { Unloaded } from '../ui/states';
+import { Outdated, Unloaded } from '../ui/states';
 import { ChipChoice } from '../ui/Tabs';
 import { Words } from '../ui/Words';
 import { HistoryChart } from './HistoryChart';
@@ -33,6 +33,7 @@ export function HistoryCard({ zoneId }) {
         </Words>
         <ChipChoice label="Range" choices={RANGES} value={range} onChange={setRange} />
       </Row>
+      <Outdated query={query} />
       <View style={styles.chart}>
         {query.currentData ? (
           <HistoryChart
