@@ -1,16 +1,12 @@
+import { deletingSome } from './steps.js';
+
 // A large account has over 100,000 records, and deleting them at once would hold up everyone else
 // for a second. So a system goes at once, which puts its records out of reach, and they follow in steps.
 
 const STEP = 100;
 
-const STEPS = Object.entries({
-  commands: 'system_id, id',
-  alarms: 'id',
-  activity: 'id',
-  samples: 'system_id, at',
-}).map(
-  ([table, key]) => `DELETE FROM ${table} WHERE (${key}) IN
-    (SELECT ${key} FROM ${table} WHERE system_id = ? LIMIT ${STEP})`,
+const STEPS = ['commands', 'alarms', 'activity', 'samples'].map((table) =>
+  deletingSome(table, 'system_id = ?', STEP),
 );
 
 const ANY_REMOVED = 'SELECT id FROM removed_systems LIMIT 1';
