@@ -21,18 +21,13 @@ export function createQueue(commit) {
   const routine = new Set();
   const answers = new Set();
   const owners = new Set();
+  const lines = { owner: owners, answer: answers, routine };
   let routineAt = -Infinity;
   let wasUrgent = false;
   let running = null;
   let timer = null;
 
   const hasUrgent = () => owners.size + answers.size > 0;
-
-  function line(serial, priority) {
-    if (priority === PRIORITY.owner) owners.add(serial);
-    else if (priority === PRIORITY.answer) answers.add(serial);
-    else routine.add(serial);
-  }
 
   /** Adds from the head of a line until the batch has `size` systems. */
   function fill(batch, serials, size = BATCH_SYSTEMS) {
@@ -69,7 +64,7 @@ export function createQueue(commit) {
     try {
       for (const serial of await commit(batch)) {
         waiting.set(serial, [...batch.get(serial), ...(waiting.get(serial) ?? [])]);
-        for (const { priority } of waiting.get(serial)) line(serial, priority);
+        for (const { priority } of waiting.get(serial)) lines[priority].add(serial);
       }
     } catch (error) {
       for (const job of [...batch.values()].flat()) job.reject(error);
@@ -98,7 +93,7 @@ export function createQueue(commit) {
       // Settled jobs linger until a full collection, and a fleet's results would fill the heap.
       const settle = job.needsResult ? resolve : () => resolve();
       jobs.push({ eventFor: job.eventFor, priority: job.priority, resolve: settle, reject });
-      line(serial, job.priority);
+      lines[job.priority].add(serial);
       schedule();
     });
   }
