@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { Unloaded } from '../components/ui/states';
+import { LoadFailed, Loading } from '../components/ui/states';
 import { selectIsDemo, selectReadOnly } from '../store/selectors';
-
-const FAILED = { isError: true, error: { message: 'Check your connection.' } };
 
 let screens = null;
 
@@ -22,12 +20,13 @@ function Awaited({ onCome }) {
   }, [onCome, serverAnswers]);
 
   // A server that answers but lacks the script was upgraded, and only a new page knows its name.
-  async function refetch() {
+  async function retry() {
     if (await fetchLater()) onCome(screens);
     else if (serverAnswers) window.location.reload();
   }
 
-  return <Unloaded query={failed ? { ...FAILED, refetch } : {}} what="this screen" />;
+  if (!failed) return <Loading />;
+  return <LoadFailed what="this screen" note="Check your connection." onRetry={retry} />;
 }
 
 // Not React's `lazy`, which holds a screen back for 300 ms even if its script is there already.

@@ -32,14 +32,18 @@ export function Loading() {
   );
 }
 
+export function LoadFailed({ what, note, onRetry }) {
+  return (
+    <Empty icon="cloud-off-outline" title={`Could not load ${what}`} note={note}>
+      <TextButton onPress={onRetry}>Try again</TextButton>
+    </Empty>
+  );
+}
+
 /** What stands in for a query that has no data yet. */
 export function Unloaded({ query, what }) {
   if (!query.isError || query.isFetching) return <Loading />;
-  return (
-    <Empty icon="cloud-off-outline" title={`Could not load ${what}`} note={query.error.message}>
-      <TextButton onPress={() => query.refetch()}>Try again</TextButton>
-    </Empty>
-  );
+  return <LoadFailed what={what} note={query.error.message} onRetry={() => query.refetch()} />;
 }
 
 export const isOutdated = ({ currentData, isError, isFetching, isFetchNextPageError }) =>
