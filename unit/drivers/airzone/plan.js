@@ -59,14 +59,12 @@ export function plan(set, system, memory) {
   const { modeCode, wereOn } = memory.facts;
   const byZones = set.power !== undefined && !canStop(master);
   const { changes = [], facts } = byZones ? powerByZones(set.power, system, wereOn) : {};
+  const zones = [...changes, ...(set.zones ?? [])];
   const shared = { mode: modeToWrite(set, master, modeCode), speed: speedToWrite(set, master) };
   return {
-    writes: [
-      ...writeTo(master, shared),
-      ...[...changes, ...(set.zones ?? [])].flatMap((change) => zoneWrite(change, system)),
-    ],
+    writes: [...writeTo(master, shared), ...zones.flatMap((change) => zoneWrite(change, system))],
     before: facts,
     after: set.mode && { modeCode: codeOfMode(set.mode, master) },
-    expected: { ...set, zones: [...changes, ...(set.zones ?? [])] },
+    expected: { ...set, zones },
   };
 }
