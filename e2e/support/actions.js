@@ -22,9 +22,10 @@ export const seesNo = (page, words) => text(page, words).waitFor({ state: 'detac
 
 export const tap = (page, name) => button(page, name).last().click();
 
-/** Opens the card or row that begins with `name`. */
-export const open = (page, name) =>
-  page.getByRole('button', { name: new RegExp(`^${name},`) }).click();
+/** The card or row that begins with `name`. */
+export const card = (page, name) => page.getByRole('button', { name: new RegExp(`^${name},`) });
+
+export const open = (page, name) => card(page, name).click();
 
 export async function fill(page, values) {
   for (const [label, value] of Object.entries(values)) await field(page, label).fill(value);

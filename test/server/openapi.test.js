@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { it } from 'node:test';
 import { OPENAPI_FILE, describeApi } from '../../scripts/openapi.js';
-import { startTestServer } from '../support/server.js';
+import { serverFor } from '../support/scoped.js';
 
 const committed = JSON.parse(readFileSync(OPENAPI_FILE, 'utf8'));
 
@@ -12,8 +12,7 @@ it('has a current OpenAPI file', () => {
 });
 
 it('describes the fields that the server really answers with', async (t) => {
-  const server = await startTestServer();
-  t.after(server.close);
+  const server = await serverFor(t);
   const { owner, unit, system } = await server.home();
   unit.raiseFault('W02');
   const [Zone] = system.zones;

@@ -5,6 +5,7 @@ import { systemById } from '../../server/storage/systems.js';
 import { createSystems } from '../../server/systems/systems.js';
 import { onBothBackends } from '../support/backends.js';
 import { assertRefused } from '../support/client.js';
+import { post } from './support/calls.js';
 
 const asJson = (value) => JSON.parse(JSON.stringify(value));
 
@@ -16,8 +17,7 @@ onBothBackends('A system that the server remembers', {}, (context) => {
     const payload = { zones: [{ zoneId: system.zones[0].id, targetC: 24 }] };
     return {
       ...home,
-      setTarget: () =>
-        owner.call('POST', `/systems/${system.id}/commands`, { kind: 'zones', payload }),
+      setTarget: () => post(owner, system, 'zones', payload),
       reportElsewhere(set) {
         unit.equipment = setEquipment(unit.equipment, set);
         const elsewhere = createSystems(context.server.parts);

@@ -23,7 +23,7 @@ onSharedBackends('Several servers', {}, (context) => {
     }
     const guess = (at) =>
       [owner, there][at % 2].call('POST', '/auth/login', { email: owner.email, password: 'no' });
-    const guesses = await Promise.all(Array.from({ length: 14 }, (_, at) => guess(at)));
+    const guesses = await times(14, guess);
     assert.equal(guesses.filter(({ status }) => status === 401).length, 10);
     unit.silence();
     const open = await there.send(system, 'power', { power: false });

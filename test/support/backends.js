@@ -19,7 +19,7 @@ const BINS = [
 const LIBS = ['/usr/lib', '/usr/local/lib', '/opt/homebrew/lib', ...inside('/usr/lib')];
 
 export const program = (name) => find(name, BINS);
-const PLUGIN = find('mosquitto_dynamic_security.so', LIBS);
+export const PLUGIN = find('mosquitto_dynamic_security.so', LIBS);
 const INSTALLED = PLUGIN && ['initdb', 'postgres', 'mosquitto', 'mosquitto_ctrl'].every(program);
 
 /** A program in a folder of its own. Neither PostgreSQL nor Mosquitto will stay root. */
