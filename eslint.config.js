@@ -35,8 +35,9 @@ export default defineConfig([
         {
           zones: [
             only('core'),
-            only('server', 'core'),
-            only('unit', 'core'),
+            only('transport', 'core'),
+            only('server', 'core', 'transport'),
+            only('unit', 'core', 'transport'),
             only('mobile', 'core'),
             only('bin', 'server', 'unit'),
           ],

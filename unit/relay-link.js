@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import mqtt from 'mqtt';
 import { Refusal, SECOND, commandTopic, isPrivateHost, reportTopic } from '#core';
+import { resetUnansweredAttempts } from '../transport/attempts.js';
 
 const FIRST_RETRY = SECOND / 4;
 const LONGEST_RETRY = 15 * SECOND;
@@ -70,6 +71,7 @@ export function createRelayLink({ relayUrl, serial, secret, tls }) {
       connectTimeout: 10 * SECOND,
       reconnectPeriod: 0,
     });
+    resetUnansweredAttempts(own);
     let connectedAt = null;
     let lastError;
     client = own;

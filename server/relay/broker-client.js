@@ -1,5 +1,6 @@
 import mqtt from 'mqtt';
 import { SECOND } from '#core';
+import { resetUnansweredAttempts } from '../../transport/attempts.js';
 import { reasonOf, setupProblem } from '../errors.js';
 import { newId } from '../secrets.js';
 
@@ -31,6 +32,7 @@ export async function connectToBroker(brokerUrl) {
     .catch((error) => {
       throw setupProblem(`Cannot connect to the broker at ${address}: ${reasonOf(error)}`);
     });
+  resetUnansweredAttempts(client);
   client.stream.setNoDelay(true);
   client.on('connect', () => client.stream.setNoDelay(true));
   // mqtt.js would send whatever was unacknowledged again on reconnecting, however much later.
