@@ -1,10 +1,11 @@
 import { on } from 'node:events';
 import { SECOND, commandTopic, reportTopic } from '#core';
 import { setupProblem } from '../errors.js';
+import { newId } from '../secrets.js';
 import { connectToBroker } from './broker-client.js';
 
 // Mosquitto's dynamic security plugin is set up by messages on this topic.
-const CONTROL = '$CONTROL/dynamic-security/v1';
+export const CONTROL = '$CONTROL/dynamic-security/v1';
 const PATIENCE = 30 * SECOND;
 const HARMLESS = ['Role already exists', 'Client not found'];
 
@@ -32,13 +33,18 @@ const commandsFor = ({ serial, secret }) => [
 ];
 
 async function grant(client, unit) {
+  // Every administrator hears the answers to all the others.
+  const correlationData = newId();
+  const commands = commandsFor(unit).map((command) => ({ ...command, correlationData }));
   const answers = on(client, 'message', { signal: AbortSignal.timeout(PATIENCE) });
-  client.publish(CONTROL, JSON.stringify({ commands: commandsFor(unit) }));
-  const { value } = await answers.next();
-  await answers.return();
-  const { responses } = JSON.parse(value[1]);
-  const refused = responses.find(({ error }) => error && !HARMLESS.includes(error));
-  if (refused) throw new Error(refused.error);
+  client.publish(CONTROL, JSON.stringify({ commands }));
+  for await (const [, payload] of answers) {
+    const { responses } = JSON.parse(payload);
+    if (!responses.some((each) => each.correlationData === correlationData)) continue;
+    const refused = responses.find(({ error }) => error && !HARMLESS.includes(error));
+    if (refused) throw new Error(refused.error);
+    return;
+  }
 }
 
 /** Lets each unit sign in to the outside broker, with access to its own two topics alone. */
