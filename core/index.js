@@ -17,6 +17,7 @@ export * from './schemas/account.js';
 export * from './schemas/command.js';
 export * from './schemas/fields.js';
 export * from './schemas/schedule.js';
+export * from './schemas/slot-form.js';
 export * from './schemas/system.js';
 export * from './simulator/equipment.js';
 export * from './temperature.js';

@@ -5,22 +5,24 @@ export const roundTo = (value, perUnit) => Math.round(value * perUnit) / perUnit
 const toFahrenheit = (celsius) => (celsius * 9) / 5 + 32;
 export const toCelsius = (fahrenheit) => ((fahrenheit - 32) * 5) / 9;
 
-export const inUnit = (celsius, unit) => (unit === 'F' ? toFahrenheit(celsius) : celsius);
+export const inTempUnit = (celsius, tempUnit) =>
+  tempUnit === 'F' ? toFahrenheit(celsius) : celsius;
 
 /** The target that is stored for a number that the owner chose in their own unit. */
-export const targetFromUnit = (value, unit) => roundTo(unit === 'F' ? toCelsius(value) : value, 2);
+export const targetFromTempUnit = (value, tempUnit) =>
+  roundTo(tempUnit === 'F' ? toCelsius(value) : value, 2);
 
-export const temperatureDigits = (celsius, unit) =>
-  unit === 'F' ? String(Math.round(toFahrenheit(celsius))) : roundTo(celsius, 10).toFixed(1);
+export const temperatureDigits = (celsius, tempUnit) =>
+  tempUnit === 'F' ? String(Math.round(toFahrenheit(celsius))) : roundTo(celsius, 10).toFixed(1);
 
-export const formatDegrees = (celsius, unit) =>
-  celsius == null ? '–' : `${temperatureDigits(celsius, unit)}°`;
+export const formatDegrees = (celsius, tempUnit) =>
+  celsius == null ? '–' : `${temperatureDigits(celsius, tempUnit)}°`;
 
-export const formatTemperature = (celsius, unit) =>
-  celsius == null ? '–' : `${temperatureDigits(celsius, unit)} °${unit}`;
+export const formatTemperature = (celsius, tempUnit) =>
+  celsius == null ? '–' : `${temperatureDigits(celsius, tempUnit)} °${tempUnit}`;
 
-export const formatDifference = (celsius, unit) =>
-  `${(unit === 'F' ? celsius * 1.8 : celsius).toFixed(1)} °${unit}`;
+export const formatDifference = (celsius, tempUnit) =>
+  `${(tempUnit === 'F' ? celsius * 1.8 : celsius).toFixed(1)} °${tempUnit}`;
 
 /** Every target that both we and the zone's equipment can hold, rising. */
 export function holdableTargets(range) {
@@ -39,11 +41,11 @@ export const nearest = (values, wanted) =>
 export const fitTarget = (targetC, range) => nearest(holdableTargets(range), targetC);
 
 /** The stops of the dial and the stepper: one holdable target for each number that can be shown. */
-export function targetStops(range, unit) {
+export function targetStops(range, tempUnit) {
   const stops = new Map();
   for (const target of holdableTargets(range)) {
-    const digits = temperatureDigits(target, unit);
-    if (!stops.has(digits) || target === targetFromUnit(Number(digits), unit)) {
+    const digits = temperatureDigits(target, tempUnit);
+    if (!stops.has(digits) || target === targetFromTempUnit(Number(digits), tempUnit)) {
       stops.set(digits, target);
     }
   }
@@ -51,9 +53,9 @@ export function targetStops(range, unit) {
 }
 
 /** The next stop above (direction 1) or below (-1), or null at the end of the range. */
-export function stepTarget(targetC, direction, range, unit) {
-  const shown = (celsius) => Number(temperatureDigits(celsius, unit));
-  const beyond = targetStops(range, unit).filter(
+export function stepTarget(targetC, direction, range, tempUnit) {
+  const shown = (celsius) => Number(temperatureDigits(celsius, tempUnit));
+  const beyond = targetStops(range, tempUnit).filter(
     (stop) => (shown(stop) - shown(targetC)) * direction > 0,
   );
   return beyond.length ? nearest(beyond, targetC) : null;

@@ -3,31 +3,31 @@ import { heading, open, sees, seesNo, settlesOn, tap, toggle } from './support/a
 import { homeOnPhone } from './support/homes.js';
 import { browserTest } from './support/suite.js';
 
-const LATER_SCRIPT = /laterScreens.*\.js/;
+const LAZY_SCRIPT = /lazyScreens.*\.js/;
 const ACTIVITY = /\/activity$/;
 
-const withoutLaterScreens = (page) => page.route(LATER_SCRIPT, (route) => route.abort());
+const withoutLazyScreens = (page) => page.route(LAZY_SCRIPT, (route) => route.abort());
 
-async function phoneWithoutLaterScreens({ server, phone }) {
+async function phoneWithoutLazyScreens({ server, phone }) {
   const { owner } = await server.home();
-  const page = await phone({ owner, prepare: withoutLaterScreens });
+  const page = await phone({ owner, prepare: withoutLazyScreens });
   await settlesOn(toggle(page, 'Home power'), true);
   return page;
 }
 
 browserTest('the first screen works before the others have come', async (site) => {
-  const page = await phoneWithoutLaterScreens(site);
+  const page = await phoneWithoutLazyScreens(site);
   await toggle(page, 'Home power').click();
   await settlesOn(toggle(page, 'Home power'), false);
   await open(page, 'Home');
   await sees(page, 'Could not load this screen');
-  await page.unroute(LATER_SCRIPT);
+  await page.unroute(LAZY_SCRIPT);
   await tap(page, 'Try again');
   await settlesOn(toggle(page, 'Power'), false);
 });
 
 browserTest('a page from before an upgrade loads afresh to reach a screen', async (site) => {
-  const page = await phoneWithoutLaterScreens(site);
+  const page = await phoneWithoutLazyScreens(site);
   await open(page, 'Home');
   await sees(page, 'Could not load this screen');
   const address = page.url();
@@ -36,7 +36,7 @@ browserTest('a page from before an upgrade loads afresh to reach a screen', asyn
 });
 
 browserTest('the demo does not leave its page when it cannot load a screen', async ({ phone }) => {
-  const page = await phone({ prepare: withoutLaterScreens });
+  const page = await phone({ prepare: withoutLazyScreens });
   await tap(page, 'Try demo');
   await page.context().setOffline(true);
   await page
@@ -44,7 +44,7 @@ browserTest('the demo does not leave its page when it cannot load a screen', asy
     .first()
     .click();
   await Promise.all([page.waitForEvent('requestfailed'), tap(page, 'Try again')]);
-  await page.unroute(LATER_SCRIPT);
+  await page.unroute(LAZY_SCRIPT);
   await page.context().setOffline(false);
   await tap(page, 'Try again');
   await sees(page, 'All off');

@@ -9,7 +9,7 @@ import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch, useSelector } from 'react-redux';
-import { AppFrame } from './components/shell/AppFrame';
+import { AppShell } from './components/shell/AppShell';
 import { GestureRoot } from './components/shell/GestureRoot';
 import { RootNavigator } from './navigation/RootNavigator';
 import { restoreSession } from './store/sessionActions';
@@ -36,7 +36,7 @@ function ThemedApp() {
 
   return (
     <PaperProvider theme={themes[choice === 'system' ? phoneScheme : choice]}>
-      <AppFrame>{restored && (fontsLoaded || fontError) ? <RootNavigator /> : null}</AppFrame>
+      <AppShell>{restored && (fontsLoaded || fontError) ? <RootNavigator /> : null}</AppShell>
     </PaperProvider>
   );
 }

@@ -1,25 +1,26 @@
 import { reasonOf } from './errors.js';
 
-/** Which of the server's parts are away, and since when it has had them all. */
+/** Which of the server's dependencies are down, and since when it has had them all. */
 export function createHealth({ now, log }) {
-  const away = new Set();
-  let wholeSince = now();
+  const down = new Set();
+  let upSince = now();
   return {
-    isAway: (part) => away.has(part),
-    isWhole: () => away.size === 0,
+    isDown: (dependency) => down.has(dependency),
+    isUp: () => down.size === 0,
 
     /** Time in which units could not be heard must not count against them. */
-    watchingSince: () => (away.size ? now() : wholeSince),
+    watchingSince: () => (down.size ? now() : upSince),
 
-    noteAway(part, cause) {
-      if (!away.has(part)) log.error({ part }, `The ${part} is unavailable: ${reasonOf(cause)}`);
-      away.add(part);
+    noteDown(dependency, cause) {
+      if (!down.has(dependency))
+        log.error({ dependency }, `The ${dependency} is unavailable: ${reasonOf(cause)}`);
+      down.add(dependency);
     },
 
-    noteBack(part) {
-      if (!away.delete(part)) return;
-      wholeSince = now();
-      log.info({ part }, `The ${part} is back`);
+    noteUp(dependency) {
+      if (!down.delete(dependency)) return;
+      upSince = now();
+      log.info({ dependency }, `The ${dependency} is back`);
     },
   };
 }

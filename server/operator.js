@@ -6,9 +6,9 @@ import { reasonOf, setupProblem } from './errors.js';
 import { newPassword, newUnitCredentials } from './secrets.js';
 import { forgiveAttempts } from './storage/attempts.js';
 import { openDatabase } from './storage/database.js';
-import { leaveNotice } from './storage/notices.js';
+import { leaveAnnouncement } from './storage/announcements.js';
 import { removeSystem } from './storage/removal.js';
-import { placeBySerial } from './storage/systems.js';
+import { systemRefBySerial } from './storage/systems.js';
 import { hasSecret, saveUnit, unitBySerial } from './storage/units.js';
 import { replacePassword, userByEmail } from './storage/users.js';
 
@@ -28,7 +28,7 @@ async function saveCredentials(tx, unit) {
   await saveUnit(tx, unit);
   if (!known || hasSecret(known, unit.secret)) return;
   await forgiveAttempts(tx, 'codesPerSerial', unit.serial);
-  await leaveNotice(tx, { type: 'secret', serial: unit.serial }, Date.now());
+  await leaveAnnouncement(tx, { type: 'secret', serial: unit.serial }, Date.now());
 }
 
 /** Makes each `{serial, pairingCode, secret}` the one that the server and the relay accept. */
@@ -61,7 +61,7 @@ export async function resetPassword(settings, typedEmail) {
       if (!user) throw setupProblem(`There is no account with the email ${email}`);
       await replacePassword(tx, user.id, passwordHash);
       await forgiveAttempts(tx, 'passwords', email);
-      await leaveNotice(tx, { type: 'account', ownerId: user.id }, Date.now());
+      await leaveAnnouncement(tx, { type: 'account', ownerId: user.id }, Date.now());
     }),
   );
   return password;
@@ -71,11 +71,11 @@ export async function unlink(settings, typedSerial) {
   const serial = parse(serialField, typedSerial);
   await withDatabase(settings, { mustExist: true }, (db) =>
     db.transaction(async (tx) => {
-      const place = await placeBySerial(tx, serial);
-      if (!place) throw setupProblem(`No account has a unit with the serial ${serial}`);
-      await removeSystem(tx, place.id);
-      const notice = { type: 'removed', ownerId: place.ownerId, systemId: place.id };
-      await leaveNotice(tx, notice, Date.now());
+      const systemRef = await systemRefBySerial(tx, serial);
+      if (!systemRef) throw setupProblem(`No account has a unit with the serial ${serial}`);
+      await removeSystem(tx, systemRef.id);
+      const announcement = { type: 'removed', ownerId: systemRef.ownerId, systemId: systemRef.id };
+      await leaveAnnouncement(tx, announcement, Date.now());
     }),
   );
   return serial;

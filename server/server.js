@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '#core';
 import { createAccounts } from './accounts/accounts.js';
 import { createAttempts } from './accounts/attempts.js';
-import { logFailure, startChores } from './chores.js';
+import { logFailure, startJobs } from './jobs.js';
 import { createHealth } from './health.js';
 import { createApp } from './http/app.js';
 import { WEB_BUILD } from './http/web-app.js';
@@ -10,40 +10,40 @@ import { listening, urlOfServer } from './listen.js';
 import { createLive } from './live/live.js';
 import { createLog } from './log.js';
 import { openDatabase } from './storage/database.js';
-import { followNotices, probeWriting } from './storage/notices.js';
-import { pruneStep } from './storage/prune.js';
-import { clearUpStep } from './storage/removal.js';
+import { followAnnouncements, probeWriting } from './storage/announcements.js';
+import { pruneBatch } from './storage/prune.js';
+import { purgeRemovedBatch } from './storage/removal.js';
 import { createSystems } from './systems/systems.js';
 import { createUnitLinks } from './systems/unit-links.js';
 
 const LAST_REQUESTS_WAIT = 6 * SECOND;
 
-const relayFor = async (parts) =>
-  parts.settings.brokerUrl
-    ? (await import('./relay/mosquitto.js')).mosquittoRelay(parts)
-    : (await import('./relay/embedded.js')).embeddedRelay(parts);
+const relayFor = async (services) =>
+  services.settings.brokerUrl
+    ? (await import('./relay/mosquitto.js')).mosquittoRelay(services)
+    : (await import('./relay/embedded.js')).embeddedRelay(services);
 
-/** Adds the parts that stand on the database and the relay, each after those that it uses. */
-function assemble(parts) {
-  parts.live = createLive(parts);
+/** Adds the services that stand on the database and the relay, each after those that it uses. */
+function assemble(services) {
+  services.live = createLive(services);
   /** Tells the owner's sockets, on this process and on any other. */
-  parts.announce = (notice, system) => {
-    parts.relay.tell(notice);
-    return parts.live.show(notice, system);
+  services.announce = (announcement, system) => {
+    services.relay.tell(announcement);
+    return services.live.show(announcement, system);
   };
-  parts.attempt = createAttempts(parts);
-  parts.accounts = createAccounts(parts);
-  parts.unitLinks = createUnitLinks(parts);
-  parts.systems = createSystems(parts);
-  parts.overCommandLimit = createRateLimit(parts.limits.commands, parts.now);
+  services.attempt = createAttempts(services);
+  services.accounts = createAccounts(services);
+  services.unitLinks = createUnitLinks(services);
+  services.systems = createSystems(services);
+  services.overCommandLimit = createRateLimit(services.limits.commands, services.now);
 }
 
 function startRelay({ relay, unitLinks, systems, live, log }) {
-  const showNotice = async (payload) => live.show(JSON.parse(payload));
+  const showAnnouncement = async (payload) => live.show(JSON.parse(payload));
   return relay.start({
     onReport: (serial, payload) => unitLinks.receive(serial, payload, systems.takeReport),
-    onNotice: (payload) =>
-      showNotice(payload).catch((error) => logFailure(log, 'read a notice', error)),
+    onAnnouncement: (payload) =>
+      showAnnouncement(payload).catch((error) => logFailure(log, 'read an announcement', error)),
     onGap() {
       live.reconnectAll();
       unitLinks.noteGap();
@@ -51,26 +51,26 @@ function startRelay({ relay, unitLinks, systems, live, log }) {
   });
 }
 
-function choresOf({ db, now, limits, health, relay, live, systems, unitLinks }, freshNotices) {
+function jobsOf({ db, now, limits, health, relay, live, systems, unitLinks }, freshAnnouncements) {
   async function followOperator() {
-    for (const notice of await freshNotices()) {
-      if (notice.type === 'secret') relay.disconnect(notice.serial);
-      else await live.show(notice);
+    for (const announcement of await freshAnnouncements()) {
+      if (announcement.type === 'secret') relay.disconnect(announcement.serial);
+      else await live.show(announcement);
     }
   }
   async function recover() {
-    if (health.isAway('database')) {
+    if (health.isDown('database')) {
       await probeWriting(db, now());
-      health.noteBack('database');
+      health.noteUp('database');
     }
-    if (health.isWhole()) await unitLinks.askForMissed();
+    if (health.isUp()) await unitLinks.askForMissed();
   }
   return [
     { what: 'wake systems', every: 100, run: systems.wakeDue },
     { what: 'follow the operator’s tools', every: 250, run: followOperator },
     { what: 'recover from an outage', every: 500, run: recover },
-    { what: 'delete removed systems’ records', every: SECOND, run: () => clearUpStep(db) },
-    { what: 'delete old records', every: MINUTE, run: () => pruneStep(db, now(), limits) },
+    { what: 'delete removed systems’ records', every: SECOND, run: () => purgeRemovedBatch(db) },
+    { what: 'delete old records', every: MINUTE, run: () => pruneBatch(db, now(), limits) },
   ];
 }
 
@@ -88,7 +88,7 @@ export async function startServer(settings, options = {}) {
   const { now = Date.now, webRoot = WEB_BUILD } = options;
   const log = createLog(settings.logLevel, options.logDestination);
   const health = createHealth({ now, log });
-  const parts = { settings, now, log, health, limits: { ...LIMITS, ...options.limits } };
+  const services = { settings, now, log, health, limits: { ...LIMITS, ...options.limits } };
 
   const closers = [];
   async function stop() {
@@ -96,25 +96,25 @@ export async function startServer(settings, options = {}) {
   }
 
   try {
-    const onOutage = (cause) => health.noteAway('database', cause);
-    parts.db = await openDatabase(settings, { onOutage });
-    closers.push(parts.db.close);
-    const freshNotices = await followNotices(parts.db);
+    const onOutage = (cause) => health.noteDown('database', cause);
+    services.db = await openDatabase(settings, { onOutage });
+    closers.push(services.db.close);
+    const freshAnnouncements = await followAnnouncements(services.db);
 
-    parts.relay = await relayFor(parts);
-    assemble(parts);
-    closers.push(parts.systems.drain, parts.relay.stop);
-    const relayUrl = await startRelay(parts);
+    services.relay = await relayFor(services);
+    assemble(services);
+    closers.push(services.systems.drain, services.relay.stop);
+    const relayUrl = await startRelay(services);
 
-    const app = await createApp(parts, webRoot);
+    const app = await createApp(services, webRoot);
     closers.push(() => closeApp(app));
     const address = { host: settings.host, port: settings.port };
     await listening(() => app.listen(address), address, 'HVAC_PORT');
-    closers.push(startChores(choresOf(parts, freshNotices), log));
+    closers.push(startJobs(jobsOf(services, freshAnnouncements), log));
 
     const url = urlOfServer(app.server, 'http', settings);
     log.info({ url, relayUrl }, `Serving ${url}, with the relay at ${relayUrl}`);
-    return { url, relayUrl, stop, parts, routes: app.routeList };
+    return { url, relayUrl, stop, services, routes: app.routeList };
   } catch (error) {
     await stop();
     throw error;

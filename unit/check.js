@@ -1,5 +1,5 @@
 import { Refusal, formatTemperature, readReport } from '#core';
-import { createFrame } from './frame.js';
+import { createEnvelope } from './envelope.js';
 
 const onOrOff = (on) => (on ? 'on' : 'off');
 const degrees = (celsius) => (celsius === null ? '-' : formatTemperature(celsius, 'C'));
@@ -9,7 +9,7 @@ export async function readOnce(driver) {
   const reading = await driver.read().catch((error) => {
     throw new Refusal('setup', `Cannot read the equipment: ${error.message}`);
   });
-  return createFrame().reportOf(reading);
+  return createEnvelope().reportOf(reading);
 }
 
 function columns(rows) {

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import mqtt from 'mqtt';
 import { Refusal, SECOND, commandTopic, isPrivateHost, reportTopic } from '#core';
-import { resetUnansweredAttempts } from '../transport/attempts.js';
+import { tuneSocket } from '../transport/mqtt-socket.js';
 
 const FIRST_RETRY = SECOND / 4;
 const LONGEST_RETRY = 15 * SECOND;
@@ -71,7 +71,7 @@ export function createRelayLink({ relayUrl, serial, secret, tls }) {
       connectTimeout: 10 * SECOND,
       reconnectPeriod: 0,
     });
-    resetUnansweredAttempts(own);
+    tuneSocket(own);
     let connectedAt = null;
     let lastError;
     client = own;
@@ -81,7 +81,6 @@ export function createRelayLink({ relayUrl, serial, secret, tls }) {
     });
     own.on('message', (_topic, payload) => link.emit('command', payload));
     own.once('connect', () => {
-      own.stream.setNoDelay(true);
       own.subscribe(commandTopic(serial), { qos: 1 }, (error) => {
         if (error) return own.emit('error', error);
         connectedAt = performance.now();

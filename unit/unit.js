@@ -1,5 +1,5 @@
 import { REPORT_INTERVAL, Refusal, SECOND, asksOnlyForReport, isRecord, staleReason } from '#core';
-import { createFrame } from './frame.js';
+import { createEnvelope } from './envelope.js';
 
 // Early enough that a slow reading still arrives within the interval.
 const REPORT_AFTER = REPORT_INTERVAL - 2 * SECOND;
@@ -18,7 +18,7 @@ function commandIn(payload) {
  * one. `say(line)` hears when the equipment is lost and found. Returns the function that stops it.
  */
 export function runUnit({ link, driver, say = () => undefined }) {
-  const frame = createFrame();
+  const envelope = createEnvelope();
   let work = Promise.resolve();
   let lastSent = null;
   let reachable = true;
@@ -34,7 +34,7 @@ export function runUnit({ link, driver, say = () => undefined }) {
   }
 
   /** The equipment is given one thing to do at a time. While it fails, the unit says nothing. */
-  function inTurn(task) {
+  function enqueue(task) {
     work = work.then(() => stopped || task()).catch((error) => noteReachable(false, error));
     return work;
   }
@@ -46,12 +46,12 @@ export function runUnit({ link, driver, say = () => undefined }) {
     if (stopped || (text === lastSent && !result)) return;
     lastSent = text;
     dueTimer.refresh();
-    link.send(frame.reportOf(reading, result));
+    link.send(envelope.reportOf(reading, result));
   }
 
   async function carryOut(command) {
     const checkInTime = () => {
-      const reason = staleReason(command, frame.clock());
+      const reason = staleReason(command, envelope.clock());
       if (reason) throw new Refusal('stale', reason);
     };
     try {
@@ -67,21 +67,21 @@ export function runUnit({ link, driver, say = () => undefined }) {
 
   function takeCommand(payload) {
     const command = commandIn(payload);
-    if (command) inTurn(async () => report(await carryOut(command)));
+    if (command) enqueue(async () => report(await carryOut(command)));
   }
 
   function reportAfresh() {
     lastSent = null;
-    inTurn(report);
+    enqueue(report);
   }
 
   async function poll() {
-    await inTurn(report);
+    await enqueue(report);
     if (!stopped) pollTimer = setTimeout(poll, driver.pollInterval);
   }
 
   link.on('connected', reportAfresh).on('command', takeCommand);
-  driver.watch?.(() => inTurn(report));
+  driver.watch?.(() => enqueue(report));
   poll();
 
   return function stop() {

@@ -7,5 +7,5 @@ export async function serve() {
   const server = await startServer(readSettings(process.env));
   await stopping;
   await server.stop();
-  server.parts.log.info('Stopped');
+  server.services.log.info('Stopped');
 }

@@ -47,7 +47,7 @@ export async function tryOut() {
   const closers = [server.stop];
   try {
     const fleet = loadFleet(settings.dataDir, newUnitCredentials, console.error);
-    await registerUnits(server.parts, fleet.members);
+    await registerUnits(server.services, fleet.members);
     // The embedded relay is this very process, reached by an address that its certificate lacks.
     const tls = { rejectUnauthorized: Boolean(settings.brokerUrl) };
     const { units, stop } = fleet.start({ relayUrl: server.relayUrl, tls });

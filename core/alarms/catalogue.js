@@ -64,12 +64,12 @@ export const DETECTED_CODES = {
   S01: {
     severity: 'warning',
     title: 'Unit offline',
-    message: ({ since, coldestC, coldestZone }, unit, ended) =>
+    message: ({ since, coldestC, coldestZone }, tempUnit, ended) =>
       (ended
         ? `The unit stopped reporting at ${clock(since)}, and came back.`
         : `No report since ${clock(since)}. Schedules and frost alerts are paused.`) +
       (coldestZone
-        ? ` The coldest last reading was ${formatTemperature(coldestC, unit)} in ${coldestZone}.`
+        ? ` The coldest last reading was ${formatTemperature(coldestC, tempUnit)} in ${coldestZone}.`
         : ''),
     nextStep: 'Check the power and the internet connection at the home.',
   },
@@ -83,45 +83,46 @@ export const DETECTED_CODES = {
   Z01: {
     severity: 'warning',
     title: 'No reading',
-    message: ({ ambientC, at }, unit) =>
-      `Last reading ${formatTemperature(ambientC, unit)} at ${clock(at)}.`,
+    message: ({ ambientC, at }, tempUnit) =>
+      `Last reading ${formatTemperature(ambientC, tempUnit)} at ${clock(at)}.`,
     nextStep: 'Replace the batteries in the room thermostat.',
   },
   Z02: {
     severity: 'warning',
     title: 'Sensor stuck',
-    message: ({ ambientC, minutes }, unit) =>
-      `The reading stayed at exactly ${formatTemperature(ambientC, unit)} for ${formatDuration(minutes)}.`,
+    message: ({ ambientC, minutes }, tempUnit) =>
+      `The reading stayed at exactly ${formatTemperature(ambientC, tempUnit)} for ${formatDuration(minutes)}.`,
     nextStep: 'Hold a warm hand on the thermostat. If the reading stays put, change its batteries.',
   },
   Z03: {
     severity: 'warning',
     title: ({ call }) => (call === 'heat' ? 'Room not warming' : 'Room not cooling'),
-    message: ({ call, ambientC, targetC, minutes }, unit) =>
-      `At ${formatTemperature(ambientC, unit)} after ${formatDuration(minutes)} of calling for ` +
-      `${call === 'heat' ? 'heat' : 'cooling'}; the target was ${formatTemperature(targetC, unit)}.`,
+    message: ({ call, ambientC, targetC, minutes }, tempUnit) =>
+      `At ${formatTemperature(ambientC, tempUnit)} after ${formatDuration(minutes)} of calling for ` +
+      `${call === 'heat' ? 'heat' : 'cooling'}; the target was ${formatTemperature(targetC, tempUnit)}.`,
     nextStep:
       'Check that windows are shut, outlets are open and the unit runs. If so, call your installer.',
   },
   Z04: {
     severity: 'warning',
     title: 'A window may be open',
-    message: ({ dropC, ambientC, minutes }, unit) =>
-      `Fell ${formatDifference(dropC, unit)} within ${minutes} minutes while heating, ` +
-      `to ${formatTemperature(ambientC, unit)}.`,
+    message: ({ dropC, ambientC, minutes }, tempUnit) =>
+      `Fell ${formatDifference(dropC, tempUnit)} within ${minutes} minutes while heating, ` +
+      `to ${formatTemperature(ambientC, tempUnit)}.`,
     nextStep: 'Close windows and doors, or switch the zone off while you air the room.',
   },
   Z05: {
     severity: 'fault',
     title: 'Frost risk',
-    message: ({ ambientC }, unit) =>
-      `The room fell to ${formatTemperature(ambientC, unit)}. Pipes may freeze.`,
+    message: ({ ambientC }, tempUnit) =>
+      `The room fell to ${formatTemperature(ambientC, tempUnit)}. Pipes may freeze.`,
     nextStep: 'Turn the system and this zone on to heat. If it does not warm, send someone.',
   },
   Z06: {
     severity: 'fault',
     title: 'Room too hot',
-    message: ({ ambientC }, unit) => `The room rose to ${formatTemperature(ambientC, unit)}.`,
+    message: ({ ambientC }, tempUnit) =>
+      `The room rose to ${formatTemperature(ambientC, tempUnit)}.`,
     nextStep: 'Check on people and pets. Stop any heating, and cool or air the room.',
   },
 };
@@ -132,12 +133,12 @@ export const severityOfFault = ({ code, severity }) =>
   (UNIT_CODES.get(code) ?? { severity }).severity ?? 'warning';
 
 /** An alarm's words, with temperatures in the owner's unit. */
-export function describeAlarm({ code, origin, evidence, clearedAt }, unit) {
+export function describeAlarm({ code, origin, evidence, clearedAt }, tempUnit) {
   const entry =
     origin === 'unit' ? (UNIT_CODES.get(code) ?? unknownCode(code)) : DETECTED_CODES[code];
   return {
     title: typeof entry.title === 'function' ? entry.title(evidence) : entry.title,
-    message: evidence.text ?? entry.message(evidence, unit, clearedAt != null),
+    message: evidence.text ?? entry.message(evidence, tempUnit, clearedAt != null),
     nextStep: entry.nextStep,
   };
 }

@@ -21,19 +21,19 @@ const canReopen = (alarm, now) =>
   !(alarm.severity === 'fault' && alarm.acknowledged);
 
 /** `cause` is `{origin, code, zoneId, severity, evidence}`. While active, only `worse` is news. */
-export function raise(turn, cause, worse = false) {
-  const { system, now } = turn;
+export function raise(context, cause, worse = false) {
+  const { system, now } = context;
   const known = system.alarms.find((alarm) => sameCause(alarm, cause));
   if (known && isActive(known) && known.severity === cause.severity && !worse) return;
-  if (known && isActive(known)) clear(turn, known);
+  if (known && isActive(known)) clear(context, known);
   else if (known?.severity === cause.severity && canReopen(known, now)) {
-    record(turn, { ...known, evidence: cause.evidence, clearedAt: null });
+    record(context, { ...known, evidence: cause.evidence, clearedAt: null });
     return;
   }
   // No two alarms of a system share a time, so a time says exactly which ones a phone has seen.
   system.lastAlarmAt = Math.max(now, system.lastAlarmAt + 1);
-  record(turn, {
-    id: turn.newId(),
+  record(context, {
+    id: context.newId(),
     systemId: system.id,
     ...cause,
     zoneName: system.zones.find(({ id }) => id === cause.zoneId)?.name ?? null,
@@ -43,8 +43,8 @@ export function raise(turn, cause, worse = false) {
   });
 }
 
-export function clear(turn, alarm) {
-  record(turn, { ...alarm, clearedAt: Math.max(turn.now, alarm.raisedAt) });
+export function clear(context, alarm) {
+  record(context, { ...alarm, clearedAt: Math.max(context.now, alarm.raisedAt) });
 }
 
 export const activeDetection = (system, code, zoneId = null) =>
@@ -52,19 +52,19 @@ export const activeDetection = (system, code, zoneId = null) =>
     (alarm) => isActive(alarm) && sameCause(alarm, { origin: 'server', code, zoneId }),
   );
 
-export function raiseDetection(turn, code, zoneId, evidence, worse) {
+export function raiseDetection(context, code, zoneId, evidence, worse) {
   const { severity } = DETECTED_CODES[code];
-  raise(turn, { origin: 'server', code, zoneId, severity, evidence }, worse);
+  raise(context, { origin: 'server', code, zoneId, severity, evidence }, worse);
 }
 
-export function clearDetection(turn, code, zoneId = null) {
-  const alarm = activeDetection(turn.system, code, zoneId);
-  if (alarm) clear(turn, alarm);
+export function clearDetection(context, code, zoneId = null) {
+  const alarm = activeDetection(context.system, code, zoneId);
+  if (alarm) clear(context, alarm);
 }
 
 /** Acknowledges one stored `alarm`, or with none every active one. Returns them as they now are. */
-export function acknowledge(turn, { alarm: stored }) {
-  const { system, effects } = turn;
+export function acknowledge(context, { alarm: stored }) {
+  const { system, effects } = context;
   const chosen = stored
     ? [system.alarms.find(({ id }) => id === stored.id) ?? stored]
     : system.alarms.filter(isActive);

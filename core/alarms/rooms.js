@@ -20,8 +20,8 @@ const RULES = Object.entries({
   Z06: overheating,
 });
 
-function watchRoom(turn, zone, elapsed) {
-  const { system, offsetAt } = turn;
+function watchRoom(context, zone, elapsed) {
+  const { system, offsetAt } = context;
   const room = {
     ambientC: zone.ambientC,
     targetC: zone.targetC,
@@ -30,30 +30,30 @@ function watchRoom(turn, zone, elapsed) {
     lastGood: { ambientC: zone.watch.goodC, at: zone.watch.goodAt },
     onFloor: system.type !== 'ducted',
     elapsed,
-    now: turn.now,
+    now: context.now,
     offsetAt,
   };
   for (const [code, rule] of RULES) {
     const { memory, alarm, worse } = rule(zone.watch[code], room);
     zone.watch[code] = memory;
-    if (alarm) raiseDetection(turn, code, zone.id, alarm, worse);
-    else if (alarm === false) clearDetection(turn, code, zone.id);
+    if (alarm) raiseDetection(context, code, zone.id, alarm, worse);
+    else if (alarm === false) clearDetection(context, code, zone.id);
   }
 }
 
-function retireRoom(turn, zone) {
+function retireRoom(context, zone) {
   zone.watch = {};
-  for (const alarm of turn.system.alarms) {
+  for (const alarm of context.system.alarms) {
     if (alarm.zoneId === zone.id && alarm.origin === 'server' && isActive(alarm)) {
-      clear(turn, alarm);
+      clear(context, alarm);
     }
   }
 }
 
 /** Runs on each report. `elapsed` leaves out time in which the unit could not be heard. */
-export function watchRooms(turn, elapsed) {
-  for (const zone of turn.system.zones) {
-    if (zone.retired) retireRoom(turn, zone);
-    else watchRoom(turn, zone, elapsed);
+export function watchRooms(context, elapsed) {
+  for (const zone of context.system.zones) {
+    if (zone.retired) retireRoom(context, zone);
+    else watchRoom(context, zone, elapsed);
   }
 }

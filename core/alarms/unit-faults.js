@@ -2,8 +2,8 @@ import { severityOfFault } from './catalogue.js';
 import { clear, isActive, raise, sameCause } from './lifecycle.js';
 
 /** Makes the unit's alarms match the faults in its report. */
-export function watchFaults(turn, reportedFaults) {
-  const { system } = turn;
+export function watchFaults(context, reportedFaults) {
+  const { system } = context;
   const causes = [];
   system.faults = [];
   for (const fault of reportedFaults) {
@@ -21,7 +21,7 @@ export function watchFaults(turn, reportedFaults) {
   }
   for (const alarm of system.alarms) {
     const ended = alarm.origin === 'unit' && !causes.some((cause) => sameCause(cause, alarm));
-    if (ended && isActive(alarm)) clear(turn, alarm);
+    if (ended && isActive(alarm)) clear(context, alarm);
   }
-  for (const cause of causes) raise(turn, cause);
+  for (const cause of causes) raise(context, cause);
 }

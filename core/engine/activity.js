@@ -9,13 +9,13 @@ const named = (system, setting) => ({
 });
 
 /** `source` is app, schedule, timer, wall or unit. With a `reason` the entry is a failure. */
-export function logActivity(turn, source, settings, reason = null) {
-  turn.effects.activity.push({
-    systemId: turn.system.id,
-    at: turn.now,
+export function logActivity(context, source, settings, reason = null) {
+  context.effects.activity.push({
+    systemId: context.system.id,
+    at: context.now,
     source,
     status: reason ? 'failed' : 'confirmed',
     reason,
-    changes: settings.map((setting) => named(turn.system, setting)),
+    changes: settings.map((setting) => named(context.system, setting)),
   });
 }

@@ -2,13 +2,14 @@ import { acknowledge, forgetCleared } from '../alarms/lifecycle.js';
 import { silenceWakeTime, watchSilence } from '../alarms/unit-link.js';
 import { isOffline } from '../connection.js';
 import { OFFLINE_AFTER } from '../limits.js';
+import { blankSystem } from '../system.js';
 import { expireCommands } from './commands.js';
+import { createContext } from './context.js';
 import { editSystem, renameOutlet, renameZone, saveSchedule } from './edits.js';
 import { passEdges, sendOwed } from './owed.js';
 import { deletePreset, editPreset, savePreset } from './preset-edits.js';
 import { takeReport } from './reports.js';
 import { takeRequest } from './requests.js';
-import { beginTurn, blankSystem } from './turn.js';
 
 const HANDLERS = {
   tick: () => undefined,
@@ -24,11 +25,11 @@ const HANDLERS = {
   acknowledge,
 };
 
-function nextWake(turn) {
-  const { system, now } = turn;
+function nextWake(context) {
+  const { system, now } = context;
   const online = !isOffline(system.link.seenAt, now);
   const times = [
-    online ? system.link.seenAt + OFFLINE_AFTER + 1 : silenceWakeTime(turn),
+    online ? system.link.seenAt + OFFLINE_AFTER + 1 : silenceWakeTime(context),
     ...system.commands.map((command) => command.deadline),
   ];
   for (const zone of system.zones) {
@@ -49,14 +50,14 @@ function nextWake(turn) {
  * `tick`, or null; and the event's `result`. Throws a Refusal for a request that it turns down.
  */
 export function advance(system, event, host) {
-  const turn = beginTurn(system, host);
-  expireCommands(turn);
-  passEdges(turn);
-  const result = HANDLERS[event.type](turn, event);
-  sendOwed(turn);
-  watchSilence(turn);
-  forgetCleared(turn);
-  return { system: turn.system, effects: turn.effects, wakeAt: nextWake(turn), result };
+  const context = createContext(system, host);
+  expireCommands(context);
+  passEdges(context);
+  const result = HANDLERS[event.type](context, event);
+  sendOwed(context);
+  watchSilence(context);
+  forgetCleared(context);
+  return { system: context.system, effects: context.effects, wakeAt: nextWake(context), result };
 }
 
 /** A newly paired system, from `{id, ownerId, serial, name, timeZone}` and its unit's report. */

@@ -5,18 +5,18 @@ import { MINUTE } from '../time.js';
 import { logActivity } from './activity.js';
 import { honourIntents } from './overrides.js';
 import { settingsIn, valueIn } from './settings.js';
-import { zoneByIndex } from './turn.js';
+import { zoneByIndex } from '../system.js';
 
 // Equipment can be slow to show a write that began just inside its deadline.
 const LATE_EFFECT = 2 * MINUTE;
 const MAX_LAPSED = 32;
 
 /** `intents` say, per zone index, what follows once it is confirmed: a timer, or the schedule. */
-export function sendCommand(turn, { kind, payload, source, set, intents = [], expiresAt }) {
-  const { system, now } = turn;
+export function sendCommand(context, { kind, payload, source, set, intents = [], expiresAt }) {
+  const { system, now } = context;
   const { boot, uptimeMs, seenAt } = system.link;
   const deadline = Math.min(now + COMMAND_TIMEOUT, expiresAt ?? Infinity);
-  const id = commandIdOf(source, turn.newId());
+  const id = commandIdOf(source, context.newId());
   const command = {
     id,
     systemId: system.id,
@@ -30,7 +30,7 @@ export function sendCommand(turn, { kind, payload, source, set, intents = [], ex
     intents,
   };
   system.commands = [...system.commands, command];
-  turn.effects.messages.push({
+  context.effects.messages.push({
     v: 1,
     id,
     boot,
@@ -40,45 +40,45 @@ export function sendCommand(turn, { kind, payload, source, set, intents = [], ex
   return command;
 }
 
-function finish(turn, command, reason) {
-  const { system } = turn;
+function finish(context, command, reason) {
+  const { system } = context;
   const { set, intents, deadline, ...kept } = command;
   system.commands = system.commands.filter((open) => open !== command);
   const outcome = reason
     ? { status: 'failed', reason }
     : { status: 'confirmed', revision: system.revision };
-  turn.effects.commands.push(Object.assign(kept, outcome));
+  context.effects.commands.push(Object.assign(kept, outcome));
   const notes = intents.filter((intent) => intent.field);
-  logActivity(turn, command.source, [...settingsIn(set), ...notes], reason);
+  logActivity(context, command.source, [...settingsIn(set), ...notes], reason);
 }
 
-export function expireCommands(turn) {
-  const { system, now } = turn;
+export function expireCommands(context) {
+  const { system, now } = context;
   for (const command of system.commands.filter(({ deadline }) => deadline <= now)) {
-    finish(turn, command, NO_ANSWER_MESSAGE);
-    noteTimeout(turn, command);
+    finish(context, command, NO_ANSWER_MESSAGE);
+    noteTimeout(context, command);
     const lapse = { id: command.id, set: command.set, until: command.deadline + LATE_EFFECT };
     system.lapsed = [...system.lapsed, lapse].slice(-MAX_LAPSED);
   }
 }
 
-export function takeResult(turn, { id, ok, reason }) {
-  const command = turn.system.commands.find((open) => open.id === id);
+export function takeResult(context, { id, ok, reason }) {
+  const command = context.system.commands.find((open) => open.id === id);
   // A late answer settles nothing, but it does show that the unit listens.
-  if (command || turn.system.lapsed.some((lapse) => lapse.id === id)) noteAnswer(turn);
+  if (command || context.system.lapsed.some((lapse) => lapse.id === id)) noteAnswer(context);
   if (!command) return;
-  finish(turn, command, ok ? null : (reason ?? 'The unit refused the change'));
+  finish(context, command, ok ? null : (reason ?? 'The unit refused the change'));
   if (command.source === 'app') {
-    if (ok) honourIntents(turn, command);
+    if (ok) honourIntents(context, command);
   } else {
-    settleDebts(turn, command);
+    settleDebts(context, command);
   }
 }
 
 // A debt that arose after the command left is a new one, and stays.
-function settleDebts(turn, command) {
+function settleDebts(context, command) {
   for (const { index } of command.set.zones) {
-    const zone = zoneByIndex(turn.system, index);
+    const zone = zoneByIndex(context.system, index);
     if (zone.owed?.commandId === command.id) zone.owed = null;
   }
 }

@@ -1,18 +1,18 @@
 import { Refusal, found } from '../refusal.js';
 import { bySlotOrder } from '../schedule.js';
 import { findNextEdge, oweSchedule } from './owed.js';
-import { outletById, zoneById } from './turn.js';
+import { outletById, zoneById } from '../system.js';
 
 /** With a new `timeZone`, the host's `offsetAt` must already be that zone's. */
-export function editSystem(turn, { name, timeZone }) {
-  const { system } = turn;
+export function editSystem(context, { name, timeZone }) {
+  const { system } = context;
   system.name = name ?? system.name;
   if (timeZone === undefined || timeZone === system.timeZone) return;
   system.timeZone = timeZone;
   for (const zone of system.zones) {
-    findNextEdge(turn, zone);
+    findNextEdge(context, zone);
     if (zone.overrideUntil !== null) zone.overrideUntil = zone.timerUntil ?? zone.edgeAt;
-    oweSchedule(turn, zone);
+    oweSchedule(context, zone);
   }
 }
 
@@ -28,8 +28,8 @@ export function renameOutlet({ system }, { outletId, name }) {
   zone.outlets = zone.outlets.map((each) => (each === outlet ? { ...outlet, name } : each));
 }
 
-export function saveSchedule(turn, { zoneId, enabled, slots, version }) {
-  const zone = zoneById(turn.system, zoneId);
+export function saveSchedule(context, { zoneId, enabled, slots, version }) {
+  const zone = zoneById(context.system, zoneId);
   const before = zone.schedule;
   if (version !== undefined && version !== before.version) {
     throw new Refusal(
@@ -48,6 +48,6 @@ export function saveSchedule(turn, { zoneId, enabled, slots, version }) {
   };
   zone.overrideUntil = zone.schedule.enabled ? zone.timerUntil : null;
   if (zone.owed?.source === 'schedule') zone.owed = null;
-  findNextEdge(turn, zone);
-  oweSchedule(turn, zone);
+  findNextEdge(context, zone);
+  oweSchedule(context, zone);
 }

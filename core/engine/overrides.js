@@ -1,9 +1,9 @@
 import { MINUTE } from '../time.js';
-import { zoneByIndex } from './turn.js';
+import { zoneByIndex } from '../system.js';
 
 /** Marks that the zone must be brought to what its schedule wants, or off if it has none. */
-export function owe(turn, zone, source) {
-  zone.owed = { source, retryAt: turn.now, commandId: null };
+export function owe(context, zone, source) {
+  zone.owed = { source, retryAt: context.now, commandId: null };
 }
 
 /** A person changed the zone's switch or target, in the app or at the wall. */
@@ -19,21 +19,22 @@ function startTimer(zone, until) {
   overrideZone(zone, { switched: false });
 }
 
-function returnToSchedule(turn, zone) {
+function returnToSchedule(context, zone) {
   zone.timerUntil = null;
   zone.overrideUntil = null;
   // An edge may have passed while the command was on its way.
-  if (zone.schedule.enabled) owe(turn, zone, 'schedule');
+  if (zone.schedule.enabled) owe(context, zone, 'schedule');
 }
 
 /** What an owner's command means for timers and schedules, once the unit has confirmed it. */
-export function honourIntents(turn, { set, intents }) {
+export function honourIntents(context, { set, intents }) {
   for (const change of set.zones ?? []) {
-    const zone = zoneByIndex(turn.system, change.index);
+    const zone = zoneByIndex(context.system, change.index);
     const intent = intents.find((each) => each.zone === change.index);
     const switched = change.on !== undefined;
     if (switched || change.targetC !== undefined) overrideZone(zone, { switched });
-    if (intent?.field === 'resume') returnToSchedule(turn, zone);
-    else if (intent && zone.on) startTimer(zone, intent.until ?? turn.now + intent.value * MINUTE);
+    if (intent?.field === 'resume') returnToSchedule(context, zone);
+    else if (intent && zone.on)
+      startTimer(zone, intent.until ?? context.now + intent.value * MINUTE);
   }
 }

@@ -9,28 +9,28 @@ const RETRY_EVERY = MINUTE;
 const followsSchedule = (zone) =>
   zone.schedule.enabled && zone.timerUntil === null && zone.overrideUntil === null;
 
-export function oweSchedule(turn, zone) {
-  if (followsSchedule(zone)) owe(turn, zone, 'schedule');
+export function oweSchedule(context, zone) {
+  if (followsSchedule(zone)) owe(context, zone, 'schedule');
 }
 
 export function findNextEdge({ now, offsetAt }, zone) {
   zone.edgeAt = zone.schedule.enabled ? periodAt(zone.schedule.slots, now, offsetAt).until : null;
 }
 
-export function passEdges(turn) {
-  const passed = (time) => time !== null && time <= turn.now;
-  for (const zone of turn.system.zones) {
+export function passEdges(context) {
+  const passed = (time) => time !== null && time <= context.now;
+  for (const zone of context.system.zones) {
     if (passed(zone.edgeAt)) {
-      findNextEdge(turn, zone);
-      oweSchedule(turn, zone);
+      findNextEdge(context, zone);
+      oweSchedule(context, zone);
     }
     if (passed(zone.overrideUntil)) {
       zone.overrideUntil = null;
-      oweSchedule(turn, zone);
+      oweSchedule(context, zone);
     }
     if (passed(zone.timerUntil)) {
       zone.timerUntil = null;
-      owe(turn, zone, 'timer');
+      owe(context, zone, 'timer');
     }
   }
 }
@@ -39,15 +39,15 @@ export function retryOwedNow({ system, now }) {
   for (const zone of system.zones) zone.owed &&= { ...zone.owed, retryAt: now };
 }
 
-function sendDebts(turn, source, debts) {
-  const command = sendCommand(turn, {
+function sendDebts(context, source, debts) {
+  const command = sendCommand(context, {
     kind: 'zones',
     payload: { zones: debts.map(({ zone, wanted }) => ({ zoneId: zone.id, ...wanted })) },
     source,
     set: { zones: debts.map(({ zone, wanted }) => ({ index: zone.index, ...wanted })) },
   });
   for (const { zone } of debts) {
-    zone.owed = { source, retryAt: turn.now + RETRY_EVERY, commandId: command.id };
+    zone.owed = { source, retryAt: context.now + RETRY_EVERY, commandId: command.id };
   }
 }
 
@@ -58,8 +58,8 @@ const isSurely = (system, zone, wanted) =>
   zone.targetC === (wanted.targetC ?? zone.targetC);
 
 /** Sends what schedules and timers want, worked out afresh each time. */
-export function sendOwed(turn) {
-  const { system, now, offsetAt } = turn;
+export function sendOwed(context) {
+  const { system, now, offsetAt } = context;
   if (isOffline(system.link.seenAt, now)) return;
   const debts = [];
   for (const zone of system.zones) {
@@ -71,6 +71,6 @@ export function sendOwed(turn) {
   }
   for (const source of ['schedule', 'timer']) {
     const own = debts.filter((debt) => debt.source === source);
-    if (own.length) sendDebts(turn, source, own);
+    if (own.length) sendDebts(context, source, own);
   }
 }

@@ -8,7 +8,7 @@ import { overrideZone } from './overrides.js';
 import { oweSchedule, retryOwedNow } from './owed.js';
 import { takeSample } from './samples.js';
 import { settingsIn, valueIn } from './settings.js';
-import { zoneByIndex } from './turn.js';
+import { zoneByIndex } from '../system.js';
 import { mergeZones } from './zones.js';
 
 const EQUIPMENT_FIELDS = [
@@ -50,24 +50,24 @@ function moveLink({ system: { link }, now, watchingSince }, report) {
   return elapsed;
 }
 
-function takeRestart(turn, changes) {
-  logActivity(turn, 'unit', [{ field: 'restarted', value: true }, ...changes]);
-  for (const zone of turn.system.zones) {
+function takeRestart(context, changes) {
+  logActivity(context, 'unit', [{ field: 'restarted', value: true }, ...changes]);
+  for (const zone of context.system.zones) {
     const lost = (field) =>
       changes.some((each) => each.zone === zone.index && each.field === field);
     // What the owner chose is gone, so nothing is left to hold the schedule off.
     if (lost('on') || lost('targetC')) zone.overrideUntil = zone.overrideUntil && zone.timerUntil;
-    oweSchedule(turn, zone);
+    oweSchedule(context, zone);
   }
 }
 
-function takeUnanswered(turn, changes) {
-  const { system } = turn;
+function takeUnanswered(context, changes) {
+  const { system } = context;
   const unasked = changes.filter((setting) => !wasCommanded(system.commands, setting));
   const late = unasked.filter((setting) => wasCommanded(system.lapsed, setting));
   const atWall = unasked.filter((setting) => !late.includes(setting));
-  if (late.length) logActivity(turn, 'unit', [{ field: 'late', value: true }, ...late]);
-  if (atWall.length) logActivity(turn, 'wall', atWall);
+  if (late.length) logActivity(context, 'unit', [{ field: 'late', value: true }, ...late]);
+  if (atWall.length) logActivity(context, 'wall', atWall);
   // Many thermostats keep a target for each mode, so one that moves with the mode is nobody's choice.
   const modeChanged = changes.some(({ field }) => field === 'mode' || field === 'power');
   for (const { zone: index, field } of atWall) {
@@ -77,31 +77,31 @@ function takeUnanswered(turn, changes) {
   }
 }
 
-function takeState(turn, report) {
-  const { system, now } = turn;
+function takeState(context, report) {
+  const { system, now } = context;
   const restarted = system.link.boot !== null && report.boot !== system.link.boot;
   const returned = restarted || isOffline(system.link.seenAt, now);
   const changes = changesIn(system, report);
 
-  noteReport(turn, { restarted });
-  const elapsed = moveLink(turn, report);
+  noteReport(context, { restarted });
+  const elapsed = moveLink(context, report);
   for (const field of EQUIPMENT_FIELDS) system[field] = report[field];
-  mergeZones(turn, report.zones);
+  mergeZones(context, report.zones);
   // However a zone came to be off, it has no time left to run.
   for (const zone of system.zones) if (!zone.on) zone.timerUntil = null;
 
-  if (restarted) takeRestart(turn, changes);
-  else if (changes.length) takeUnanswered(turn, changes);
-  if (returned) retryOwedNow(turn);
-  forgetLapsed(turn);
+  if (restarted) takeRestart(context, changes);
+  else if (changes.length) takeUnanswered(context, changes);
+  if (returned) retryOwedNow(context);
+  forgetLapsed(context);
 
-  watchFaults(turn, report.faults);
-  watchRooms(turn, elapsed);
-  takeSample(turn);
+  watchFaults(context, report.faults);
+  watchRooms(context, elapsed);
+  takeSample(context);
 }
 
 /** A report as `readReport` returns it. The unit is the truth: only this changes what is shown. */
-export function takeReport(turn, { report }) {
-  if (!isStale(turn.system.link, report)) takeState(turn, report);
-  if (report.result) takeResult(turn, report.result);
+export function takeReport(context, { report }) {
+  if (!isStale(context.system.link, report)) takeState(context, report);
+  if (report.result) takeResult(context, report.result);
 }

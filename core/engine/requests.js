@@ -6,7 +6,7 @@ import { startsTimer } from '../schemas/command.js';
 import { holdableTargets } from '../temperature.js';
 import { MINUTE } from '../time.js';
 import { sendCommand } from './commands.js';
-import { outletById, zoneById } from './turn.js';
+import { outletById, zoneById } from '../system.js';
 
 // Each kind of request becomes the `set` for the unit, or a Refusal that says why it cannot.
 
@@ -81,7 +81,7 @@ function zoneIntents(zone, change, now) {
 }
 
 const PLANS = {
-  power: (_turn, { power }) => ({ set: { power } }),
+  power: (_context, { power }) => ({ set: { power } }),
 
   mode({ system }, { mode }) {
     needs(system.supportsModeControl, 'This unit follows zone demand and has no mode control');
@@ -113,14 +113,14 @@ const PLANS = {
 };
 
 /** An owner's command, as `parseCommand` returns it. */
-export function takeRequest(turn, { kind, payload, expiresAt }) {
-  const plan = PLANS[kind](turn, payload);
-  if (isOffline(turn.system.link.seenAt, turn.now)) {
+export function takeRequest(context, { kind, payload, expiresAt }) {
+  const plan = PLANS[kind](context, payload);
+  if (isOffline(context.system.link.seenAt, context.now)) {
     throw new Refusal('unit_offline', 'The unit is offline');
   }
   const expiry = expiresAt === undefined ? undefined : Date.parse(expiresAt);
-  if (expiry <= turn.now) {
+  if (expiry <= context.now) {
     throw new Refusal('expired', 'The command took too long to reach the server');
   }
-  return sendCommand(turn, { kind, payload, source: 'app', ...plan, expiresAt: expiry });
+  return sendCommand(context, { kind, payload, source: 'app', ...plan, expiresAt: expiry });
 }

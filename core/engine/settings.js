@@ -1,4 +1,4 @@
-import { zoneByIndex } from './turn.js';
+import { zoneByIndex } from '../system.js';
 
 // A setting is one value that can be set: `{zone?, outlet?, field, value}`, by the unit's indexes.
 

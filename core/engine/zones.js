@@ -1,7 +1,7 @@
 import { plausibleReading } from '../alarms/readings.js';
 import { outletIdOf, zoneIdOf } from '../ids.js';
 import { DAY } from '../time.js';
-import { zoneByIndex } from './turn.js';
+import { zoneByIndex } from '../system.js';
 
 // A zone that the unit has left out for this long was removed. Its name and schedule are kept.
 const RETIRE_AFTER = DAY;
@@ -19,12 +19,12 @@ const newZone = (systemId, { index, name }) => ({
   watch: {},
 });
 
-function takeZone(turn, zone, reported) {
+function takeZone(context, zone, reported) {
   zone.reported = true;
   zone.retired = false;
-  zone.reportedMs = turn.system.link.watchedMs;
+  zone.reportedMs = context.system.link.watchedMs;
   zone.on = reported.on;
-  zone.ambientC = plausibleReading(zone.watch, reported.ambientC, turn.now);
+  zone.ambientC = plausibleReading(zone.watch, reported.ambientC, context.now);
   zone.targetC = reported.targetC;
   zone.targetRange = reported.targetRange;
   zone.demand = reported.demand;
@@ -37,16 +37,16 @@ function takeZone(turn, zone, reported) {
   }));
 }
 
-function missZone(turn, zone) {
+function missZone(context, zone) {
   zone.reported = false;
-  zone.retired = turn.system.link.watchedMs - zone.reportedMs >= RETIRE_AFTER;
+  zone.retired = context.system.link.watchedMs - zone.reportedMs >= RETIRE_AFTER;
   zone.ambientC = null;
   zone.demand = null;
   zone.spill = false;
 }
 
-export function mergeZones(turn, reportedZones) {
-  const { system } = turn;
+export function mergeZones(context, reportedZones) {
+  const { system } = context;
   for (const reported of reportedZones) {
     if (zoneByIndex(system, reported.index)) continue;
     system.zones.push(newZone(system.id, reported));
@@ -54,7 +54,7 @@ export function mergeZones(turn, reportedZones) {
   }
   for (const zone of system.zones) {
     const reported = reportedZones.find(({ index }) => index === zone.index);
-    if (reported) takeZone(turn, zone, reported);
-    else missZone(turn, zone);
+    if (reported) takeZone(context, zone, reported);
+    else missZone(context, zone);
   }
 }

@@ -92,7 +92,7 @@ const readResult = (result) =>
     ? { id: result.id, ok: result.ok, reason: text(result.reason, 200) }
     : null;
 
-/** A unit's parsed JSON as a clean report. Throws a Refusal if its frame cannot be trusted. */
+/** A unit's parsed JSON as a clean report. Throws a Refusal if its envelope cannot be trusted. */
 export function readReport(raw) {
   insist(isRecord(raw) && raw.v === 1, 'v must be 1');
   insist(typeof raw.boot === 'string' && between(raw.boot.length, 1, 64), 'boot is missing');

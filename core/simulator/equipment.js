@@ -72,7 +72,7 @@ export const setAmbient = (equipment, index, ambientC) =>
     zones: changed(equipment.zones, [{ index }], 'zone', (zone) => ({ ...zone, ambientC })),
   });
 
-/** A report without its frame (`v`, `boot`, `seq`, `uptimeMs`, `result`). */
+/** A report without its envelope (`v`, `boot`, `seq`, `uptimeMs`, `result`). */
 export const readEquipment = (equipment) => ({
   type: equipment.type,
   supportsModeControl: equipment.supportsModeControl,

@@ -7,7 +7,7 @@ import {
   formatTemperature,
   holdableTargets,
   stepTarget,
-  targetFromUnit,
+  targetFromTempUnit,
   targetStops,
 } from '../index.js';
 import { forAll } from './support/checks.js';
@@ -15,11 +15,11 @@ import { scriptedHome } from './support/units.js';
 
 test('every whole °F from 50 to 86 reads back the same, and steps by one', () => {
   for (let degrees = 50; degrees <= 86; degrees++) {
-    const targetC = targetFromUnit(degrees, 'F');
+    const targetC = targetFromTempUnit(degrees, 'F');
     assert.equal(formatTemperature(targetC, 'F'), `${degrees} °F`);
     assert.equal(
       stepTarget(targetC, 1, null, 'F'),
-      degrees < 86 ? targetFromUnit(degrees + 1, 'F') : null,
+      degrees < 86 ? targetFromTempUnit(degrees + 1, 'F') : null,
     );
   }
   assert.equal(targetStops(null, 'F').length, 37);

@@ -17,7 +17,7 @@ const PHRASES = {
   mode: ({ value }) => `mode ${value}`,
   fancoilSpeed: ({ value }) => `fan coil ${value}`,
   on: ({ value }) => onOrOff(value),
-  targetC: ({ value }, unit) => `target ${formatTemperature(value, unit)}`,
+  targetC: ({ value }, tempUnit) => `target ${formatTemperature(value, tempUnit)}`,
   valveOpen: ({ value }) => (value ? 'valve open' : 'valve closed'),
   outputPct: ({ value, outletName }) => `${outletName} ${value}%`,
   runForMinutes: ({ value }) => `for ${formatDuration(value)}`,
@@ -27,14 +27,17 @@ const PHRASES = {
 };
 
 /** What an entry changed: one line for the system, and one for each zone. */
-export function describeActivity({ changes }, unit) {
-  const places = new Map();
+export function describeActivity({ changes }, tempUnit) {
+  const byZone = new Map();
   for (const change of changes) {
-    const place = change.zoneName ?? null;
-    places.set(place, [...(places.get(place) ?? []), PHRASES[change.field](change, unit)]);
+    const zoneName = change.zoneName ?? null;
+    byZone.set(zoneName, [
+      ...(byZone.get(zoneName) ?? []),
+      PHRASES[change.field](change, tempUnit),
+    ]);
   }
-  return [...places].map(([place, phrases]) =>
-    place === null ? capitalised(phrases.join(', ')) : `${place}: ${phrases.join(', ')}`,
+  return [...byZone].map(([zoneName, phrases]) =>
+    zoneName === null ? capitalised(phrases.join(', ')) : `${zoneName}: ${phrases.join(', ')}`,
   );
 }
 

@@ -11,7 +11,7 @@ export const alarmFacts = (alarm, system, offsetAt) => ({
   clearedAt: isoLocal(alarm.clearedAt, offsetAt),
 });
 
-const withWords = (facts, tempUnit) => ({ ...facts, ...describeAlarm(facts, tempUnit) });
+const withText = (facts, tempUnit) => ({ ...facts, ...describeAlarm(facts, tempUnit) });
 
 export const alarmView = (alarm, system, { offsetAt, tempUnit }) =>
-  withWords(alarmFacts(alarm, system, offsetAt), tempUnit);
+  withText(alarmFacts(alarm, system, offsetAt), tempUnit);

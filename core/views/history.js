@@ -1,4 +1,4 @@
-import { zoneById } from '../engine/turn.js';
+import { zoneById } from '../system.js';
 import { SAMPLE_INTERVAL } from '../limits.js';
 import { Refusal } from '../refusal.js';
 import { roundTo } from '../temperature.js';

@@ -1,6 +1,6 @@
 import { isActive } from '../alarms/lifecycle.js';
 import { connectionOf } from '../connection.js';
-import { zoneById } from '../engine/turn.js';
+import { zoneById } from '../system.js';
 import { isoLocal, isoUtc } from '../time.js';
 import { alarmFacts, newestFirst } from './alarm.js';
 

@@ -1,20 +1,20 @@
-import { inUnit } from '@hvac-zone-control/core';
+import { inTempUnit } from '@hvac-zone-control/core';
 
 const LEAST_SPAN = 4;
 const END_MARGIN = 4;
 
 /** The paths of a zone's chart in a box of `width` by `height`, or null with nothing to draw. */
-export function chartOf(points, { width, height, unit }) {
+export function chartOf(points, { width, height, tempUnit }) {
   const values = points
     .flatMap((point) => [point.ambientC, point.targetC])
     .filter((value) => value !== null)
-    .map((value) => inUnit(value, unit));
+    .map((value) => inTempUnit(value, tempUnit));
   if (!values.length) return null;
   const low = Math.floor(Math.min(...values) - 0.3);
   const high = Math.max(Math.ceil(Math.max(...values) + 0.3), low + LEAST_SPAN);
   const step = (width - END_MARGIN) / points.length;
   const x = (position) => (position + 0.5) * step;
-  const y = (celsius) => (height * (high - inUnit(celsius, unit))) / (high - low);
+  const y = (celsius) => (height * (high - inTempUnit(celsius, tempUnit))) / (high - low);
   const at = (...numbers) => numbers.map((number) => number.toFixed(1)).join(' ');
   const path = (piece) => points.map(piece).join('');
 

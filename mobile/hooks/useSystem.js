@@ -18,7 +18,7 @@ const viewOf = weakMapMemoize((state, systemId) => {
     connection,
     canControl: allowsControl(connection),
     now: Math.ceil(selectServerNow(state) / SECOND) * SECOND,
-    unit: selectTempUnit(state),
+    tempUnit: selectTempUnit(state),
   };
 });
 
@@ -34,7 +34,7 @@ function picking(systemId, pick) {
   };
 }
 
-/** `pick({system, connection, canControl, now, unit})`, or undefined if there is no such system. */
+/** `pick({system, connection, canControl, now, tempUnit})`, or undefined if there is no such system. */
 export const useSystem = (systemId, pick) => useSelector(picking(systemId, pick), shallowEqual);
 
 /** As `useSystem`, with the `zone` too. */

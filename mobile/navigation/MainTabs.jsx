@@ -3,7 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { AlarmNotice } from '../components/shell/AlarmNotice';
 import { watchNotificationTaps } from '../store/systemActions';
-import { later } from './later';
+import { lazyScreen } from './lazyScreen';
 import { SystemsStack } from './SystemsStack';
 import { TabBar } from './TabBar';
 
@@ -25,8 +25,8 @@ export function MainTabs({ navigation }) {
         screenOptions={{ headerShown: false }}
       >
         <Tab.Screen name="Systems" component={SystemsStack} />
-        <Tab.Screen name="Alarms" getComponent={later('AlarmsScreen')} />
-        <Tab.Screen name="Settings" getComponent={later('SettingsScreen')} />
+        <Tab.Screen name="Alarms" getComponent={lazyScreen('AlarmsScreen')} />
+        <Tab.Screen name="Settings" getComponent={lazyScreen('SettingsScreen')} />
       </Tab.Navigator>
       <AlarmNotice onOpen={openAlarm} />
     </>

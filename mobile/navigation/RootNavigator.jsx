@@ -5,7 +5,7 @@ import { useTheme } from 'react-native-paper';
 import { enableScreens } from 'react-native-screens';
 import { useSelector } from 'react-redux';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
-import { fetchLater } from './later';
+import { fetchLazyScreens } from './lazyScreen';
 import { linking } from './linking';
 import { MainTabs } from './MainTabs';
 import { stackOptions } from './stackOptions';
@@ -24,7 +24,7 @@ export function RootNavigator() {
       theme={useTheme().navigation}
       linking={Platform.OS === 'web' ? linking : undefined}
       documentTitle={DOCUMENT_TITLE}
-      onReady={fetchLater}
+      onReady={fetchLazyScreens}
     >
       <Stack.Navigator screenOptions={{ ...stackOptions, animation: 'none' }}>
         {signedOut ? (

@@ -1,6 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { SystemListScreen } from '../screens/SystemListScreen';
-import { later } from './later';
+import { lazyScreen } from './lazyScreen';
 import { stackOptions } from './stackOptions';
 
 const Stack = createStackNavigator();
@@ -12,12 +12,12 @@ export function SystemsStack() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
       <Stack.Screen name="SystemList" component={SystemListScreen} />
-      <Stack.Screen name="AddSystem" getComponent={later('AddSystemScreen')} />
-      <Stack.Screen name="System" getComponent={later('SystemScreen')} />
-      <Stack.Screen name="Zone" getComponent={later('ZoneScreen')} options={WITH_SLIDERS} />
-      <Stack.Screen name="Air" getComponent={later('AirScreen')} options={WITH_SLIDERS} />
-      <Stack.Screen name="Activity" getComponent={later('ActivityScreen')} />
-      <Stack.Screen name="Schedule" getComponent={later('ScheduleScreen')} />
+      <Stack.Screen name="AddSystem" getComponent={lazyScreen('AddSystemScreen')} />
+      <Stack.Screen name="System" getComponent={lazyScreen('SystemScreen')} />
+      <Stack.Screen name="Zone" getComponent={lazyScreen('ZoneScreen')} options={WITH_SLIDERS} />
+      <Stack.Screen name="Air" getComponent={lazyScreen('AirScreen')} options={WITH_SLIDERS} />
+      <Stack.Screen name="Activity" getComponent={lazyScreen('ActivityScreen')} />
+      <Stack.Screen name="Schedule" getComponent={lazyScreen('ScheduleScreen')} />
     </Stack.Navigator>
   );
 }

@@ -1,9 +1,9 @@
 import { countOf } from '@hvac-zone-control/core';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Glyph } from '../components/ui/Glyph';
-import { Touch } from '../components/ui/Touch';
-import { Words } from '../components/ui/Words';
+import { Icon } from '../components/ui/Icon';
+import { Touchable } from '../components/ui/Touchable';
+import { AppText } from '../components/ui/AppText';
 import { useIsTablet } from '../hooks/useIsTablet';
 import { usePalette } from '../hooks/usePalette';
 import { selectActiveAlarms } from '../store/selectors';
@@ -44,7 +44,7 @@ export function TabBar({ state, navigation, insets }) {
         const chosen = position === state.index;
         const badge = route.name === 'Alarms' ? alarms : 0;
         return (
-          <Touch
+          <Touchable
             key={route.key}
             role="tab"
             label={badge ? `${route.name}, ${countOf(badge, 'active alarm')}` : route.name}
@@ -53,20 +53,20 @@ export function TabBar({ state, navigation, insets }) {
             style={styles.tab}
           >
             <View>
-              <Glyph
+              <Icon
                 name={`${ICONS[route.name]}${chosen ? '' : '-outline'}`}
                 tone={chosen ? 'accent' : 'text'}
                 size={26}
               />
               {badge ? (
                 <View style={[styles.badge, { backgroundColor: palette.faultFill }]}>
-                  <Words kind="tag" tone="onFill" allowFontScaling={false} numberOfLines={1}>
+                  <AppText kind="tag" tone="onFill" allowFontScaling={false} numberOfLines={1}>
                     {badge}
-                  </Words>
+                  </AppText>
                 </View>
               ) : null}
             </View>
-          </Touch>
+          </Touchable>
         );
       })}
     </View>

@@ -2,13 +2,13 @@ import { MINUTE, SOURCE_NAMES, describeActivity, settingsIn } from '@hvac-zone-c
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Missing } from '../components/system/Missing';
-import { Glyph } from '../components/ui/Glyph';
+import { Icon } from '../components/ui/Icon';
 import { Card, Fill, Row } from '../components/ui/layout';
 import { PagedList } from '../components/ui/PagedList';
 import { TopBar, columnStyle } from '../components/ui/Screen';
 import { Empty } from '../components/ui/states';
-import { Words } from '../components/ui/Words';
-import { dayAndClock } from '../helpers/timeWords';
+import { AppText } from '../components/ui/AppText';
+import { dayAndClock } from '../helpers/timeText';
 import { useRefetchOn } from '../hooks/useRefetchOn';
 import { useSystem } from '../hooks/useSystem';
 import { useActivityInfiniteQuery } from '../store/records';
@@ -22,23 +22,23 @@ const SOURCE_ICONS = {
   unit: 'router-wireless',
 };
 
-const Entry = memo(function Entry({ entry, unit, timeZone, minute }) {
+const Entry = memo(function Entry({ entry, tempUnit, timeZone, minute }) {
   return (
     <Card role="article">
       <Row style={styles.entry}>
-        <Glyph name={SOURCE_ICONS[entry.source]} tone="caption" />
+        <Icon name={SOURCE_ICONS[entry.source]} tone="caption" />
         <Fill>
-          <Words>{describeActivity(entry, unit).join('\n')}</Words>
-          <Words kind="caption" tone="caption">
+          <AppText>{describeActivity(entry, tempUnit).join('\n')}</AppText>
+          <AppText kind="caption" tone="caption">
             {SOURCE_NAMES[entry.source]} · {dayAndClock(entry.at, minute, timeZone)}
-          </Words>
+          </AppText>
           {entry.reason ? (
-            <Words kind="caption" tone="fault">
+            <AppText kind="caption" tone="fault">
               Failed: {entry.reason}
-            </Words>
+            </AppText>
           ) : null}
         </Fill>
-        <Glyph name={entry.reason ? 'close' : 'check'} tone={entry.reason ? 'fault' : 'online'} />
+        <Icon name={entry.reason ? 'close' : 'check'} tone={entry.reason ? 'fault' : 'online'} />
       </Row>
     </Card>
   );
@@ -51,8 +51,8 @@ export function ActivityScreen({ route }) {
   const settings = useSystem(systemId, ({ system }) =>
     JSON.stringify([settingsIn(system), system.pending, system.zones.map((zone) => zone.pending)]),
   );
-  const wording = useSystem(systemId, ({ system, now, unit }) => ({
-    unit,
+  const wording = useSystem(systemId, ({ system, now, tempUnit }) => ({
+    tempUnit,
     timeZone: system.timeZone,
     minute: now - (now % MINUTE),
   }));

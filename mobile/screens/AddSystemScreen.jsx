@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { MainButton } from '../components/ui/buttons';
 import { Field, Problem } from '../components/ui/Field';
 import { Screen, TopBar } from '../components/ui/Screen';
-import { Words } from '../components/ui/Words';
+import { AppText } from '../components/ui/AppText';
 import { useForm } from '../hooks/useForm';
 import { phoneTimeZone } from '../services/timeZone';
 import { selectReadOnly } from '../store/selectors';
@@ -23,10 +23,10 @@ export function AddSystemScreen({ navigation }) {
   });
   return (
     <Screen header={<TopBar title="Add system" />}>
-      <Words tone="caption">
+      <AppText tone="caption">
         The serial and the pairing code come with the communication unit. It must be switched on and
         connected.
-      </Words>
+      </AppText>
       <Field
         form={form}
         name="serial"

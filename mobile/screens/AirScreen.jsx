@@ -2,7 +2,7 @@ import { Missing } from '../components/system/Missing';
 import { OfflineNote } from '../components/system/OfflineNote';
 import { Screen, TopBar } from '../components/ui/Screen';
 import { Callout } from '../components/ui/states';
-import { Words } from '../components/ui/Words';
+import { AppText } from '../components/ui/AppText';
 import { OutletsCard } from '../components/zone/OutletsCard';
 import { useFirstFew } from '../hooks/useAfterFirstPaint';
 import { useSystem } from '../hooks/useSystem';
@@ -17,10 +17,10 @@ export function AirScreen({ route }) {
   if (!zoneIds) return <Missing what="System" />;
   return (
     <Screen header={<TopBar title="Air balance" />}>
-      <Words tone="caption">
+      <AppText tone="caption">
         Each zone’s share of the open outlets, among the zones that are on. It is approximate: duct
         sizes differ.
-      </Words>
+      </AppText>
       <OfflineNote systemId={systemId} />
       {power ? null : (
         <Callout icon="power" tone="caption" text="Turn the system on to adjust outlets." />

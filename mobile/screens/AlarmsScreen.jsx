@@ -8,7 +8,7 @@ import { LongList, PagedList } from '../components/ui/PagedList';
 import { Title, columnStyle } from '../components/ui/Screen';
 import { Empty } from '../components/ui/states';
 import { ChipChoice, Tabs } from '../components/ui/Tabs';
-import { useAttempt } from '../hooks/useAttempt';
+import { useAction } from '../hooks/useAction';
 import { useRefetchOn } from '../hooks/useRefetchOn';
 import { useAlarmHistoryInfiniteQuery } from '../store/records';
 import { selectActiveAlarms, selectReadOnly, selectSystemChoices } from '../store/selectors';
@@ -33,12 +33,12 @@ function History({ systemIds, activeIds, ...list }) {
 
 function AcknowledgeAll({ alarms }) {
   const readOnly = useSelector(selectReadOnly);
-  const [attempt, busy] = useAttempt();
+  const [run, busy] = useAction();
   const waiting = alarms.filter((alarm) => !alarm.acknowledged);
   if (waiting.length < 2) return null;
   const systemIds = [...new Set(waiting.map((alarm) => alarm.systemId))];
   return (
-    <TextButton disabled={readOnly || busy} onPress={() => attempt(acknowledgeAll(systemIds))}>
+    <TextButton disabled={readOnly || busy} onPress={() => run(acknowledgeAll(systemIds))}>
       Acknowledge all
     </TextButton>
   );

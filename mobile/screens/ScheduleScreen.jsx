@@ -18,20 +18,20 @@ import { Screen, TopBar } from '../components/ui/Screen';
 import { Empty, Outdated, Unloaded } from '../components/ui/states';
 import { Tabs } from '../components/ui/Tabs';
 import { ToggleRow } from '../components/ui/Toggle';
-import { WEEKDAYS, atHome, isElsewhere, zoneLabel } from '../helpers/timeWords';
-import { useAttempt } from '../hooks/useAttempt';
+import { WEEKDAYS, atHome, isElsewhere, zoneLabel } from '../helpers/timeText';
+import { useAction } from '../hooks/useAction';
 import { useRefetchOn } from '../hooks/useRefetchOn';
 import { useZone } from '../hooks/useSystem';
 import { useScheduleQuery } from '../store/records';
 import { selectReadOnly } from '../store/selectors';
 import { saveSchedule } from '../store/systemActions';
 
-const zoneOf = ({ system, zone, unit }) => ({
+const zoneOf = ({ system, zone, tempUnit }) => ({
   name: zone.name,
   version: zone.scheduleVersion,
   today: atHome(system.lastSeenAt).day(),
   clock: isElsewhere(system.lastSeenAt) ? ` Times are ${zoneLabel(system.timeZone)}.` : '',
-  unit,
+  tempUnit,
 });
 
 function slotAfter(slots, weekday) {
@@ -44,7 +44,7 @@ function ScheduleEditor({ zoneId, zone, query, header }) {
   const schedule = query.currentData;
   const dispatch = useDispatch();
   const readOnly = useSelector(selectReadOnly);
-  const [attempt, busy] = useAttempt();
+  const [run, busy] = useAction();
   const [weekday, setWeekday] = useState(zone.today);
   const [dialog, setDialog] = useState(null);
   const [refusedDay, setRefusedDay] = useState(null);
@@ -77,7 +77,7 @@ function ScheduleEditor({ zoneId, zone, query, header }) {
           value={schedule.enabled}
           pending={busy}
           disabled={locked}
-          onChange={(enabled) => attempt(saving({ enabled }))}
+          onChange={(enabled) => run(saving({ enabled }))}
         />
       </Card>
       <Tabs label="Weekday" kind="body" choices={WEEKDAYS} value={weekday} onChange={setWeekday} />
@@ -85,10 +85,10 @@ function ScheduleEditor({ zoneId, zone, query, header }) {
         <SlotRow
           key={slot.id}
           slot={slot}
-          unit={zone.unit}
+          tempUnit={zone.tempUnit}
           disabled={locked}
           onEdit={() => setDialog({ slot })}
-          onDelete={() => attempt(saving({ slots: without(schedule.slots, slot) }))}
+          onDelete={() => run(saving({ slots: without(schedule.slots, slot) }))}
         />
       ))}
       {slots.length ? (
@@ -107,7 +107,7 @@ function ScheduleEditor({ zoneId, zone, query, header }) {
           title={`${dialog.slot.id ? 'Edit' : 'New'} slot, ${day.name}`}
           slot={dialog.slot}
           others={without(slots, dialog.slot)}
-          unit={zone.unit}
+          tempUnit={zone.tempUnit}
           onSave={(slot) =>
             dispatch(saving({ slots: [...without(schedule.slots, dialog.slot), slot] }))
           }

@@ -12,9 +12,9 @@ import { Card, Row, Rule } from '../components/ui/layout';
 import { ListRow } from '../components/ui/ListRow';
 import { Screen, Title } from '../components/ui/Screen';
 import { ChipChoice } from '../components/ui/Tabs';
-import { Words } from '../components/ui/Words';
-import { asChoices } from '../helpers/statusWords';
-import { useAttempt } from '../hooks/useAttempt';
+import { AppText } from '../components/ui/AppText';
+import { asChoices } from '../helpers/statusText';
+import { useAction } from '../hooks/useAction';
 import {
   selectIsDemo,
   selectReadOnly,
@@ -28,17 +28,17 @@ const UNITS = ['C', 'F'].map((value) => ({ value, label: `°${value}` }));
 const THEMES = asChoices(['dark', 'light', 'system']);
 
 function ChoiceRow({ title, choices, select, action, disabled }) {
-  const [attempt] = useAttempt();
+  const [run] = useAction();
   const value = useSelector(select);
   return (
     <Row wrap style={styles.choice}>
-      <Words kind="label">{title}</Words>
+      <AppText kind="label">{title}</AppText>
       <ChipChoice
         label={title}
         choices={choices}
         value={value}
         disabled={disabled}
-        onChange={(chosen) => attempt(action(chosen))}
+        onChange={(chosen) => run(action(chosen))}
       />
     </Row>
   );
@@ -112,9 +112,9 @@ export function SettingsScreen() {
         .filter(({ rows }) => rows.length)
         .map(({ title, rows }) => (
           <View key={title} style={styles.section}>
-            <Words kind="label" tone="caption" role="heading">
+            <AppText kind="label" tone="caption" role="heading">
               {title}
-            </Words>
+            </AppText>
             <Card>
               {rows.map(({ as: Kind = DialogRow, ...row }, position) => (
                 <Fragment key={row.systemId ?? row.title}>

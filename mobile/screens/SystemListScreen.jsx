@@ -8,7 +8,7 @@ import { MainButton } from '../components/ui/buttons';
 import { Grid } from '../components/ui/Grid';
 import { Screen, Title } from '../components/ui/Screen';
 import { Empty, Loading } from '../components/ui/states';
-import { Words } from '../components/ui/Words';
+import { AppText } from '../components/ui/AppText';
 import { useIsTablet } from '../hooks/useIsTablet';
 import {
   selectActiveAlarms,
@@ -44,9 +44,9 @@ function AddButton({ count, onPress }) {
   return (
     <>
       {obstacle ? (
-        <Words tone="caption" style={styles.obstacle}>
+        <AppText tone="caption" style={styles.obstacle}>
           {obstacle}
-        </Words>
+        </AppText>
       ) : null}
       <MainButton disabled={Boolean(obstacle) || readOnly} onPress={onPress}>
         Add system

@@ -11,9 +11,9 @@ import { Fill, Row } from '../components/ui/layout';
 import { Screen } from '../components/ui/Screen';
 import { Callout } from '../components/ui/states';
 import { Tabs } from '../components/ui/Tabs';
-import { Words } from '../components/ui/Words';
+import { AppText } from '../components/ui/AppText';
 import { serverField } from '../helpers/serverField';
-import { useAttempt } from '../hooks/useAttempt';
+import { useAction } from '../hooks/useAction';
 import { useForm } from '../hooks/useForm';
 import { enterAccount, startDemo } from '../store/sessionActions';
 import { radius, space } from '../theme';
@@ -43,7 +43,7 @@ export function WelcomeScreen() {
   const serverUrl = useSelector((state) => state.preferences.serverUrl);
   const farewell = useSelector((state) => state.session.farewell);
   const [method, setMethod] = useState('signIn');
-  const [attempt, startingDemo] = useAttempt();
+  const [run, startingDemo] = useAction();
   const way = WAYS_IN.find(({ value }) => value === method);
   const form = useForm({
     schema: way.schema,
@@ -62,10 +62,10 @@ export function WelcomeScreen() {
       <Dusk style={styles.sky}>
         <Row style={styles.scene}>
           <Fill style={styles.name}>
-            <Words kind="title" tone="onSky" role="heading" maxFontSizeMultiplier={1.1}>
+            <AppText kind="title" tone="onSky" role="heading" maxFontSizeMultiplier={1.1}>
               Zone Control
-            </Words>
-            <Words tone="onSky">Every room, from anywhere.</Words>
+            </AppText>
+            <AppText tone="onSky">Every room, from anywhere.</AppText>
           </Fill>
           <House
             windows="accentFill windowOff accentFill windowOff coolingFill windowOff"
@@ -105,7 +105,7 @@ export function WelcomeScreen() {
         <MainButton busy={form.isSubmitting} onPress={form.submitForm}>
           {way.label}
         </MainButton>
-        <MainButton outlined busy={startingDemo} onPress={() => attempt(startDemo())}>
+        <MainButton outlined busy={startingDemo} onPress={() => run(startDemo())}>
           Try demo
         </MainButton>
       </View>

@@ -1,5 +1,5 @@
 import { describeAlarm } from '@hvac-zone-control/core';
-import { placeOf } from '../helpers/alarmWords';
+import { placeOf } from '../helpers/alarmText';
 
 const MOST_SEPARATE_NOTICES = 3;
 

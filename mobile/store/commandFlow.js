@@ -98,8 +98,8 @@ export function createCommandFlow({ client, dispatch, getState, refresh }) {
       for (const earlier of open) if (earlier.systemId === systemId) earlier.wake?.();
       open.add(tap);
       tap.after(LAST_POLL, () => poll(tap).catch(() => undefined));
-      const turn = Promise.all([lanes.get(systemId), rest && rested(tap)]);
-      const posted = turn.then(() => post(tap, { ...request, expiresAt }));
+      const ready = Promise.all([lanes.get(systemId), rest && rested(tap)]);
+      const posted = ready.then(() => post(tap, { ...request, expiresAt }));
       lanes.set(systemId, Promise.race([posted, tap.outcome]));
       tap.outcome.then((outcome) => conclude(tap, outcome));
     },

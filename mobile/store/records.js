@@ -1,6 +1,6 @@
 import { PAGE_SIZE, systemIdOf } from '@hvac-zone-control/core';
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { raisedLast } from '../helpers/alarmWords';
+import { raisedLast } from '../helpers/alarmText';
 
 /** The next page of several systems' histories as one list. `cursors` hold where each one stands. */
 async function alarmHistoryPage(client, systemIds, cursors) {

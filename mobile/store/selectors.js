@@ -1,6 +1,6 @@
 import { SECOND, connectionOf } from '@hvac-zone-control/core';
 import { createSelector } from '@reduxjs/toolkit';
-import { raisedLast } from '../helpers/alarmWords';
+import { raisedLast } from '../helpers/alarmText';
 
 // Longer than two pings of the live socket: the phone slept, and what it shows may be old.
 const STALE_AFTER = 45 * SECOND;

@@ -1,7 +1,7 @@
 import { TooMany } from '../errors.js';
 import { newId } from '../secrets.js';
 import { blockedUntil, deleteAttempt, insertAttempt } from '../storage/attempts.js';
-import { createTurns } from '../turns.js';
+import { createMutex } from '../mutex.js';
 
 const keyOf = ({ kind, subject, address }) => `${kind} ${subject} ${address}`;
 
@@ -11,7 +11,7 @@ const keyOf = ({ kind, subject, address }) => `${kind} ${subject} ${address}`;
  * of `work`, which stays on the counters if `counts(result)`.
  */
 export function createAttempts({ db, now, limits }) {
-  const inTurn = createTurns();
+  const exclusively = createMutex();
 
   // An attempt is written down before it is judged, or many sent at once would all get through.
   const reserve = (id, counters) =>
@@ -29,7 +29,7 @@ export function createAttempts({ db, now, limits }) {
   return function attempt(given, work, counts) {
     const counters = given.map((counter) => ({ subject: '', address: '', ...counter }));
     // One at a time, so that right ones sent together do not use up each other's room.
-    return inTurn(keyOf(counters[0]), async () => {
+    return exclusively(keyOf(counters[0]), async () => {
       const id = newId();
       await reserve(id, counters);
       const result = await work();

@@ -16,13 +16,16 @@ async function subjectOf(db, { systemId, zoneId, outletId, alarmId }) {
 
 /**
  * The hook ahead of every route that is not `open`, before the body is read. It sets the request's
- * `session` and, if the address names anything, the `place` of the owner's system that holds it.
+ * `session` and, if the address names anything, the `systemRef` of the owner's system that holds it.
  */
-export const checkAccess = (parts) => async (request) => {
-  request.session = await sessionOf(parts, bearerOf(request));
+export const checkAccess = (services) => async (request) => {
+  request.session = await sessionOf(services, bearerOf(request));
   const ids = Object.values(request.params);
   if (ids.length === 0) return;
   found(ids.every(isId), 'Address');
-  const [systemId, what] = await subjectOf(parts.db, request.params);
-  request.place = found(await parts.systems.placeOf(request.session.user.id, systemId), what);
+  const [systemId, what] = await subjectOf(services.db, request.params);
+  request.systemRef = found(
+    await services.systems.systemRefOf(request.session.user.id, systemId),
+    what,
+  );
 };

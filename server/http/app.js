@@ -17,18 +17,18 @@ function readBodiesAsJson(app) {
   );
 }
 
-function registerRoute(app, parts, route) {
+function registerRoute(app, services, route) {
   const { method, url, open, body, query, status = 200, handle } = route;
   const readBody = route.readBody ?? ((input) => body && parse(body, input));
   app.route({
     method,
     url,
     config: { open },
-    onRequest: open ? [] : checkAccess(parts),
+    onRequest: open ? [] : checkAccess(services),
     async handler(request, reply) {
-      const answer = await handle(parts, {
+      const answer = await handle(services, {
         session: request.session,
-        place: request.place,
+        systemRef: request.systemRef,
         params: request.params,
         address: request.ip,
         body: readBody(request.body),
@@ -39,8 +39,8 @@ function registerRoute(app, parts, route) {
   });
 }
 
-export async function createApp(parts, webRoot) {
-  const { settings, log } = parts;
+export async function createApp(services, webRoot) {
+  const { settings, log } = services;
   const secure = securing(settings);
   const app = Fastify({
     loggerInstance: log.child({}, { level: log.isLevelEnabled('warn') ? 'warn' : log.level }),
@@ -77,9 +77,9 @@ export async function createApp(parts, webRoot) {
   });
   await registerHeaders(app, secure);
   await registerWebApp(app, webRoot);
-  for (const route of ROUTES) registerRoute(app, parts, route);
+  for (const route of ROUTES) registerRoute(app, services, route);
   // A browser cannot give a socket a header, so the token is its first message.
-  const wsHandler = (socket) => serveSocket(parts, socket);
+  const wsHandler = (socket) => serveSocket(services, socket);
   app.get('/live', { wsHandler, config: { open: true } }, () => {
     throw new Refusal('invalid', 'Open this address as a WebSocket');
   });

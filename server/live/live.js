@@ -1,14 +1,14 @@
 import { commandView } from '#core';
-import { logFailure } from '../chores.js';
+import { logFailure } from '../jobs.js';
 import { systemById } from '../storage/systems.js';
 import { alarmOf, stateOf } from '../systems/views.js';
-import { createTurns } from '../turns.js';
+import { createMutex } from '../mutex.js';
 import { CLOSE } from './socket.js';
 
 /** The open sockets of this process, by owner. */
 export function createLive({ db, now, limits, log }) {
   const audiences = new Map();
-  const inTurn = createTurns();
+  const exclusively = createMutex();
 
   function sendAll({ clients }, event) {
     const text = JSON.stringify(event);
@@ -18,8 +18,8 @@ export function createLive({ db, now, limits, log }) {
   const closeAll = ({ clients }) => clients.forEach((client) => client.close(CLOSE.reconnect));
 
   const SHOW = {
-    state(audience, _notice, system) {
-      // Notices from several processes may cross, and a state must never follow a newer one.
+    state(audience, _announcement, system) {
+      // Announcements from several processes may cross, and a state must never follow a newer one.
       if (system.revision <= audience.revisions.get(system.id)) return;
       audience.revisions.set(system.id, system.revision);
       sendAll(audience, { type: 'state', state: stateOf(system, now()) });
@@ -38,12 +38,12 @@ export function createLive({ db, now, limits, log }) {
     account: ({ clients }) => Promise.all([...clients].map((client) => client.refresh())),
   };
 
-  async function showLoaded(audience, notice) {
-    if (notice.type !== 'state' && notice.type !== 'alarm') {
-      return SHOW[notice.type](audience, notice);
+  async function showLoaded(audience, announcement) {
+    if (announcement.type !== 'state' && announcement.type !== 'alarm') {
+      return SHOW[announcement.type](audience, announcement);
     }
-    const system = await systemById(db, notice.systemId);
-    return system && SHOW[notice.type](audience, notice, system);
+    const system = await systemById(db, announcement.systemId);
+    return system && SHOW[announcement.type](audience, announcement, system);
   }
 
   return {
@@ -64,15 +64,17 @@ export function createLive({ db, now, limits, log }) {
       };
     },
 
-    /** Shows a notice to its owner's sockets. One from another process comes with no `system`. */
-    show(notice, system) {
-      const audience = audiences.get(notice.ownerId);
+    /** Shows an announcement to its owner's sockets. One from another process comes with no `system`. */
+    show(announcement, system) {
+      const audience = audiences.get(announcement.ownerId);
       if (!audience) return undefined;
-      if (system) return SHOW[notice.type](audience, notice, system);
-      return inTurn(notice.ownerId, () => showLoaded(audience, notice)).catch((error) => {
-        logFailure(log, 'pass on a notice', error);
-        closeAll(audience);
-      });
+      if (system) return SHOW[announcement.type](audience, announcement, system);
+      return exclusively(announcement.ownerId, () => showLoaded(audience, announcement)).catch(
+        (error) => {
+          logFailure(log, 'pass on an announcement', error);
+          closeAll(audience);
+        },
+      );
     },
 
     /** Apps load everything afresh when they reconnect, which makes up for missed events. */

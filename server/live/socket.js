@@ -1,6 +1,6 @@
 import { isoUtc } from '#core';
 import { sessionOf, signedOut } from '../accounts/sessions.js';
-import { logFailure } from '../chores.js';
+import { logFailure } from '../jobs.js';
 
 // Only the first tells the app to sign out. After any other it connects again.
 export const CLOSE = { signedOut: 4401, noGreeting: 4408, reconnect: 1012, tryLater: 1013 };
@@ -14,8 +14,8 @@ function tokenIn(message) {
 }
 
 /** One client of `/live`, from its greeting until it goes. */
-export function serveSocket(parts, socket) {
-  const { now, limits, live, log } = parts;
+export function serveSocket(services, socket) {
+  const { now, limits, live, log } = services;
   let token;
   let answered = true;
   let timer = setTimeout(() => socket.close(CLOSE.noGreeting), limits.socketGreeting);
@@ -38,7 +38,7 @@ export function serveSocket(parts, socket) {
       dropIfSlow();
     },
     /** Reads the session afresh: it may have ended, or the temperature unit may have changed. */
-    refresh: () => sessionOf(parts, token).then(({ user }) => (client.user = user), closeFor),
+    refresh: () => sessionOf(services, token).then(({ user }) => (client.user = user), closeFor),
   };
 
   const sendTime = (type) => client.send(JSON.stringify({ type, serverTime: isoUtc(now()) }));
@@ -54,7 +54,7 @@ export function serveSocket(parts, socket) {
 
   async function greet(message) {
     token = tokenIn(message);
-    client.user = (await sessionOf(parts, token)).user;
+    client.user = (await sessionOf(services, token)).user;
     if (socket.readyState !== socket.OPEN) return;
     clearTimeout(timer);
     timer = setInterval(ping, limits.socketPing);

@@ -1,6 +1,6 @@
 import mqtt from 'mqtt';
 import { SECOND } from '#core';
-import { resetUnansweredAttempts } from '../../transport/attempts.js';
+import { tuneSocket } from '../../transport/mqtt-socket.js';
 import { reasonOf, setupProblem } from '../errors.js';
 import { newId } from '../secrets.js';
 
@@ -32,9 +32,7 @@ export async function connectToBroker(brokerUrl) {
     .catch((error) => {
       throw setupProblem(`Cannot connect to the broker at ${address}: ${reasonOf(error)}`);
     });
-  resetUnansweredAttempts(client);
-  client.stream.setNoDelay(true);
-  client.on('connect', () => client.stream.setNoDelay(true));
+  tuneSocket(client);
   // mqtt.js would send whatever was unacknowledged again on reconnecting, however much later.
   client.on('close', () => {
     for (const id of Object.keys(client.outgoing)) client.removeOutgoingMessage(Number(id));

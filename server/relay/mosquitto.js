@@ -4,7 +4,7 @@ import { connectToBroker, withoutCredentials } from './broker-client.js';
 
 // The broker gives each report to one server of the group.
 const SHARED_REPORTS = `$share/servers/${reportTopic('+')}`;
-const NOTICES = 'servers/';
+const ANNOUNCEMENTS = 'servers/';
 
 // A clean session is sent nothing twice, so acknowledging gains a server nothing. It would only
 // have the broker hold back all but 20 messages, and owners' answers would wait among the rest.
@@ -12,13 +12,13 @@ const UNANSWERED = { qos: 0 };
 
 const ignore = () => undefined;
 
-/** An outside broker, which several servers can share. It also carries their notices. */
+/** An outside broker, which several servers can share. It also carries their announcements. */
 export function mosquittoRelay({ settings, health }) {
   let client;
   let stopped = false;
 
-  const subscribe = () => client.subscribeAsync([SHARED_REPORTS, `${NOTICES}+`], UNANSWERED);
-  const ownTopic = () => NOTICES + client.options.clientId;
+  const subscribe = () => client.subscribeAsync([SHARED_REPORTS, `${ANNOUNCEMENTS}+`], UNANSWERED);
+  const ownTopic = () => ANNOUNCEMENTS + client.options.clientId;
 
   function publish(topic, payload, options) {
     if (client?.connected) client.publish(topic, payload, options, ignore);
@@ -28,13 +28,13 @@ export function mosquittoRelay({ settings, health }) {
     let lastError;
     client.on('error', (error) => (lastError = error));
     client.on('close', () => {
-      if (!stopped) health.noteAway('broker', lastError ?? new Error('the connection closed'));
+      if (!stopped) health.noteDown('broker', lastError ?? new Error('the connection closed'));
     });
     client.on('connect', async () => {
       lastError = undefined;
       try {
         await subscribe();
-        health.noteBack('broker');
+        health.noteUp('broker');
         onGap();
       } catch (error) {
         client.stream.destroy(error);
@@ -43,13 +43,13 @@ export function mosquittoRelay({ settings, health }) {
   }
 
   return {
-    /** `onGap` is called after a time in which reports and other servers' notices were missed. */
-    async start({ onReport, onNotice, onGap }) {
+    /** `onGap` is called after a time in which reports and other servers' announcements were missed. */
+    async start({ onReport, onAnnouncement, onGap }) {
       client = await connectToBroker(settings.brokerUrl);
       watchConnection(onGap);
       client.on('message', (topic, payload, { retain }) => {
         if (retain || topic === ownTopic()) return;
-        if (topic.startsWith(NOTICES)) onNotice(payload);
+        if (topic.startsWith(ANNOUNCEMENTS)) onAnnouncement(payload);
         else onReport(topic.split('/')[1], payload);
       });
       await subscribe().catch((error) => {
@@ -60,7 +60,7 @@ export function mosquittoRelay({ settings, health }) {
       return withoutCredentials(settings.brokerUrl);
     },
     send: (serial, payload) => publish(commandTopic(serial), payload, { qos: 1 }),
-    tell: (notice) => publish(ownTopic(), JSON.stringify(notice), UNANSWERED),
+    tell: (announcement) => publish(ownTopic(), JSON.stringify(announcement), UNANSWERED),
     // The broker ends a unit's connection itself when its secret is replaced.
     disconnect: ignore,
     follow: (serial) =>

@@ -88,7 +88,7 @@ export async function openDatabase(settings, { onOutage = ignore, mustExist, asI
   } catch (error) {
     await knex?.destroy();
     if (error instanceof Refusal) throw error;
-    throw setupProblem(`Cannot open the database at ${dialect.place}: ${reasonOf(error)}`);
+    throw setupProblem(`Cannot open the database at ${dialect.location}: ${reasonOf(error)}`);
   }
   return databaseOn(knex, dialect, onOutage);
 }

@@ -16,7 +16,7 @@ export async function migrate(knex, dialect) {
   const done = begun ? await knex('knex_migrations').pluck('name') : [];
   if (done.some((name) => !NAMES.includes(name))) {
     throw setupProblem(
-      `The database at ${dialect.place} is from a newer version. Upgrade, or restore a backup`,
+      `The database at ${dialect.location} is from a newer version. Upgrade, or restore a backup`,
     );
   }
   if (done.length === NAMES.length) return;

@@ -60,7 +60,7 @@ function dump(databaseUrl, file) {
 }
 
 export const postgres = ({ databaseUrl }) => ({
-  place: new URL(databaseUrl).host,
+  location: new URL(databaseUrl).host,
   prepare: () => undefined,
   knex: {
     client: 'pg',

@@ -1,13 +1,13 @@
 import { KEPT } from '#core';
-import { NOTICES_KEPT } from './notices.js';
-import { deletingSome } from './steps.js';
+import { ANNOUNCEMENTS_KEPT } from './announcements.js';
+import { batchDelete } from './batch-delete.js';
 
-const STEP = 500;
+const BATCH = 500;
 
-const oldest = (table, time) => deletingSome(table, `${time} < ? ORDER BY ${time}`, STEP);
+const oldest = (table, time) => batchDelete(table, `${time} < ? ORDER BY ${time}`, BATCH);
 
 /** Deletes a few of the rows that have had their time. True if there are more. */
-export async function pruneStep(db, now, { sessionIdle }) {
+export async function pruneBatch(db, now, { sessionIdle }) {
   const ages = [
     [oldest('commands', 'at'), KEPT.commands],
     [oldest('alarms', 'cleared_at'), KEPT.alarms],
@@ -15,10 +15,10 @@ export async function pruneStep(db, now, { sessionIdle }) {
     [oldest('samples', 'at'), KEPT.samples],
     [oldest('sessions', 'used_at'), sessionIdle],
     [oldest('attempts', 'expires_at'), 0],
-    [oldest('notices', 'at'), NOTICES_KEPT],
+    [oldest('notices', 'at'), ANNOUNCEMENTS_KEPT],
   ];
   for (const [sql, age] of ages) {
-    if ((await db.run(sql, [now - age])) === STEP) return true;
+    if ((await db.run(sql, [now - age])) === BATCH) return true;
   }
   return false;
 }

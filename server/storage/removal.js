@@ -1,19 +1,19 @@
-import { deletingSome } from './steps.js';
+import { batchDelete } from './batch-delete.js';
 
 // A large account has over 100,000 records, and deleting them at once would hold up everyone else
 // for a second. So a system goes at once, which puts its records out of reach, and they follow in steps.
 
-const STEP = 100;
+const BATCH = 100;
 
-const STEPS = ['commands', 'alarms', 'activity', 'samples'].map((table) =>
-  deletingSome(table, 'system_id = ?', STEP),
+const DELETES = ['commands', 'alarms', 'activity', 'samples'].map((table) =>
+  batchDelete(table, 'system_id = ?', BATCH),
 );
 
 const ANY_REMOVED = 'SELECT id FROM removed_systems LIMIT 1';
 
 /** Deletes a few of a removed system's records, and forgets it once none are left. */
 async function deleteRecords(tx, id) {
-  for (const sql of STEPS) if ((await tx.run(sql, [id])) === STEP) return;
+  for (const sql of DELETES) if ((await tx.run(sql, [id])) === BATCH) return;
   await tx.run('DELETE FROM removed_systems WHERE id = ?', [id]);
 }
 
@@ -30,7 +30,7 @@ export const removeSystem = removeWhere('id');
 export const removeSystemsOf = removeWhere('owner_id');
 
 /** One step of clearing up after removed systems. True if there may be more. */
-export async function clearUpStep(db) {
+export async function purgeRemovedBatch(db) {
   const removed = await db.one(ANY_REMOVED);
   if (removed) await db.transaction((tx) => deleteRecords(tx, removed.id));
   return Boolean(removed);

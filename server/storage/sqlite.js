@@ -33,7 +33,7 @@ function execute(connection, [sql, values]) {
 export function sqlite({ dataDir }, { mustExist }) {
   const filename = join(dataDir, 'hvac.sqlite');
   return {
-    place: filename,
+    location: filename,
     prepare() {
       if (existsSync(filename)) return;
       if (mustExist) throw setupProblem(`There is no database in ${dataDir}. Check HVAC_DATA_DIR`);

@@ -15,11 +15,11 @@ function loadedFrom(serial, row) {
 const changesSlots = (before, after) =>
   after.zones.some((zone, at) => zone.schedule !== before.zones[at]?.schedule);
 
-function changeOf({ loaded, turns }) {
+function changeOf({ loaded, outcomes }) {
   const before = loaded.open();
-  const { system, wakeAt } = turns.at(-1);
+  const { system, wakeAt } = outcomes.at(-1);
   const { document, zonesText } = textsOf(system, before);
-  const others = turns.flatMap(({ effects }) => recordWrites(effects));
+  const others = outcomes.flatMap(({ effects }) => recordWrites(effects));
   if (changesSlots(before.system, system)) others.push(slotsWrite(system));
   return {
     serial: loaded.serial,
@@ -60,11 +60,11 @@ export function createSystemStore(db) {
       return serials.map((serial) => recent.get(serial) ?? loadedFrom(serial, rowOf(serial)));
     },
 
-    /** Saves the `turns` made of each `loaded` system. Resolves to the serials to load again. */
+    /** Saves the `outcomes` made of each `loaded` system. Resolves to the serials to load again. */
     async save(runs) {
       // Every process locks rows in the same order, so that no two wait for each other.
       const changes = runs
-        .filter(({ turns }) => turns.length > 0)
+        .filter(({ outcomes }) => outcomes.length > 0)
         .map(changeOf)
         .sort((a, b) => (a.serial < b.serial ? -1 : 1));
       const written = await (changes.length > 1 || changes[0]?.others.length
@@ -73,7 +73,7 @@ export function createSystemStore(db) {
 
       for (const { serial, stored } of written) remember(serial, stored);
       const outdated = runs
-        .filter(({ loaded, turns }) => loaded.remembered || turns.length > 0)
+        .filter(({ loaded, outcomes }) => loaded.remembered || outcomes.length > 0)
         .map(({ loaded }) => loaded.serial)
         .filter((serial) => !written.some((change) => change.serial === serial));
       for (const serial of outdated) recent.delete(serial);

@@ -6,14 +6,14 @@ const BY_ID = `${WHOLE} WHERE id = ?`;
 const BY_OWNER = `${WHOLE} WHERE owner_id = ? ORDER BY created_at, id`;
 const BY_SERIALS = `${WHOLE} WHERE serial IN (SELECT value FROM json_each(?))`;
 
-/** A system's `place` is `{id, ownerId, serial}`, none of which ever changes. */
-const PLACE = 'id, owner_id AS "ownerId", serial';
-const PLACE_BY_ID = `SELECT ${PLACE} FROM systems WHERE id = ?`;
-const PLACE_BY_SERIAL = `SELECT ${PLACE} FROM systems WHERE serial = ?`;
+/** A system's `systemRef` is `{id, ownerId, serial}`, none of which ever changes. */
+const REF = 'id, owner_id AS "ownerId", serial';
+const REF_BY_ID = `SELECT ${REF} FROM systems WHERE id = ?`;
+const REF_BY_SERIAL = `SELECT ${REF} FROM systems WHERE serial = ?`;
 
-export const placeById = (db, id) => db.one(PLACE_BY_ID, [id]);
+export const systemRefById = (db, id) => db.one(REF_BY_ID, [id]);
 
-export const placeBySerial = (db, serial) => db.one(PLACE_BY_SERIAL, [serial]);
+export const systemRefBySerial = (db, serial) => db.one(REF_BY_SERIAL, [serial]);
 
 export async function systemById(db, id) {
   const row = await db.one(BY_ID, [id]);

@@ -12,40 +12,40 @@ export const hostOf = ({ now, health }, timeZone) => ({
 });
 
 /**
- * Runs one system's jobs in order. A job's `eventFor({system, wakeAt})` gives its event, or null if
+ * Runs one system's tasks in order. A task's `eventFor({system, wakeAt})` gives its event, or null if
  * there is nothing to do. It resolves to what `advance` returned, or to null.
  */
-function runJobs(parts, loaded, jobs) {
-  const turns = [];
-  const settlers = jobs.map((job) => {
+function runTasks(services, loaded, tasks) {
+  const outcomes = [];
+  const settlers = tasks.map((task) => {
     try {
-      const stored = turns.at(-1) ?? loaded.open();
-      const event = stored && job.eventFor(stored);
-      if (!event) return () => job.resolve(null);
-      const host = hostOf(parts, event.timeZone ?? stored.system.timeZone);
+      const stored = outcomes.at(-1) ?? loaded.open();
+      const event = stored && task.eventFor(stored);
+      if (!event) return () => task.resolve(null);
+      const host = hostOf(services, event.timeZone ?? stored.system.timeZone);
       const onTime = stored.wakeAt === null || stored.wakeAt > host.now;
-      const turn = advance(stored.system, event, host);
+      const outcome = advance(stored.system, event, host);
       // Only the unit's answer changes what a command is about, unless something else fell due.
-      turn.looksTheSame = event.type === 'command' && onTime;
-      turns.push(turn);
-      return () => job.resolve(turn);
+      outcome.looksTheSame = event.type === 'command' && onTime;
+      outcomes.push(outcome);
+      return () => task.resolve(outcome);
     } catch (error) {
-      return () => job.reject(error);
+      return () => task.reject(error);
     }
   });
-  return { loaded, turns, settlers };
+  return { loaded, outcomes, settlers };
 }
 
-/** The queue's `commit`: load, apply the rules, save, and only then `perform(turn)`. */
-export function committing(parts, perform) {
-  const store = createSystemStore(parts.db);
+/** The queue's `commit`: load, apply the rules, save, and only then `perform(outcome)`. */
+export function committing(services, perform) {
+  const store = createSystemStore(services.db);
   return async function commit(batch) {
     const systems = await store.load([...batch.keys()]);
-    const runs = systems.map((loaded) => runJobs(parts, loaded, batch.get(loaded.serial)));
+    const runs = systems.map((loaded) => runTasks(services, loaded, batch.get(loaded.serial)));
     const outdated = await store.save(runs);
-    for (const { loaded, turns, settlers } of runs) {
+    for (const { loaded, outcomes, settlers } of runs) {
       if (outdated.includes(loaded.serial)) continue;
-      for (const turn of turns) perform(turn);
+      for (const outcome of outcomes) perform(outcome);
       for (const settle of settlers) settle();
     }
     return outdated;

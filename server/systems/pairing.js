@@ -4,7 +4,7 @@ import { timeZoneNamed } from '../calendar.js';
 import { Unavailable } from '../errors.js';
 import { newId } from '../secrets.js';
 import { saveRecords } from '../storage/records.js';
-import { insertSystem, placeBySerial, tallyOfOwner } from '../storage/systems.js';
+import { insertSystem, systemRefBySerial, tallyOfOwner } from '../storage/systems.js';
 import { hasPairingCode, unitBySerial } from '../storage/units.js';
 import { lockUser } from '../storage/users.js';
 import { hostOf } from './commit.js';
@@ -48,27 +48,28 @@ async function checkCode({ db, attempt }, ownerId, { serial, pairingCode }) {
 }
 
 // The limit and the link are checked again here, as other requests ran while the unit answered.
-const link = (parts, identity, report) =>
-  parts.db.transaction(async (tx) => {
+const link = (services, identity, report) =>
+  services.db.transaction(async (tx) => {
     if (!(await lockUser(tx, identity.ownerId))) throw signedOut();
     const { newest } = await tallyWithRoom(tx, identity.ownerId);
-    const turn = createSystem(identity, report, hostOf(parts, identity.timeZone));
-    if (!(await insertSystem(tx, turn, Math.max(parts.now(), newest + 1)))) throw alreadyLinked();
-    await saveRecords(tx, turn.effects);
-    return turn;
+    const outcome = createSystem(identity, report, hostOf(services, identity.timeZone));
+    if (!(await insertSystem(tx, outcome, Math.max(services.now(), newest + 1))))
+      throw alreadyLinked();
+    await saveRecords(tx, outcome.effects);
+    return outcome;
   });
 
 /** Links a unit to an owner, and resolves to the new system. */
-export async function pair(parts, ownerId, form) {
-  const { db, health, limits, systems, unitLinks } = parts;
+export async function pair(services, ownerId, form) {
+  const { db, health, limits, systems, unitLinks } = services;
   const { serial, name } = form;
   const identity = { id: newId(), ownerId, serial, name };
   identity.timeZone = timeZoneNamed(form.timeZone ?? 'UTC');
 
   await tallyWithRoom(db, ownerId);
-  await checkCode(parts, ownerId, form);
-  if (await placeBySerial(db, serial)) throw alreadyLinked();
-  if (health.isAway('broker')) throw new Unavailable();
+  await checkCode(services, ownerId, form);
+  if (await systemRefBySerial(db, serial)) throw alreadyLinked();
+  if (health.isDown('broker')) throw new Unavailable();
 
   let latest;
   let onReport;
@@ -88,10 +89,10 @@ export async function pair(parts, ownerId, form) {
 
   return unitLinks.listeningTo(serial, listener, async () => {
     const report = await answer();
-    const turn = await link(parts, identity, report);
-    systems.perform(turn);
+    const outcome = await link(services, identity, report);
+    systems.perform(outcome);
     // A report that came while the system was being written had nowhere to go.
     if (latest !== report) unitLinks.askForReport(serial);
-    return turn.system;
+    return outcome.system;
   });
 }

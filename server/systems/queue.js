@@ -12,9 +12,9 @@ const MAX_WAITING_PER_SYSTEM = 1000;
 export const PRIORITY = { owner: 'owner', answer: 'answer', routine: 'routine' };
 
 /**
- * The one line to the database for changes to systems. Jobs of one serial keep their order, so an
- * urgent one takes the routine ones ahead of it along. `commit(batch)` gets a Map of serial to jobs,
- * settles them, and returns the serials whose jobs must be run again.
+ * The one line to the database for changes to systems. Tasks of one serial keep their order, so an
+ * urgent one takes the routine ones ahead of it along. `commit(batch)` gets a Map of serial to tasks,
+ * settles them, and returns the serials whose tasks must be run again.
  */
 export function createQueue(commit) {
   const waiting = new Map();
@@ -67,7 +67,7 @@ export function createQueue(commit) {
         for (const { priority } of waiting.get(serial)) lines[priority].add(serial);
       }
     } catch (error) {
-      for (const job of [...batch.values()].flat()) job.reject(error);
+      for (const task of [...batch.values()].flat()) task.reject(error);
     }
     running = null;
     schedule();
@@ -85,15 +85,15 @@ export function createQueue(commit) {
     schedule();
   }
 
-  function add(serial, job) {
+  function add(serial, task) {
     return new Promise((resolve, reject) => {
       if (!waiting.has(serial)) waiting.set(serial, []);
-      const jobs = waiting.get(serial);
-      if (jobs.length >= MAX_WAITING_PER_SYSTEM) throw new Unavailable();
-      // Settled jobs linger until a full collection, and a fleet's results would fill the heap.
-      const settle = job.needsResult ? resolve : () => resolve();
-      jobs.push({ eventFor: job.eventFor, priority: job.priority, resolve: settle, reject });
-      lines[job.priority].add(serial);
+      const tasks = waiting.get(serial);
+      if (tasks.length >= MAX_WAITING_PER_SYSTEM) throw new Unavailable();
+      // Settled tasks linger until a full collection, and a fleet's results would fill the heap.
+      const settle = task.needsResult ? resolve : () => resolve();
+      tasks.push({ eventFor: task.eventFor, priority: task.priority, resolve: settle, reject });
+      lines[task.priority].add(serial);
       schedule();
     });
   }

@@ -1,6 +1,6 @@
 import { found, isOwnersCommand } from '#core';
 import { removeSystem } from '../storage/removal.js';
-import { placeById, serialsDue, systemById } from '../storage/systems.js';
+import { systemRefById, serialsDue, systemById } from '../storage/systems.js';
 import { committing } from './commit.js';
 import { PRIORITY, createQueue } from './queue.js';
 
@@ -12,9 +12,9 @@ function priorityOf({ result }) {
 }
 
 /** Hosts the rules: every event for a system goes through here. */
-export function createSystems(parts) {
-  const { db, now, announce, unitLinks } = parts;
-  const places = new Map();
+export function createSystems(services) {
+  const { db, now, announce, unitLinks } = services;
+  const systemRefs = new Map();
 
   function perform({ system, effects, looksTheSame }) {
     const about = { ownerId: system.ownerId, systemId: system.id };
@@ -25,7 +25,7 @@ export function createSystems(parts) {
     for (const alarm of effects.alarms) announce({ type: 'alarm', ...about, alarm }, system);
   }
 
-  const queue = createQueue(committing(parts, perform));
+  const queue = createQueue(committing(services, perform));
 
   // Another process, or an event just ahead in the queue, may have done the waking already.
   const tickIfDue = ({ wakeAt }) => (wakeAt !== null && wakeAt <= now() ? { type: 'tick' } : null);
@@ -35,10 +35,10 @@ export function createSystems(parts) {
     drain: queue.drain,
 
     /** Where a system is kept, if it is this owner's. */
-    async placeOf(ownerId, id) {
-      const place = places.get(id) ?? (await placeById(db, id));
-      if (place) places.set(id, place);
-      return place?.ownerId === ownerId ? place : undefined;
+    async systemRefOf(ownerId, id) {
+      const systemRef = systemRefs.get(id) ?? (await systemRefById(db, id));
+      if (systemRef) systemRefs.set(id, systemRef);
+      return systemRef?.ownerId === ownerId ? systemRef : undefined;
     },
 
     read: async ({ id }) => found(await systemById(db, id), 'System'),
@@ -47,11 +47,11 @@ export function createSystems(parts) {
     async request({ id, serial }, event) {
       // The unit may have been removed and paired anew, by someone else.
       const eventFor = ({ system }) => (system.id === id ? event : null);
-      const job = { eventFor, priority: PRIORITY.owner, needsResult: true };
-      const turn = found(await queue.add(serial, job), 'System');
+      const task = { eventFor, priority: PRIORITY.owner, needsResult: true };
+      const outcome = found(await queue.add(serial, task), 'System');
       // The relay writes at the end of this round of the event loop. The unit is told first.
-      if (turn.effects.messages.length) await new Promise(setImmediate);
-      return turn;
+      if (outcome.effects.messages.length) await new Promise(setImmediate);
+      return outcome;
     },
 
     takeReport(serial, report) {
@@ -67,14 +67,14 @@ export function createSystems(parts) {
     /** Wakes some of the systems whose time has come. True if there may be more. */
     async wakeDue() {
       const serials = await serialsDue(db, now(), WAKES_AT_ONCE);
-      const job = { eventFor: tickIfDue, priority: PRIORITY.routine };
-      await Promise.all(serials.map((serial) => queue.add(serial, job)));
+      const task = { eventFor: tickIfDue, priority: PRIORITY.routine };
+      await Promise.all(serials.map((serial) => queue.add(serial, task)));
       return serials.length === WAKES_AT_ONCE;
     },
 
     async remove({ id, ownerId }) {
       found(await db.transaction((tx) => removeSystem(tx, id)), 'System');
-      places.delete(id);
+      systemRefs.delete(id);
       await announce({ type: 'removed', ownerId, systemId: id });
     },
   };

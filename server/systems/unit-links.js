@@ -1,5 +1,5 @@
 import { MINUTE, Refusal, readReport, reportRequest } from '#core';
-import { logFailure } from '../chores.js';
+import { logFailure } from '../jobs.js';
 import { Unavailable } from '../errors.js';
 import { createRateLimit } from '../limits.js';
 import { newId } from '../secrets.js';

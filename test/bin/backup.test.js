@@ -47,7 +47,7 @@ onSharedBackends('Backups', {}, (context) => {
     const { code, stderr } = await runCli(['backup', file], server.env);
     assert.deepEqual([code, stderr, statSync(file).mode & 0o777], [0, '', 0o600]);
     await owner.delete(`/systems/${system.id}`);
-    await server.parts.db.run('CREATE DATABASE restored');
+    await server.services.db.run('CREATE DATABASE restored');
     await server.stop();
     const HVAC_DATABASE_URL = new URL('/restored', env.HVAC_DATABASE_URL).href;
     execFileSync(program('pg_restore'), ['--dbname', HVAC_DATABASE_URL, file]);

@@ -18,6 +18,6 @@ it('says what is wrong in one line', async (t) => {
   await assertSays(['serve'], { HVAC_DATABASE_URL: 'mysql://db' }, /must be a URL/);
   await assertSays(['unlink', 'A00000000000'], {}, /No account has/);
   await assertSays([...unit, 'mqtt://relay.invalid'], {}, /unencrypted/);
-  await server.parts.db.run("INSERT INTO knex_migrations (name) VALUES ('999-later')");
+  await server.services.db.run("INSERT INTO knex_migrations (name) VALUES ('999-later')");
   await assertSays(['serve'], {}, /newer version/);
 });

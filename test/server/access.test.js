@@ -96,7 +96,7 @@ onBothBackends('Access', { env: { HVAC_LOG_LEVEL: 'debug' } }, (context) => {
     let seen = server.log() + JSON.stringify([answers, live.events]);
     assert.doesNotMatch(seen, /argon2|Hash|test-password/);
     for (const table of ['users', 'sessions', 'units', 'systems', 'attempts']) {
-      seen += JSON.stringify(await server.parts.db.all(`SELECT * FROM ${table}`));
+      seen += JSON.stringify(await server.services.db.all(`SELECT * FROM ${table}`));
     }
     assert.ok(seen.includes(unit.serial));
     for (const secret of [password, token, unit.secret]) assert.ok(!seen.includes(secret));

@@ -12,7 +12,7 @@ onBothBackends('Old records', {}, (context) => {
     await owner.stateWhen(system, ({ activeAlarms }) => activeAlarms === 0);
     await unit.stop();
     const count = async (table, where = '') =>
-      (await server.parts.db.all(`SELECT 1 FROM ${table} ${where}`)).length;
+      (await server.services.db.all(`SELECT 1 FROM ${table} ${where}`)).length;
     const kept = async () =>
       [
         await count('commands'),

@@ -2,17 +2,17 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { PRIORITY, createQueue } from '../../server/systems/queue.js';
 
-/** Queues `[serial, priority, name]` jobs all at once, and resolves to their names by batch. */
-async function batchesOf(jobs) {
+/** Queues `[serial, priority, name]` tasks all at once, and resolves to their names by batch. */
+async function batchesOf(tasks) {
   const batches = [];
   const queue = createQueue(async (batch) => {
     const taken = [...batch.values()].flat();
-    batches.push(taken.map((job) => job.eventFor()));
-    for (const job of taken) job.resolve();
+    batches.push(taken.map((task) => task.eventFor()));
+    for (const task of taken) task.resolve();
     return [];
   });
   await Promise.all(
-    jobs.map(([serial, priority, name = serial]) =>
+    tasks.map(([serial, priority, name = serial]) =>
       queue.add(serial, { priority, eventFor: () => name }),
     ),
   );
@@ -38,7 +38,7 @@ it('does not let a stream of owners’ work keep an answer waiting', async () =>
   assert.ok(first.includes('answer'));
 });
 
-it('keeps the order of one system’s jobs, whatever their priority', async () => {
+it('keeps the order of one system’s tasks, whatever their priority', async () => {
   const batches = await batchesOf([
     ['unit', PRIORITY.routine, 'report'],
     ['unit', PRIORITY.answer, 'answer'],

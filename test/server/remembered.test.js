@@ -20,7 +20,7 @@ onBothBackends('A system that the server remembers', {}, (context) => {
       setTarget: () => post(owner, system, 'zones', payload),
       reportElsewhere(set) {
         unit.equipment = setEquipment(unit.equipment, set);
-        const elsewhere = createSystems(context.server.parts);
+        const elsewhere = createSystems(context.server.services);
         return elsewhere.takeReport(unit.serial, readReport(unit.nextReport()));
       },
     };
@@ -48,7 +48,7 @@ onBothBackends('A system that the server remembers', {}, (context) => {
 
   it('is stored whole, whether or not its zones changed', async () => {
     const { unit, system } = await commandedHome(true);
-    const { db, systems } = context.server.parts;
+    const { db, systems } = context.server.services;
     unit.autoAnswer = false;
     const slots = [{ weekday: 1, start: '07:00', end: '08:00', targetC: 21 }];
     const report = () => ({ type: 'report', report: readReport(unit.nextReport()) });
@@ -64,8 +64,8 @@ onBothBackends('A system that the server remembers', {}, (context) => {
         ]),
       ]);
     for (const event of [command, report, command, rename, command, plan, command, report]) {
-      const turn = await systems.request(system, event());
-      assert.deepEqual(whole(await systemById(db, system.id)), whole(turn.system));
+      const outcome = await systems.request(system, event());
+      assert.deepEqual(whole(await systemById(db, system.id)), whole(outcome.system));
     }
   });
 });

@@ -3,7 +3,7 @@ import { provision, registerUnits } from '../../server/operator.js';
 import { newUnitCredentials } from '../../server/secrets.js';
 import { startServer } from '../../server/server.js';
 import { readSettings } from '../../server/settings.js';
-import { createTurns } from '../../server/turns.js';
+import { createMutex } from '../../server/mutex.js';
 import { startStandIn } from '../../unit/stand-in/stand-in.js';
 import { createClient, signUp } from './client.js';
 import { launchCli, makeTempDir, removeDir } from './processes.js';
@@ -50,7 +50,7 @@ export async function startTestServer(options = {}) {
   const { clock = createClock(), ownProcess } = options;
   const logLines = [];
   const units = [];
-  const inTurn = createTurns();
+  const exclusively = createMutex();
   let running = null;
 
   const server = {
@@ -62,8 +62,8 @@ export async function startTestServer(options = {}) {
     /** Starts it again after `stop`, on the same ports and data. */
     async start() {
       running = await (ownProcess ? runAsProcess : runHere)(env, { ...options, clock }, logLines);
-      const { url, relayUrl, parts, routes, cli } = running;
-      Object.assign(server, { url, relayUrl, parts, routes, cli, anonymous: createClient(url) });
+      const { url, relayUrl, services, routes, cli } = running;
+      Object.assign(server, { url, relayUrl, services, routes, cli, anonymous: createClient(url) });
     },
     /** `signal` is for a server in its own process. */
     async stop(signal) {
@@ -84,9 +84,10 @@ export async function startTestServer(options = {}) {
     signUp: (form, headers) => signUp(server.url, form, headers),
     // Two SQLite connections in one process would block each other, so there is only ever one.
     async provision(count = 1) {
-      if (!running?.parts) return inTurn(env, () => provision(readSettings(env), { count }));
+      if (!running?.services)
+        return exclusively(env, () => provision(readSettings(env), { count }));
       const fresh = Array.from({ length: count }, () => newUnitCredentials());
-      await registerUnits(running.parts, fresh);
+      await registerUnits(running.services, fresh);
       return fresh;
     },
 

@@ -15,7 +15,7 @@ const check = ({ fake, dataDir }, ...more) =>
   });
 
 function assertNothingPrivate({ stdout, stderr }) {
-  // The frame's random `boot` and the port could hold a run of digits by chance.
+  // The envelope's random `boot` and the port could hold a run of digits by chance.
   const printed = (stdout + stderr).replace(/"(boot|uptimeMs)":[^,]+|127\.0\.0\.1:\d+/g, '');
   for (const secret of Object.entries(PRIVATE).flat()) assert.ok(!printed.includes(secret), secret);
 }

@@ -39,11 +39,11 @@ export function createControllerDriver(make, options) {
   let justReadBack = false;
   let failures = 0;
 
-  async function patiently(attempt) {
+  async function patiently(ask) {
     const giveUpAt = performance.now() + pace.patience;
     for (;;) {
       try {
-        return await attempt();
+        return await ask();
       } catch (error) {
         if (error instanceof Refusal) throw error;
         if (!(error instanceof NotReady) || performance.now() >= giveUpAt) {

@@ -7,7 +7,7 @@ import { createStandInDriver } from './stand-in.js';
 /**
  * A driver is made from the options of the `unit` command, with `dataDir` and `say(line)`. It has:
  *
- * - `read()`: resolves to a report without its frame. Rejects if the equipment cannot be read now;
+ * - `read()`: resolves to a report without its envelope. Rejects if the equipment cannot be read now;
  *   the unit then sends nothing, so old values never pass for live ones.
  * - `write(set, {checkInTime})`: resolves once the equipment has taken a command's `set`. It calls
  *   `checkInTime()` before each write that it starts after a wait. It rejects with a Refusal to tell

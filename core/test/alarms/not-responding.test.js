@@ -27,7 +27,7 @@ for (const [name, minutes, zone, system] of [
     home.unit.hold(minutes - 1);
     assert.ok(!home.notices.includes('Z03'));
     home.unit.hold(1);
-    assert.equal(home.wordsOf('Z03').title, system?.mode ? 'Room not cooling' : 'Room not warming');
+    assert.equal(home.textOf('Z03').title, system?.mode ? 'Room not cooling' : 'Room not warming');
   });
 }
 
@@ -131,5 +131,5 @@ test('a room that falls 3 °C further while its alarm is open is announced again
   assert.deepEqual(home.notices, ['Z03']);
   home.unit.reads(60, 14, 13);
   assert.deepEqual([home.notices, home.active], [['Z03', 'Z03'], ['Z03']]);
-  assert.match(home.wordsOf('Z03').message, /14\.0 °C/);
+  assert.match(home.textOf('Z03').message, /14\.0 °C/);
 });

@@ -35,7 +35,7 @@ test('a dead battery that reads −19 raises Z01 after 10 minutes, and never fro
   home.unit.reads(9.5, -19);
   assert.deepEqual(home.notices, []);
   home.unit.hold(0.5);
-  assert.equal(home.wordsOf('Z01').message, 'Last reading 21.0 °C at 06:00.');
+  assert.equal(home.textOf('Z01').message, 'Last reading 21.0 °C at 06:00.');
   home.unit.hold(180);
   assert.deepEqual(home.notices, ['Z01']);
   home.unit.reads(0, 20.8);
@@ -47,7 +47,7 @@ test('Z02 is raised by one value for 24 hours, not by less, and ends when it mov
   home.unit.hold(24 * 60 - 1);
   assert.deepEqual(home.notices, []);
   home.unit.hold(1);
-  assert.match(home.wordsOf('Z02').message, /exactly 21.0 °C for 24 h/);
+  assert.match(home.textOf('Z02').message, /exactly 21.0 °C for 24 h/);
   home.unit.reads(0, 21.1);
   assert.deepEqual(home.active, []);
 });

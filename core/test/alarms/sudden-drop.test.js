@@ -39,7 +39,7 @@ test('Z04 counts the part of the fall that came before the unit began to call', 
   const home = scriptedHome({ ambientC: 21.2, demand: null });
   home.unit.reads(5, 21.2, 20.8);
   home.unit.hold(0, { ambientC: 19.7, demand: 'heat' });
-  assert.match(home.wordsOf('Z04', 'F').message, /Fell 2.7 °F within 20 minutes.*67 °F/);
+  assert.match(home.textOf('Z04', 'F').message, /Fell 2.7 °F within 20 minutes.*67 °F/);
 });
 
 test('Z04 stays one alarm while the room falls, and ends when it recovers', () => {

@@ -16,7 +16,7 @@ test('S01 is raised after 5 minutes of silence, with the coldest last reading', 
   home.pass(5 * MINUTE - 1);
   assert.deepEqual(home.notices, []);
   home.pass(1);
-  assert.match(home.wordsOf('S01', 'F').message, /since 06:00.*paused.*62 °F in Guest room/);
+  assert.match(home.textOf('S01', 'F').message, /since 06:00.*paused.*62 °F in Guest room/);
   assert.equal(home.wakeAt, null);
 });
 
@@ -26,7 +26,7 @@ test('ten drops of 30 s raise nothing, and one of 10 minutes raises one alarm', 
   assert.deepEqual(home.notices, []);
   dropFor(home, 10 * MINUTE);
   assert.deepEqual([home.notices, home.active], [['S01'], []]);
-  assert.doesNotMatch(home.wordsOf('S01').message, /paused/);
+  assert.doesNotMatch(home.textOf('S01').message, /paused/);
 });
 
 test('a reopened S01 tells of the new silence, not the old one', () => {
@@ -35,7 +35,7 @@ test('a reopened S01 tells of the new silence, not the old one', () => {
   home.unit.connected = false;
   home.pass(5 * MINUTE);
   assert.deepEqual(home.notices, ['S01']);
-  assert.match(home.wordsOf('S01').message, /since 06:06/);
+  assert.match(home.textOf('S01').message, /since 06:06/);
 });
 
 test('the host’s own downtime raises nothing, but silence after it does', () => {

@@ -54,7 +54,7 @@ test('a system gives the same outcome whether or not it was stored as JSON', () 
   home.unit.fault('E03');
   let kept = home.system;
   for (let minute = 0; minute < 130; minute++) {
-    const event = { type: 'report', report: readReport(home.unit.frame()) };
+    const event = { type: 'report', report: readReport(home.unit.rawReport()) };
     const host = { ...home.host, now: home.now + minute * MINUTE, newId: () => `at${minute}` };
     const stored = advance(JSON.parse(JSON.stringify(kept)), event, host);
     const direct = advance(kept, event, host);

@@ -18,7 +18,7 @@ test('an older report changes no state, but its result counts', () => {
   const home = simulatedHome();
   home.unit.deaf = true;
   const command = home.setZone(1, { targetC: 21 });
-  const older = home.unit.frame({ id: command.id, ok: true });
+  const older = home.unit.rawReport({ id: command.id, ok: true });
   home.unit.atWall({ zones: [{ index: 1, targetC: 23 }] });
   home.hear(older);
   assert.equal(home.zone(1).targetC, 23);
@@ -27,7 +27,7 @@ test('an older report changes no state, but its result counts', () => {
 
 test('a report from two boots ago neither changes state nor locks the unit out', () => {
   const home = simulatedHome();
-  const ancient = home.unit.frame();
+  const ancient = home.unit.rawReport();
   for (const targetC of [22, 23]) {
     home.unit.restart();
     home.unit.atWall({ zones: [{ index: 1, targetC }] });

@@ -70,7 +70,7 @@ test('a malformed report is refused, or leaves a state that can be shown', () =>
       const home = simulatedHome('floor');
       unlessRefused(() => home.hear(raw));
       assert.ok(systemStatus(stateView(home.system, home.host)).status);
-      for (const code of home.notices) assert.equal(typeof home.wordsOf(code).message, 'string');
+      for (const code of home.notices) assert.equal(typeof home.textOf(code).message, 'string');
     },
     600,
   );

@@ -39,7 +39,7 @@ export class Home {
     this.unit = unit;
     unit.attach(this);
     const identity = { id, ownerId: 'owner', serial: 'A1B2C3D4E5F6', name: 'Home', timeZone };
-    this.#commit(createSystem(identity, readReport(unit.frame()), this.host));
+    this.#commit(createSystem(identity, readReport(unit.rawReport()), this.host));
     this.#beat();
   }
 
@@ -153,7 +153,7 @@ export class Home {
     return this.history.filter(isActive).map(({ code }) => code);
   }
 
-  wordsOf(code, unit = 'C') {
+  textOf(code, unit = 'C') {
     return describeAlarm(
       this.history.findLast((alarm) => alarm.code === code),
       unit,

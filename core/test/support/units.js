@@ -35,16 +35,16 @@ class Unit {
     return this.home.now - this.bootedAt;
   }
 
-  frame(result) {
+  rawReport(result) {
     const { boot, uptimeMs } = this;
     return { v: 1, boot, seq: ++this.#seq, uptimeMs, ...this.read(), result };
   }
 
   report(result) {
     if (!this.connected) return;
-    const frame = this.frame(result);
-    if (this.reportLag) this.home.after(this.reportLag, () => this.home.hear(frame));
-    else this.home.hear(frame);
+    const rawReport = this.rawReport(result);
+    if (this.reportLag) this.home.after(this.reportLag, () => this.home.hear(rawReport));
+    else this.home.hear(rawReport);
   }
 
   deliver(message) {

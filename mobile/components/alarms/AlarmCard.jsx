@@ -2,32 +2,32 @@ import { describeAlarm } from '@hvac-zone-control/core';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { SEVERITY_LOOKS, placeOf } from '../../helpers/alarmWords';
-import { dayAndClock } from '../../helpers/timeWords';
-import { useAttempt } from '../../hooks/useAttempt';
+import { SEVERITY_LOOKS, placeOf } from '../../helpers/alarmText';
+import { dayAndClock } from '../../helpers/timeText';
+import { useAction } from '../../hooks/useAction';
 import { usePalette } from '../../hooks/usePalette';
 import { useSystem } from '../../hooks/useSystem';
 import { selectReadOnly } from '../../store/selectors';
 import { acknowledge } from '../../store/systemActions';
 import { space } from '../../theme';
 import { MainButton, TextButton } from '../ui/buttons';
-import { Glyph } from '../ui/Glyph';
+import { Icon } from '../ui/Icon';
 import { Card, Fill, Row, Rule } from '../ui/layout';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 import { ReportDialog } from './ReportDialog';
 
 function Acknowledgement({ alarm }) {
   const readOnly = useSelector(selectReadOnly);
-  const [attempt, busy] = useAttempt();
+  const [run, busy] = useAction();
   return alarm.acknowledged ? (
     <Row>
-      <Glyph name="check" tone="caption" size={16} />
-      <Words kind="caption" tone="caption">
+      <Icon name="check" tone="caption" size={16} />
+      <AppText kind="caption" tone="caption">
         Acknowledged
-      </Words>
+      </AppText>
     </Row>
   ) : (
-    <MainButton small busy={busy} disabled={readOnly} onPress={() => attempt(acknowledge(alarm))}>
+    <MainButton small busy={busy} disabled={readOnly} onPress={() => run(acknowledge(alarm))}>
       Acknowledge
     </MainButton>
   );
@@ -36,8 +36,8 @@ function Acknowledgement({ alarm }) {
 export const AlarmCard = memo(function AlarmCard({ alarm, singledOut }) {
   const palette = usePalette();
   const [reporting, setReporting] = useState(false);
-  const view = useSystem(alarm.systemId, ({ system, now, unit }) => ({
-    ...describeAlarm(alarm, unit),
+  const view = useSystem(alarm.systemId, ({ system, now, tempUnit }) => ({
+    ...describeAlarm(alarm, tempUnit),
     where: [
       placeOf(alarm, system.name),
       dayAndClock(alarm.raisedAt, now, system.timeZone),
@@ -56,23 +56,23 @@ export const AlarmCard = memo(function AlarmCard({ alarm, singledOut }) {
     >
       <View style={styles.words}>
         <Row>
-          <Glyph name={icon} tone={alarm.clearedAt ? 'caption' : tone} size={22} />
+          <Icon name={icon} tone={alarm.clearedAt ? 'caption' : tone} size={22} />
           <Fill>
-            <Words kind="heading" role="heading">
+            <AppText kind="heading" role="heading">
               {view.title}
-            </Words>
+            </AppText>
           </Fill>
-          <Words kind="tag" tone={tone} style={styles.code}>
+          <AppText kind="tag" tone={tone} style={styles.code}>
             {alarm.code}
-          </Words>
+          </AppText>
         </Row>
-        <Words kind="caption" tone="caption">
+        <AppText kind="caption" tone="caption">
           {view.where}
-        </Words>
-        <Words>{view.message}</Words>
-        <Words kind="note" tone="caption">
+        </AppText>
+        <AppText>{view.message}</AppText>
+        <AppText kind="note" tone="caption">
           {view.nextStep}
-        </Words>
+        </AppText>
       </View>
       <Rule />
       <Row wrap style={styles.actions}>

@@ -7,11 +7,11 @@ import { selectTempUnit } from '../../store/selectors';
 import { MainButton } from '../ui/buttons';
 import { Sheet } from '../ui/Sheet';
 import { Loading } from '../ui/states';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 
 /** Shows the owner exactly what the installer will get, then hands it to the share sheet. */
 export function ReportDialog({ alarm, onClose }) {
-  const unit = useSelector(selectTempUnit);
+  const tempUnit = useSelector(selectTempUnit);
   const system = useSelector((state) => state.systems.byId[alarm.systemId]);
   const historyOf = system?.zones.find(({ id }) => id === alarm.zoneId) ?? system?.zones[0];
   const history = useHistoryQuery({ zoneId: historyOf?.id, range: '24h' }, { skip: !historyOf });
@@ -21,7 +21,7 @@ export function ReportDialog({ alarm, onClose }) {
 
   const loading = history.isLoading || activity.isLoading;
   const records = { history: history.data, activity: activity.data?.pages[0].items };
-  const text = installerReport({ alarm, system, historyOf, ...records }, unit);
+  const text = installerReport({ alarm, system, historyOf, ...records }, tempUnit);
   const gap =
     (history.isError || activity.isError) && 'Recent readings and activity could not be loaded.';
   const note = outcome || gap || (!shareSheet && 'Select the text to copy it.');
@@ -45,16 +45,16 @@ export function ReportDialog({ alarm, onClose }) {
   return (
     <Sheet title="Report for your installer" closeLabel="Close" onClose={onClose} action={action}>
       {note ? (
-        <Words tone="accent" role="alert">
+        <AppText tone="accent" role="alert">
           {note}
-        </Words>
+        </AppText>
       ) : null}
       {loading ? (
         <Loading />
       ) : (
-        <Words kind="caption" selectable tabIndex={0}>
+        <AppText kind="caption" selectable tabIndex={0}>
           {text}
-        </Words>
+        </AppText>
       )}
     </Sheet>
   );

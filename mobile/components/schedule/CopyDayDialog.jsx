@@ -1,10 +1,10 @@
 import { array, object } from 'yup';
-import { WEEKDAYS } from '../../helpers/timeWords';
+import { WEEKDAYS } from '../../helpers/timeText';
 import { Chip } from '../ui/buttons';
 import { FormDialog } from '../ui/formDialogs';
 import { Problem, errorOf } from '../ui/Field';
 import { Row } from '../ui/layout';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 
 const schema = object({ weekdays: array().min(1, 'Choose at least one day') });
 
@@ -43,7 +43,7 @@ export function CopyDayDialog({ day, onCopy, onClose }) {
               <DayChip key={other.value} form={form} day={other} />
             ))}
           </Row>
-          <Words tone="caption">Their own slots are replaced.</Words>
+          <AppText tone="caption">Their own slots are replaced.</AppText>
           <Problem>{errorOf(form, 'weekdays')}</Problem>
         </>
       )}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { FormDialog } from '../ui/formDialogs';
 import { Field, Problem, errorOf } from '../ui/Field';
 import { Fill, Row } from '../ui/layout';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 import { TimeInput } from './TimeInput';
 
 function TimeField({ form, name, label }) {
@@ -11,7 +11,7 @@ function TimeField({ form, name, label }) {
     <View>
       <Row>
         <Fill>
-          <Words>{label}</Words>
+          <AppText>{label}</AppText>
         </Fill>
         <TimeInput
           label={label}
@@ -25,20 +25,20 @@ function TimeField({ form, name, label }) {
 }
 
 /** Adds or edits `slot`, among the `others` of its day. */
-export function SlotDialog({ title, slot, others, unit, onSave, onClose }) {
-  const shown = temperatureDigits(slot.targetC, unit);
+export function SlotDialog({ title, slot, others, tempUnit, onSave, onClose }) {
+  const shown = temperatureDigits(slot.targetC, tempUnit);
   const save = ({ start, end, target }) =>
     onSave({
       weekday: slot.weekday,
       start,
       end,
       // A target that was not touched stays, though its Fahrenheit number may stand for another too.
-      targetC: target === shown ? slot.targetC : readTypedTarget(target, unit),
+      targetC: target === shown ? slot.targetC : readTypedTarget(target, tempUnit),
     });
   return (
     <FormDialog
       title={title}
-      schema={slotFormSchema(others, unit)}
+      schema={slotFormSchema(others, tempUnit)}
       initialValues={{ start: slot.start, end: slot.end, target: shown }}
       onSubmit={save}
       onClose={onClose}
@@ -50,7 +50,7 @@ export function SlotDialog({ title, slot, others, unit, onSave, onClose }) {
           <Field
             form={form}
             name="target"
-            label={`Target (°${unit})`}
+            label={`Target (°${tempUnit})`}
             inputMode="decimal"
             selectTextOnFocus
           />

@@ -2,16 +2,16 @@ import { formatTemperature } from '@hvac-zone-control/core';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../ui/buttons';
 import { Card, Fill, Row } from '../ui/layout';
-import { Touch } from '../ui/Touch';
-import { Words } from '../ui/Words';
+import { Touchable } from '../ui/Touchable';
+import { AppText } from '../ui/AppText';
 
-export function SlotRow({ slot, unit, disabled, onEdit, onDelete }) {
+export function SlotRow({ slot, tempUnit, disabled, onEdit, onDelete }) {
   const hours = `${slot.start}–${slot.end}`;
-  const target = formatTemperature(slot.targetC, unit);
+  const target = formatTemperature(slot.targetC, tempUnit);
   return (
     <Card style={styles.card}>
       <Row>
-        <Touch
+        <Touchable
           label={`Edit ${hours}, ${target}`}
           disabled={disabled}
           onPress={onEdit}
@@ -19,13 +19,13 @@ export function SlotRow({ slot, unit, disabled, onEdit, onDelete }) {
         >
           <Row>
             <Fill>
-              <Words kind="heading">{hours}</Words>
+              <AppText kind="heading">{hours}</AppText>
             </Fill>
-            <Words kind="label" tone="accent">
+            <AppText kind="label" tone="accent">
               {target}
-            </Words>
+            </AppText>
           </Row>
-        </Touch>
+        </Touchable>
         <IconButton
           icon="delete-outline"
           label={`Delete ${hours}`}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useAction } from '../../hooks/useAction';
 import { backgroundCheck } from '../../services/backgroundCheck';
 import { notifications } from '../../services/notifications';
 import { switchAlerts } from '../../store/sessionActions';
@@ -8,14 +8,14 @@ import { space } from '../../theme';
 import { TextButton } from '../ui/buttons';
 import { Callout } from '../ui/states';
 import { ToggleRow } from '../ui/Toggle';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 
 const HOW_LATE = backgroundCheck
   ? 'With the app open you are told at once. With it closed, your phone decides when to check: every 15 minutes at best, often hours on an iPhone, and never after a force-quit. Anything missed is announced when you open the app.'
   : 'With this page open you are told at once. With it closed nothing can reach you: anything missed is announced when you open it again.';
 
 export function AlertSettings() {
-  const [attempt, busy] = useAttempt();
+  const [run, busy] = useAction();
   const wanted = useSelector((state) => state.preferences.alerts);
   const permission = useSelector((state) => state.session.permission);
   return (
@@ -24,7 +24,7 @@ export function AlertSettings() {
         title="Alarm notifications"
         value={wanted && permission === 'granted'}
         pending={busy}
-        onChange={(on) => attempt(switchAlerts(on))}
+        onChange={(on) => run(switchAlerts(on))}
       />
       {permission === 'denied' ? (
         <Callout
@@ -39,9 +39,9 @@ export function AlertSettings() {
           ) : null}
         </Callout>
       ) : null}
-      <Words kind="caption" tone="caption">
+      <AppText kind="caption" tone="caption">
         {HOW_LATE}
-      </Words>
+      </AppText>
     </View>
   );
 }

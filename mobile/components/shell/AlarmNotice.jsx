@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { SEVERITY_LOOKS } from '../../helpers/alarmWords';
+import { SEVERITY_LOOKS } from '../../helpers/alarmText';
 import { usePalette } from '../../hooks/usePalette';
 import { noticeDismissed } from '../../store/messagesSlice';
 import { size, space } from '../../theme';
 import { IconButton } from '../ui/buttons';
-import { Glyph } from '../ui/Glyph';
+import { Icon } from '../ui/Icon';
 import { Card, Row } from '../ui/layout';
-import { Touch } from '../ui/Touch';
-import { Words } from '../ui/Words';
+import { Touchable } from '../ui/Touchable';
+import { AppText } from '../ui/AppText';
 
 const SHOWN_FOR = 8000;
 
@@ -34,20 +34,20 @@ export function AlarmNotice({ onOpen }) {
   }
 
   return (
-    <View style={styles.place}>
+    <View style={styles.container}>
       <Card role="alert" style={[styles.card, { borderColor: palette[tone] }]}>
         <Row>
-          <Glyph name={icon} tone={tone} size={24} />
-          <Touch
+          <Icon name={icon} tone={tone} size={24} />
+          <Touchable
             label={`New alarm: ${notice.title}. ${notice.body}`}
             onPress={open}
             style={styles.words}
           >
-            <Words kind="label">{notice.title}</Words>
-            <Words kind="caption" tone="caption" numberOfLines={2}>
+            <AppText kind="label">{notice.title}</AppText>
+            <AppText kind="caption" tone="caption" numberOfLines={2}>
               {notice.body}
-            </Words>
-          </Touch>
+            </AppText>
+          </Touchable>
           <IconButton icon="close" label="Dismiss" tone="caption" onPress={dismiss} />
         </Row>
       </Card>
@@ -56,7 +56,7 @@ export function AlarmNotice({ onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  place: {
+  container: {
     position: 'absolute',
     top: 0,
     alignSelf: 'center',

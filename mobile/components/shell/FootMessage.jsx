@@ -4,11 +4,11 @@ import { useDispatch, useSelector } from 'react-redux';
 import { undo } from '../../store/controlActions';
 import { messageDismissed } from '../../store/messagesSlice';
 import { radius, size, space } from '../../theme';
-import { Glyph } from '../ui/Glyph';
+import { Icon } from '../ui/Icon';
 
 const SHOWN_FOR = 8000;
 
-const CloseIcon = () => <Glyph name="close" />;
+const CloseIcon = () => <Icon name="close" />;
 
 export function FootMessage() {
   const dispatch = useDispatch();
@@ -31,7 +31,7 @@ export function FootMessage() {
           onPress: () => dispatch(undo(message.undo)),
         }
       }
-      wrapperStyle={styles.place}
+      wrapperStyle={styles.container}
       style={styles.bar}
     >
       {message.text}
@@ -40,7 +40,7 @@ export function FootMessage() {
 }
 
 const styles = StyleSheet.create({
-  place: { bottom: size.tabBar + space.tight, maxWidth: size.column, alignSelf: 'center' },
+  container: { bottom: size.tabBar + space.tight, maxWidth: size.column, alignSelf: 'center' },
   bar: { borderRadius: radius.inset },
   undo: { minHeight: size.touch },
 });

@@ -5,9 +5,9 @@ import { selectReach } from '../../store/selectors';
 import { retryNow } from '../../store/systemActions';
 import { size, space } from '../../theme';
 import { TextButton } from '../ui/buttons';
-import { Glyph } from '../ui/Glyph';
+import { Icon } from '../ui/Icon';
 import { Fill, Row } from '../ui/layout';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 
 const CAUSES = { phoneOffline: 'You are offline.', away: 'The server is not answering.' };
 
@@ -18,9 +18,9 @@ export function OfflineBanner() {
   if (!CAUSES[reach]) return null;
   return (
     <Row role="alert" style={[styles.banner, { backgroundColor: palette.raised }]}>
-      <Glyph name="cloud-off-outline" tone="warning" />
+      <Icon name="cloud-off-outline" tone="warning" />
       <Fill>
-        <Words kind="caption">{CAUSES[reach]} Showing the last known state, read-only.</Words>
+        <AppText kind="caption">{CAUSES[reach]} Showing the last known state, read-only.</AppText>
       </Fill>
       {reach === 'away' ? (
         <TextButton onPress={() => dispatch(retryNow())}>Retry</TextButton>

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { CONNECTION } from '../../helpers/statusWords';
+import { CONNECTION } from '../../helpers/statusText';
 import { usePalette } from '../../hooks/usePalette';
 import { Row } from '../ui/layout';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 
 const SKY_DOTS = { online: 'onlineFill', fault: 'faultFill' };
 
@@ -13,9 +13,9 @@ export function ConnectionLine({ connection, detail, onSky }) {
   return (
     <Row>
       <View style={[styles.dot, { backgroundColor: palette[dot] }]} />
-      <Words kind="caption" tone={onSky ? 'onSky' : 'caption'} style={styles.words}>
+      <AppText kind="caption" tone={onSky ? 'onSky' : 'caption'} style={styles.words}>
         {label} · {detail}
-      </Words>
+      </AppText>
     </Row>
   );
 }

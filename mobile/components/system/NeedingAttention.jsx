@@ -1,5 +1,5 @@
 import { shallowEqual, useSelector } from 'react-redux';
-import { SEVERITY_LOOKS, worstOf } from '../../helpers/alarmWords';
+import { SEVERITY_LOOKS, worstOf } from '../../helpers/alarmText';
 import { selectConnection, selectSystemIds } from '../../store/selectors';
 import { Chip } from '../ui/buttons';
 import { SideScroll } from '../ui/Tabs';

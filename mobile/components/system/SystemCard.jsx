@@ -1,16 +1,16 @@
 import { countOf, systemStatus } from '@hvac-zone-control/core';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { SEVERITY_LOOKS, worstOf } from '../../helpers/alarmWords';
-import { CONNECTION, MODE_LOOKS, SYSTEM_STATUS, modeLine } from '../../helpers/statusWords';
-import { age } from '../../helpers/spanWords';
+import { SEVERITY_LOOKS, worstOf } from '../../helpers/alarmText';
+import { CONNECTION, MODE_LOOKS, SYSTEM_STATUS, modeLine } from '../../helpers/statusText';
+import { age } from '../../helpers/spanText';
 import { usePalette } from '../../hooks/usePalette';
 import { useSystem } from '../../hooks/useSystem';
 import { radius, space } from '../../theme';
-import { Glyph } from '../ui/Glyph';
+import { Icon } from '../ui/Icon';
 import { Card, Fill, Row, Rule } from '../ui/layout';
-import { Touch } from '../ui/Touch';
-import { Words } from '../ui/Words';
+import { Touchable } from '../ui/Touchable';
+import { AppText } from '../ui/AppText';
 import { ConnectionLine } from './ConnectionLine';
 import { PowerToggle } from './PowerToggle';
 
@@ -48,37 +48,37 @@ export const SystemCard = memo(function SystemCard({ systemId, onOpen }) {
   ];
   return (
     <Card style={styles.card}>
-      <Touch
+      <Touchable
         label={spoken.filter(Boolean).join(', ')}
         onPress={() => onOpen(systemId)}
         style={styles.top}
       >
         <Row>
           <Fill style={styles.words}>
-            <Words kind="heading">{name}</Words>
+            <AppText kind="heading">{name}</AppText>
             <ConnectionLine connection={connection} detail={detail} />
           </Fill>
           {alarms ? (
             <Row
               style={[styles.badge, { backgroundColor: palette[SEVERITY_LOOKS[severity].fill] }]}
             >
-              <Glyph
+              <Icon
                 name={severity === 'fault' ? 'alert-octagon' : 'bell'}
                 tone="onFill"
                 size={14}
               />
-              <Words kind="tag" tone="onFill">
+              <AppText kind="tag" tone="onFill">
                 {alarms}
-              </Words>
+              </AppText>
             </Row>
           ) : null}
         </Row>
-      </Touch>
+      </Touchable>
       <Rule />
       <Row>
-        <Glyph name={card.icon} tone={lit && connection === 'online' ? card.tone : 'caption'} />
+        <Icon name={card.icon} tone={lit && connection === 'online' ? card.tone : 'caption'} />
         <Fill>
-          <Words tone={lit ? 'text' : 'caption'}>{card.line}</Words>
+          <AppText tone={lit ? 'text' : 'caption'}>{card.line}</AppText>
         </Fill>
         <PowerToggle systemId={systemId} label={`${name} power`} />
       </Row>

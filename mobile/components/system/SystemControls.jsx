@@ -1,12 +1,12 @@
 import { FANCOIL_SPEEDS, capitalised } from '@hvac-zone-control/core';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { asChoices } from '../../helpers/statusWords';
+import { asChoices } from '../../helpers/statusText';
 import { useSystem } from '../../hooks/useSystem';
 import { setSystem } from '../../store/controlActions';
 import { ChoiceField } from '../ui/ChoiceField';
 import { Card, Fill, Row } from '../ui/layout';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 import { PowerToggle } from './PowerToggle';
 
 function SystemChoice({ systemId, field, label, values }) {
@@ -42,9 +42,9 @@ export function SystemControls({ systemId }) {
           <SystemChoice systemId={systemId} field="mode" label="Mode" values={has.modes} />
         ) : (
           <Fill>
-            <Words kind="caption" tone="caption">
+            <AppText kind="caption" tone="caption">
               The unit follows zone demand
-            </Words>
+            </AppText>
           </Fill>
         )}
         {has.fancoil ? (
@@ -56,9 +56,9 @@ export function SystemControls({ systemId }) {
           />
         ) : null}
         <Row style={styles.power}>
-          <Words kind="caption" tone="caption">
+          <AppText kind="caption" tone="caption">
             Power
-          </Words>
+          </AppText>
           <PowerToggle systemId={systemId} label="Power" />
         </Row>
       </Row>

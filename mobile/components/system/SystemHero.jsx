@@ -1,10 +1,10 @@
 import { countOf, systemStatus, zoneStatus } from '@hvac-zone-control/core';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { SYSTEM_STATUS } from '../../helpers/statusWords';
-import { age } from '../../helpers/spanWords';
+import { SYSTEM_STATUS } from '../../helpers/statusText';
+import { age } from '../../helpers/spanText';
 import { useSystem } from '../../hooks/useSystem';
 import { Fill, Row } from '../ui/layout';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 import { ConnectionLine } from './ConnectionLine';
 import { House } from './House';
 
@@ -43,10 +43,10 @@ export function SystemHero({ systemId }) {
     <Row style={styles.hero}>
       <Fill style={styles.words}>
         <DataAge systemId={systemId} />
-        <Words kind="title" tone="onSky" maxFontSizeMultiplier={1.2}>
+        <AppText kind="title" tone="onSky" maxFontSizeMultiplier={1.2}>
           {scene.title}
-        </Words>
-        <Words tone="onSky">{scene.note}</Words>
+        </AppText>
+        <AppText tone="onSky">{scene.note}</AppText>
       </Fill>
       <House windows={scene.windows} width={Math.min(192, width - 206)} />
     </Row>

@@ -10,7 +10,7 @@ import { Grid } from '../ui/Grid';
 import { Fill, Row } from '../ui/layout';
 import { TopBar } from '../ui/Screen';
 import { Empty } from '../ui/states';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 import { ZoneCard } from '../zone/ZoneCard';
 import { Dusk } from './Dusk';
 import { OfflineNote } from './OfflineNote';
@@ -31,9 +31,9 @@ function ZonesHeader({ systemId }) {
   return (
     <Row>
       <Fill>
-        <Words kind="heading" role="heading">
+        <AppText kind="heading" role="heading">
           Zones
-        </Words>
+        </AppText>
       </Fill>
       <TextButton disabled={!usable} onPress={() => dispatch(switchAll(systemId, true))}>
         All on

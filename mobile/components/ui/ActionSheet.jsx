@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { IconButton } from './buttons';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Fill, Row } from './layout';
 import { Overlay, Sheet } from './Sheet';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { Touchable } from './Touchable';
+import { AppText } from './AppText';
 
 /** An item is `{label, icon, disabled?}` with `onPress`, or a `dialog(onClose)` that it opens. */
 export function ActionSheet({ title, note, items, onClose }) {
@@ -21,22 +21,22 @@ export function ActionSheet({ title, note, items, onClose }) {
 
   const menu = (
     <Sheet title={title} closeLabel="Close" onClose={onClose}>
-      {note ? <Words tone="caption">{note}</Words> : null}
+      {note ? <AppText tone="caption">{note}</AppText> : null}
       <View>
         {items.map((item) => (
-          <Touch
+          <Touchable
             key={item.key ?? item.label}
             label={item.label}
             disabled={item.disabled}
             onPress={() => choose(item)}
           >
             <Row style={styles.item}>
-              <Glyph name={item.icon} tone="caption" />
+              <Icon name={item.icon} tone="caption" />
               <Fill>
-                <Words>{item.label}</Words>
+                <AppText>{item.label}</AppText>
               </Fill>
             </Row>
-          </Touch>
+          </Touchable>
         ))}
       </View>
     </Sheet>

@@ -6,11 +6,11 @@ import { usePalette } from '../../hooks/usePalette';
 import { opacity, size } from '../../theme';
 import { MainButton } from './buttons';
 import { Sheet } from './Sheet';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Row } from './layout';
 import { Spinner } from './Spinner';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { Touchable } from './Touchable';
+import { AppText } from './AppText';
 
 const itemsOf = (choices) =>
   choices.map((choice) => <Picker.Item key={choice.value} {...choice} />);
@@ -32,14 +32,14 @@ function WheelChoice({ label, choices, value, disabled, onChange, children }) {
   );
   return (
     <>
-      <Touch
+      <Touchable
         label={label}
         aria-valuetext={value}
         disabled={disabled}
         onPress={() => setTurned(value ?? choices[0].value)}
       >
         {children}
-      </Touch>
+      </Touchable>
       {turned === null ? null : (
         <Sheet title={label} onClose={() => setTurned(null)} action={done}>
           <Picker
@@ -94,12 +94,12 @@ const Choice = Platform.OS === 'ios' ? WheelChoice : ListChoice;
 export function ChoiceField({ pending, shown, ...choice }) {
   return (
     <Choice {...choice}>
-      <Words kind="caption" tone="caption">
+      <AppText kind="caption" tone="caption">
         {choice.label}
-      </Words>
+      </AppText>
       <Row style={styles.value}>
-        <Words kind="label">{shown}</Words>
-        {pending ? <Spinner /> : <Glyph name="menu-down" />}
+        <AppText kind="label">{shown}</AppText>
+        {pending ? <Spinner /> : <Icon name="menu-down" />}
       </Row>
     </Choice>
   );

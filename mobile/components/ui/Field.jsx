@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { radius } from '../../theme';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export function Problem({ children }) {
   return children ? (
-    <Words tone="fault" role="alert">
+    <AppText tone="fault" role="alert">
       {children}
-    </Words>
+    </AppText>
   ) : null;
 }
 
@@ -33,9 +33,9 @@ export function Field({ form, name, label, hint, ...input }) {
       />
       <Problem>{error}</Problem>
       {hint && !error ? (
-        <Words kind="caption" tone="caption">
+        <AppText kind="caption" tone="caption">
           {hint}
-        </Words>
+        </AppText>
       ) : null}
     </View>
   );

@@ -1,29 +1,29 @@
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Fill, Row } from './layout';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { Touchable } from './Touchable';
+import { AppText } from './AppText';
 
 /** A row of a card that leads somewhere. */
 export function ListRow({ icon, title, note, tone, ...touch }) {
   return (
-    <Touch label={note ? `${title}, ${note}` : title} {...touch}>
+    <Touchable label={note ? `${title}, ${note}` : title} {...touch}>
       <Row style={styles.row}>
-        {icon ? <Glyph name={icon} tone="caption" /> : null}
+        {icon ? <Icon name={icon} tone="caption" /> : null}
         <Fill>
-          <Words kind="label" tone={tone}>
+          <AppText kind="label" tone={tone}>
             {title}
-          </Words>
+          </AppText>
           {note ? (
-            <Words kind="caption" tone="caption">
+            <AppText kind="caption" tone="caption">
               {note}
-            </Words>
+            </AppText>
           ) : null}
         </Fill>
-        <Glyph name="chevron-right" tone="caption" />
+        <Icon name="chevron-right" tone="caption" />
       </Row>
-    </Touch>
+    </Touchable>
   );
 }
 

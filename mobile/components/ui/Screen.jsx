@@ -3,16 +3,16 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { size, space } from '../../theme';
 import { IconButton } from './buttons';
 import { Fill, Row } from './layout';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 /** A tab's large title. */
 export function Title({ children, note }) {
   return (
     <View style={styles.title}>
-      <Words kind="title" role="heading">
+      <AppText kind="title" role="heading">
         {children}
-      </Words>
-      {note ? <Words tone="caption">{note}</Words> : null}
+      </AppText>
+      {note ? <AppText tone="caption">{note}</AppText> : null}
     </View>
   );
 }
@@ -35,9 +35,9 @@ export function TopBar({ title, tone, back = true, children }) {
         />
       ) : null}
       <Fill>
-        <Words kind="heading" tone={tone} role="heading" numberOfLines={1}>
+        <AppText kind="heading" tone={tone} role="heading" numberOfLines={1}>
           {title}
-        </Words>
+        </AppText>
       </Fill>
       {children}
     </Row>

@@ -4,7 +4,7 @@ import { Dialog, ThemeProvider, useTheme } from 'react-native-paper';
 import { radius, space } from '../../theme';
 import { TextButton } from './buttons';
 import { Row } from './layout';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 const InOverlay = createContext(false);
 
@@ -40,9 +40,9 @@ export function Sheet({ title, holds, closeLabel = 'Cancel', onClose, action, ch
   return (
     <Overlay label={title} onClose={onClose}>
       <Dialog visible dismissable={!holds} onDismiss={onClose} style={styles.dialog}>
-        <Words kind="heading" role="heading" style={styles.title}>
+        <AppText kind="heading" role="heading" style={styles.title}>
           {title}
-        </Words>
+        </AppText>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <ThemeProvider theme={inner}>{children}</ThemeProvider>
         </ScrollView>

@@ -5,10 +5,10 @@ import { usePalette } from '../../hooks/usePalette';
 export function Spinner({ active = true, label = 'Waiting for the unit', tone = 'accent' }) {
   const palette = usePalette();
   return (
-    <View style={styles.place}>
+    <View style={styles.container}>
       {active ? <ActivityIndicator size="small" color={palette[tone]} aria-label={label} /> : null}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ place: { width: 20, height: 20 } });
+const styles = StyleSheet.create({ container: { width: 20, height: 20 } });

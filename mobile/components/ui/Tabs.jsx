@@ -2,8 +2,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { space } from '../../theme';
 import { Chip } from './buttons';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { Touchable } from './Touchable';
+import { AppText } from './AppText';
 
 /** Underlined text tabs. A choice is `{value, label}`. */
 export function Tabs({ label, choices, value, onChange, kind = 'tab' }) {
@@ -13,7 +13,7 @@ export function Tabs({ label, choices, value, onChange, kind = 'tab' }) {
       {choices.map((choice) => {
         const chosen = choice.value === value;
         return (
-          <Touch
+          <Touchable
             key={choice.value}
             role="tab"
             label={choice.label}
@@ -22,11 +22,11 @@ export function Tabs({ label, choices, value, onChange, kind = 'tab' }) {
             style={styles.tab}
           >
             <View style={[styles.line, { borderColor: chosen ? palette.text : palette.clear }]}>
-              <Words kind={kind} tone={chosen ? 'text' : 'caption'} maxFontSizeMultiplier={1.3}>
+              <AppText kind={kind} tone={chosen ? 'text' : 'caption'} maxFontSizeMultiplier={1.3}>
                 {choice.label}
-              </Words>
+              </AppText>
             </View>
-          </Touch>
+          </Touchable>
         );
       })}
     </View>

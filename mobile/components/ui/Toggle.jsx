@@ -3,8 +3,8 @@ import { usePalette } from '../../hooks/usePalette';
 import { Row } from './layout';
 import { Spinner } from './Spinner';
 import { ToggleKnob } from './ToggleKnob';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { Touchable } from './Touchable';
+import { AppText } from './AppText';
 
 const TRAVEL = 20;
 
@@ -15,7 +15,7 @@ export function Toggle({ label, value, pending, disabled, onChange }) {
   return (
     <Row style={styles.row}>
       <Spinner active={Boolean(pending)} />
-      <Touch
+      <Touchable
         role="switch"
         label={label}
         aria-checked={value}
@@ -30,7 +30,7 @@ export function Toggle({ label, value, pending, disabled, onChange }) {
             style={[styles.knob, { backgroundColor: palette.knob }]}
           />
         </View>
-      </Touch>
+      </Touchable>
     </Row>
   );
 }
@@ -39,11 +39,11 @@ export function ToggleRow({ title, note, ...toggle }) {
   return (
     <Row>
       <View style={styles.words}>
-        <Words kind="label">{title}</Words>
+        <AppText kind="label">{title}</AppText>
         {note ? (
-          <Words kind="caption" tone="caption">
+          <AppText kind="caption" tone="caption">
             {note}
-          </Words>
+          </AppText>
         ) : null}
       </View>
       <Toggle label={title} {...toggle} />

@@ -2,10 +2,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from 'react-native-paper';
 import { usePalette } from '../../hooks/usePalette';
 import { radius, size, space, typeScale } from '../../theme';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Row } from './layout';
-import { Touch } from './Touch';
-import { Words } from './Words';
+import { Touchable } from './Touchable';
+import { AppText } from './AppText';
 
 export function MainButton({ children, busy, small, outlined, onPress, ...props }) {
   const palette = usePalette();
@@ -29,19 +29,19 @@ export function MainButton({ children, busy, small, outlined, onPress, ...props 
 
 export function TextButton({ children, tone = 'accent', style, ...props }) {
   return (
-    <Touch style={[styles.text, style]} {...props}>
-      <Words kind="label" tone={tone}>
+    <Touchable style={[styles.text, style]} {...props}>
+      <AppText kind="label" tone={tone}>
         {children}
-      </Words>
-    </Touch>
+      </AppText>
+    </Touchable>
   );
 }
 
 export function IconButton({ icon, tone, style, ...props }) {
   return (
-    <Touch style={[styles.centred, style]} {...props}>
-      <Glyph name={icon} tone={tone} size={26} />
-    </Touch>
+    <Touchable style={[styles.centred, style]} {...props}>
+      <Icon name={icon} tone={tone} size={26} />
+    </Touchable>
   );
 }
 
@@ -52,14 +52,14 @@ export function Chip({ children, icon, iconTone, chosen, ...props }) {
     ? { backgroundColor: palette.accentFill, borderColor: palette.accentFill }
     : { borderColor: palette.switchOff };
   return (
-    <Touch label={children} {...props} style={[styles.chipPlace, props.style]}>
+    <Touchable label={children} {...props} style={[styles.chipPlace, props.style]}>
       <Row style={[styles.chip, look]}>
-        {icon ? <Glyph name={icon} tone={iconTone ?? tone} size={16} /> : null}
-        <Words kind="note" tone={tone} style={styles.chipText} numberOfLines={1}>
+        {icon ? <Icon name={icon} tone={iconTone ?? tone} size={16} /> : null}
+        <AppText kind="note" tone={tone} style={styles.chipText} numberOfLines={1}>
           {children}
-        </Words>
+        </AppText>
       </Row>
-    </Touch>
+    </Touchable>
   );
 }
 

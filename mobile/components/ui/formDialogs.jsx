@@ -3,7 +3,7 @@ import { useForm } from '../../hooks/useForm';
 import { MainButton } from './buttons';
 import { Field, Problem } from './Field';
 import { Sheet } from './Sheet';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 /** A form in a dialog that closes once `onSubmit` has worked. `children` is a function of the form. */
 export function FormDialog({
@@ -39,7 +39,7 @@ const NO_FIELDS = record({});
 export function ConfirmDialog({ text, ...dialog }) {
   return (
     <FormDialog schema={NO_FIELDS} initialValues={{}} {...dialog}>
-      {() => <Words>{text}</Words>}
+      {() => <AppText>{text}</AppText>}
     </FormDialog>
   );
 }

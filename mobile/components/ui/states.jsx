@@ -2,22 +2,22 @@ import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { radius, size, space } from '../../theme';
 import { TextButton } from './buttons';
-import { Glyph } from './Glyph';
+import { Icon } from './Icon';
 import { Fill, Row } from './layout';
 import { Spinner } from './Spinner';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export function Empty({ icon, title, note, children }) {
   return (
     <View style={styles.centre}>
-      <Glyph name={icon} tone="caption" size={40} />
-      <Words kind="heading" style={styles.text}>
+      <Icon name={icon} tone="caption" size={40} />
+      <AppText kind="heading" style={styles.text}>
         {title}
-      </Words>
+      </AppText>
       {note ? (
-        <Words tone="caption" style={styles.text}>
+        <AppText tone="caption" style={styles.text}>
           {note}
-        </Words>
+        </AppText>
       ) : null}
       {children}
     </View>
@@ -62,11 +62,11 @@ export function Outdated({ query }) {
 export function Callout({ icon, tone, text, busy, children }) {
   return (
     <Row wrap style={[styles.callout, { borderColor: usePalette()[tone] }]}>
-      {busy ? <Spinner /> : <Glyph name={icon} tone={tone} />}
-      <Fill style={styles.calloutWords}>
-        <Words kind="note" style={styles.calloutText}>
+      {busy ? <Spinner /> : <Icon name={icon} tone={tone} />}
+      <Fill style={styles.calloutBody}>
+        <AppText kind="note" style={styles.calloutText}>
           {text}
-        </Words>
+        </AppText>
       </Fill>
       {children}
     </Row>
@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radius.inset,
   },
-  calloutWords: { minWidth: 120 },
+  calloutBody: { minWidth: 120 },
   calloutText: { paddingVertical: space.tight },
 });

@@ -7,7 +7,7 @@ import { useHistoryQuery } from '../../store/records';
 import { Card, Row } from '../ui/layout';
 import { Outdated, Unloaded } from '../ui/states';
 import { ChipChoice } from '../ui/Tabs';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 import { HistoryChart } from './HistoryChart';
 
 const RANGES = [
@@ -19,8 +19,8 @@ const RANGES = [
 export function HistoryCard({ zoneId }) {
   const [range, setRange] = useState('24h');
   const query = useHistoryQuery({ zoneId, range });
-  const view = useZone(zoneId, ({ system, unit }) => ({
-    unit,
+  const view = useZone(zoneId, ({ system, tempUnit }) => ({
+    tempUnit,
     lastSample: Math.floor(Date.parse(system.lastSeenAt) / SAMPLE_INTERVAL),
   }));
   useRefetchOn(query, view?.lastSample);
@@ -28,9 +28,9 @@ export function HistoryCard({ zoneId }) {
   return (
     <Card>
       <Row wrap style={styles.top}>
-        <Words kind="heading" role="heading">
+        <AppText kind="heading" role="heading">
           History
-        </Words>
+        </AppText>
         <ChipChoice label="Range" choices={RANGES} value={range} onChange={setRange} />
       </Row>
       <Outdated query={query} />
@@ -39,7 +39,7 @@ export function HistoryCard({ zoneId }) {
           <HistoryChart
             key={range}
             points={query.currentData}
-            unit={view.unit}
+            tempUnit={view.tempUnit}
             timeFormat={RANGES.find(({ value }) => value === range).timeFormat}
           />
         ) : (

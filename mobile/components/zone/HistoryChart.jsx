@@ -4,34 +4,34 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { chartOf } from '../../helpers/chartGeometry';
 import { steppable } from '../../helpers/keys';
-import { atHome } from '../../helpers/timeWords';
+import { atHome } from '../../helpers/timeText';
 import { usePalette } from '../../hooks/usePalette';
 import { Fill, Row } from '../ui/layout';
 import { Empty } from '../ui/states';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 
 const CHART_HEIGHT = 110;
 
 const CALLS = { heat: 'calling for heat', cool: 'calling for cooling' };
 
-function readOff(point, unit) {
+function readOff(point, tempUnit) {
   const time = atHome(point.at).format('ddd D MMM HH:mm');
   if (point.ambientC === null) return `${time} · no reading`;
-  const target = point.targetC !== null && `target ${formatTemperature(point.targetC, unit)}`;
-  return [time, formatTemperature(point.ambientC, unit), target, CALLS[point.call]]
+  const target = point.targetC !== null && `target ${formatTemperature(point.targetC, tempUnit)}`;
+  return [time, formatTemperature(point.ambientC, tempUnit), target, CALLS[point.call]]
     .filter(Boolean)
     .join(' · ');
 }
 
-const Small = (props) => <Words kind="caption" tone="caption" {...props} />;
+const Small = (props) => <AppText kind="caption" tone="caption" {...props} />;
 
-export function HistoryChart({ points, unit, timeFormat }) {
+export function HistoryChart({ points, tempUnit, timeFormat }) {
   const palette = usePalette();
   const [width, setWidth] = useState(280);
   const [touched, setTouched] = useState(null);
   const chart = useMemo(
-    () => chartOf(points, { width, height: CHART_HEIGHT, unit }),
-    [points, width, unit],
+    () => chartOf(points, { width, height: CHART_HEIGHT, tempUnit }),
+    [points, width, tempUnit],
   );
   if (!chart)
     return <Empty icon="chart-line" title="No readings yet" note="One is kept every 10 minutes." />;
@@ -57,7 +57,7 @@ export function HistoryChart({ points, unit, timeFormat }) {
           aria-valuemin={0}
           aria-valuemax={last}
           aria-valuenow={marked}
-          aria-valuetext={readOff(points[marked], unit)}
+          aria-valuetext={readOff(points[marked], tempUnit)}
           {...steppable({ onStep: (direction) => touch(marked + direction) })}
           onLayout={({ nativeEvent }) =>
             nativeEvent.layout.width && setWidth(nativeEvent.layout.width)
@@ -114,7 +114,7 @@ export function HistoryChart({ points, unit, timeFormat }) {
       </Row>
       <Small tone={point ? 'text' : 'caption'} style={styles.readOff}>
         {point
-          ? readOff(point, unit)
+          ? readOff(point, tempUnit)
           : 'Line: room. Dashes: target. Shaded: calling. Touch to read a value.'}
       </Small>
     </View>

@@ -7,7 +7,7 @@ import { usePalette } from '../../hooks/usePalette';
 import { size } from '../../theme';
 import { Fill, Row } from '../ui/layout';
 import { Spinner } from '../ui/Spinner';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 
 function stepFrom(value, direction) {
   const round = direction > 0 ? Math.floor : Math.ceil;
@@ -60,15 +60,15 @@ export function OutletSlider({ name, label, note, value, mixed, pending, disable
     <View>
       <Row style={styles.words}>
         <Fill>
-          <Words tone={disabled ? 'caption' : 'text'}>
+          <AppText tone={disabled ? 'caption' : 'text'}>
             {name}
-            {note ? <Words kind="caption" tone="caption">{` · ${note}`}</Words> : null}
-          </Words>
+            {note ? <AppText kind="caption" tone="caption">{` · ${note}`}</AppText> : null}
+          </AppText>
         </Fill>
         <Spinner active={Boolean(pending)} />
-        <Words kind="label" tone={disabled ? 'caption' : 'text'}>
+        <AppText kind="label" tone={disabled ? 'caption' : 'text'}>
           {mixed && held === null ? 'Mixed' : `${shown}%`}
-        </Words>
+        </AppText>
       </Row>
       {onChange ? (
         <Slider

@@ -7,7 +7,7 @@ import { useZone } from '../../hooks/useSystem';
 import { changeZone } from '../../store/controlActions';
 import { space } from '../../theme';
 import { Card, Fill, Row, Rule } from '../ui/layout';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 import { OutletSlider } from './OutletSlider';
 
 function positionNote({ positionPct, outputPct, adjustable, pending }, view) {
@@ -66,13 +66,13 @@ export const OutletsCard = memo(function OutletsCard({ zoneId, named }) {
     <Card>
       <Row style={styles.top}>
         <Fill>
-          <Words kind="heading" role="heading">
+          <AppText kind="heading" role="heading">
             {named ? view.name : 'Outlets'}
-          </Words>
+          </AppText>
         </Fill>
-        <Words kind="caption" tone="caption">
+        <AppText kind="caption" tone="caption">
           {view.shareNote}
-        </Words>
+        </AppText>
       </Row>
       {named ? <ShareBar share={view.share} /> : null}
       {adjustable.length > 1 ? (

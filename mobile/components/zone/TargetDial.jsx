@@ -17,16 +17,16 @@ import { changeZone } from '../../store/controlActions';
 import { radius, size } from '../../theme';
 import { IconButton } from '../ui/buttons';
 import { Spinner } from '../ui/Spinner';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 import { DialFace } from './DialFace';
 
-const dialOf = ({ system, zone, canControl, unit }) => ({
+const dialOf = ({ system, zone, canControl, tempUnit }) => ({
   targetC: zone.targetC,
   ambientC: zone.ambientC,
   range: zone.targetRange,
   pending: Boolean(zone.pending?.targetC),
   disabled: !canControl || !system.power || !zone.reported,
-  unit,
+  tempUnit,
 });
 
 /** Only the knob can be dragged, so that scrolling across the dial never changes the target. */
@@ -62,12 +62,12 @@ export function TargetDial({ zoneId }) {
   const [drag, setDrag] = useState(null);
   if (dial?.targetC == null) return null;
 
-  const { ambientC, range, disabled, unit } = dial;
-  const stops = targetStops(range, unit);
+  const { ambientC, range, disabled, tempUnit } = dial;
+  const stops = targetStops(range, tempUnit);
   const [lowest, highest] = [stops[0], stops[stops.length - 1]];
   const shareOf = (celsius) => (celsius - lowest) / (highest - lowest || 1);
   const shownC = drag?.targetC ?? dial.targetC;
-  const next = (direction) => stepTarget(dial.targetC, direction, range, unit);
+  const next = (direction) => stepTarget(dial.targetC, direction, range, tempUnit);
 
   function step(direction) {
     const targetC = next(direction);
@@ -107,7 +107,7 @@ export function TargetDial({ zoneId }) {
         aria-valuemin={lowest * 10}
         aria-valuemax={highest * 10}
         aria-valuenow={Math.round(shownC * 10)}
-        aria-valuetext={formatTemperature(shownC, unit)}
+        aria-valuetext={formatTemperature(shownC, tempUnit)}
         aria-disabled={disabled}
         aria-busy={dial.pending}
         {...steppable({ disabled, onStep: step })}
@@ -118,15 +118,15 @@ export function TargetDial({ zoneId }) {
           grey={disabled}
         />
         <View style={styles.centre}>
-          <Words kind="caption" tone="caption" maxFontSizeMultiplier={1.3}>
+          <AppText kind="caption" tone="caption" maxFontSizeMultiplier={1.3}>
             Target
-          </Words>
-          <Words kind="dial" tone={disabled ? 'caption' : 'text'} allowFontScaling={false}>
-            {formatDegrees(shownC, unit)}
-          </Words>
-          <Words kind="caption" tone="caption" maxFontSizeMultiplier={1.3}>
-            {ambientC === null ? 'No reading' : `Now ${formatTemperature(ambientC, unit)}`}
-          </Words>
+          </AppText>
+          <AppText kind="dial" tone={disabled ? 'caption' : 'text'} allowFontScaling={false}>
+            {formatDegrees(shownC, tempUnit)}
+          </AppText>
+          <AppText kind="caption" tone="caption" maxFontSizeMultiplier={1.3}>
+            {ambientC === null ? 'No reading' : `Now ${formatTemperature(ambientC, tempUnit)}`}
+          </AppText>
           <Spinner active={dial.pending} />
         </View>
         <Knob

@@ -2,18 +2,18 @@ import { formatDegrees, meanOutput, zoneStatus } from '@hvac-zone-control/core';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { SEVERITY_LOOKS, worstOf } from '../../helpers/alarmWords';
-import { ZONE_STATUS } from '../../helpers/statusWords';
-import { timeLeft } from '../../helpers/spanWords';
+import { SEVERITY_LOOKS, worstOf } from '../../helpers/alarmText';
+import { ZONE_STATUS } from '../../helpers/statusText';
+import { timeLeft } from '../../helpers/spanText';
 import { usePalette } from '../../hooks/usePalette';
 import { useZone } from '../../hooks/useSystem';
 import { changeZone } from '../../store/controlActions';
 import { space } from '../../theme';
-import { Glyph } from '../ui/Glyph';
+import { Icon } from '../ui/Icon';
 import { Card, Fill, Row, Rule } from '../ui/layout';
 import { Toggle } from '../ui/Toggle';
-import { Touch } from '../ui/Touch';
-import { Words } from '../ui/Words';
+import { Touchable } from '../ui/Touchable';
+import { AppText } from '../ui/AppText';
 
 function markOf({ system, zone, canControl }, status) {
   const alarm = worstOf(system.alarms.filter(({ zoneId }) => zoneId === zone.id));
@@ -29,18 +29,18 @@ function planOf(zone, now) {
 }
 
 function summaryOf(view) {
-  const { system, zone, canControl, now, unit } = view;
+  const { system, zone, canControl, now, tempUnit } = view;
   const status = ZONE_STATUS[zoneStatus(system, zone)];
   const { icon, tone, alarm } = markOf(view, status);
   const target =
-    zone.targetC === null ? 'No thermostat' : `Target ${formatDegrees(zone.targetC, unit)}`;
+    zone.targetC === null ? 'No thermostat' : `Target ${formatDegrees(zone.targetC, tempUnit)}`;
   return {
     name: zone.name,
     on: zone.on,
     pending: zone.pending?.on,
     usable: canControl && zone.reported,
     lit: canControl && zone.on && system.power,
-    ambient: formatDegrees(zone.ambientC, unit),
+    ambient: formatDegrees(zone.ambientC, tempUnit),
     target: [target, planOf(zone, now)].filter(Boolean).join(' · '),
     // What a zone is doing is known only while its unit is heard.
     status: canControl ? status.label : `Was ${zone.on ? 'on' : 'off'}`,
@@ -61,38 +61,38 @@ export const ZoneCard = memo(function ZoneCard({ zoneId, chosen, onOpen }) {
   const spoken = [card.name, card.ambient, card.status, card.target, card.alarm];
   return (
     <Card style={[styles.card, { borderColor: chosen ? palette.accent : palette.clear }]}>
-      <Touch
+      <Touchable
         label={spoken.filter(Boolean).join(', ')}
         onPress={() => onOpen(zoneId)}
         style={styles.top}
       >
         <Row style={styles.name}>
           <Fill>
-            <Words kind="label" numberOfLines={2}>
+            <AppText kind="label" numberOfLines={2}>
               {card.name}
-            </Words>
+            </AppText>
           </Fill>
-          {card.icon ? <Glyph name={card.icon} tone={card.tone} /> : null}
+          {card.icon ? <Icon name={card.icon} tone={card.tone} /> : null}
         </Row>
-        <Words kind="value" tone={card.lit ? 'text' : 'caption'}>
+        <AppText kind="value" tone={card.lit ? 'text' : 'caption'}>
           {card.ambient}
-        </Words>
-        <Words kind="caption" tone={card.statusTone}>
+        </AppText>
+        <AppText kind="caption" tone={card.statusTone}>
           {card.status}
-        </Words>
-        <Words kind="caption" tone="caption">
+        </AppText>
+        <AppText kind="caption" tone="caption">
           {card.target}
-        </Words>
-      </Touch>
+        </AppText>
+      </Touchable>
       <Rule />
       <Row style={styles.foot}>
         <Row style={styles.output}>
           {card.output === null ? null : (
             <>
-              {roomy ? <Glyph name="air-filter" tone="caption" size={14} /> : null}
-              <Words kind="caption" tone="caption">
+              {roomy ? <Icon name="air-filter" tone="caption" size={14} /> : null}
+              <AppText kind="caption" tone="caption">
                 {card.output}%
-              </Words>
+              </AppText>
             </>
           )}
         </Row>

@@ -1,9 +1,9 @@
 import { formatDegrees, formatDuration, zoneStatus } from '@hvac-zone-control/core';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { ZONE_STATUS } from '../../helpers/statusWords';
-import { timeLeft } from '../../helpers/spanWords';
-import { clockOrDay } from '../../helpers/timeWords';
+import { ZONE_STATUS } from '../../helpers/statusText';
+import { timeLeft } from '../../helpers/spanText';
+import { clockOrDay } from '../../helpers/timeText';
 import { useZone } from '../../hooks/useSystem';
 import { changeZone, resumeSchedule } from '../../store/controlActions';
 import { space } from '../../theme';
@@ -12,7 +12,7 @@ import { Card, Row, Rule } from '../ui/layout';
 import { Spinner } from '../ui/Spinner';
 import { Callout } from '../ui/states';
 import { ToggleRow } from '../ui/Toggle';
-import { Words } from '../ui/Words';
+import { AppText } from '../ui/AppText';
 import { TargetDial } from './TargetDial';
 
 const RUN_MINUTES = [30, 60, 120, 240];
@@ -25,11 +25,11 @@ function statusNote({ system, zone, canControl }) {
 }
 
 function controlsOf(view) {
-  const { system, zone, canControl, now, unit } = view;
+  const { system, zone, canControl, now, tempUnit } = view;
   return {
     on: zone.on,
     note: statusNote(view),
-    reading: zone.targetC === null && formatDegrees(zone.ambientC, unit),
+    reading: zone.targetC === null && formatDegrees(zone.ambientC, tempUnit),
     override: zone.overrideUntil && clockOrDay(zone.overrideUntil, now, system.timeZone),
     timer: zone.timerUntil && timeLeft(zone.timerUntil, now),
     valveOpen: system.type === 'floor_gen2' ? zone.valveOpen : null,
@@ -51,10 +51,10 @@ export function ZoneControls({ zoneId }) {
     <Card>
       {zone.reading ? (
         <View style={styles.reading}>
-          <Words kind="dial">{zone.reading}</Words>
-          <Words kind="caption" tone="caption">
+          <AppText kind="dial">{zone.reading}</AppText>
+          <AppText kind="caption" tone="caption">
             This zone has no thermostat
-          </Words>
+          </AppText>
         </View>
       ) : (
         <TargetDial zoneId={zoneId} />
@@ -92,9 +92,9 @@ export function ZoneControls({ zoneId }) {
         />
       )}
       <Row style={styles.runFor}>
-        <Words kind="caption" tone={zone.timer ? 'accent' : 'caption'}>
+        <AppText kind="caption" tone={zone.timer ? 'accent' : 'caption'}>
           {zone.timer ? `Run for · ${zone.timer}` : 'Run for'}
-        </Words>
+        </AppText>
         <Spinner active={zone.timing} />
       </Row>
       <Row wrap>

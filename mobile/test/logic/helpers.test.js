@@ -1,7 +1,7 @@
 import { chartOf } from '../../helpers/chartGeometry';
 import { serverField } from '../../helpers/serverField';
-import { age, timeLeft } from '../../helpers/spanWords';
-import { dayAndClock } from '../../helpers/timeWords';
+import { age, timeLeft } from '../../helpers/spanText';
+import { dayAndClock } from '../../helpers/timeText';
 
 test.each([
   [' 192.168.1.5:8080 ', 'http://192.168.1.5:8080'],

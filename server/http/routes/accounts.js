@@ -52,7 +52,7 @@ export const ACCOUNT_ROUTES = [
     url: '/me',
     summary: 'The signed-in user',
     answer: 'User',
-    handle: (_parts, { session }) => userView(session.user),
+    handle: (_services, { session }) => userView(session.user),
   },
   {
     method: 'PATCH',

@@ -3,9 +3,9 @@ import { alarmById, clearedAlarms } from '../../storage/records.js';
 import { alarmOf } from '../../systems/views.js';
 import { isId } from '../access.js';
 
-async function alarmIn(db, place, id) {
+async function alarmIn(db, systemRef, id) {
   const alarm = isId(id) && (await alarmById(db, id));
-  return found(alarm?.systemId === place.id && alarm, 'Alarm');
+  return found(alarm?.systemId === systemRef.id && alarm, 'Alarm');
 }
 
 async function firstPage(db, system) {
@@ -15,8 +15,8 @@ async function firstPage(db, system) {
   return [...active, ...history.filter(({ id }) => !active.some((alarm) => alarm.id === id))];
 }
 
-async function acknowledge({ systems }, { session, place }, alarm) {
-  const { system, result } = await systems.request(place, { type: 'acknowledge', alarm });
+async function acknowledge({ systems }, { session, systemRef }, alarm) {
+  const { system, result } = await systems.request(systemRef, { type: 'acknowledge', alarm });
   return result.toSorted(newestFirst).map((each) => alarmOf(each, system, session.user));
 }
 
@@ -27,10 +27,10 @@ export const ALARM_ROUTES = [
     summary: `Every active alarm, then ${PAGE_SIZE} of history; with \`before\`, the ${PAGE_SIZE} older than that alarm`,
     query: record({ before: exactText('before') }),
     answer: ['Alarm'],
-    async handle({ db, systems }, { session, place, query: { before } }) {
-      const system = await systems.read(place);
+    async handle({ db, systems }, { session, systemRef, query: { before } }) {
+      const system = await systems.read(systemRef);
       const alarms = before
-        ? await clearedAlarms(db, place.id, (await alarmIn(db, place, before)).raisedAt)
+        ? await clearedAlarms(db, systemRef.id, (await alarmIn(db, systemRef, before)).raisedAt)
         : await firstPage(db, system);
       return alarms.map((alarm) => alarmOf(alarm, system, session.user));
     },
@@ -40,16 +40,16 @@ export const ALARM_ROUTES = [
     url: '/systems/:systemId/alarms/ack',
     summary: 'Acknowledge every active alarm',
     answer: ['Alarm'],
-    handle: (parts, call) => acknowledge(parts, call),
+    handle: (services, call) => acknowledge(services, call),
   },
   {
     method: 'POST',
     url: '/alarms/:alarmId/ack',
     summary: 'Acknowledge an alarm',
     answer: 'Alarm',
-    async handle(parts, call) {
-      const alarm = await alarmIn(parts.db, call.place, call.params.alarmId);
-      return (await acknowledge(parts, call, alarm))[0];
+    async handle(services, call) {
+      const alarm = await alarmIn(services.db, call.systemRef, call.params.alarmId);
+      return (await acknowledge(services, call, alarm))[0];
     },
   },
 ];

@@ -19,11 +19,11 @@ export const COMMAND_ROUTES = [
       'expired',
       'too_many_requests',
     ],
-    async handle({ systems, health, limits, overCommandLimit }, { session, place, body }) {
+    async handle({ systems, health, limits, overCommandLimit }, { session, systemRef, body }) {
       const wait = overCommandLimit(session.user.id);
       if (wait) throw new TooMany(limits.commands.what, wait);
-      if (health.isAway('broker')) throw new Unavailable();
-      const { result } = await systems.request(place, { type: 'command', ...body });
+      if (health.isDown('broker')) throw new Unavailable();
+      const { result } = await systems.request(systemRef, { type: 'command', ...body });
       return commandView(result);
     },
   },
@@ -32,11 +32,11 @@ export const COMMAND_ROUTES = [
     url: '/systems/:systemId/commands/:commandId',
     summary: 'How a command stands',
     answer: 'Command',
-    async handle({ db, systems }, { place, params: { commandId } }) {
+    async handle({ db, systems }, { systemRef, params: { commandId } }) {
       // Open ones first: a command that finishes between the two reads is then still found.
-      const open = (await systems.read(place)).commands.find(({ id }) => id === commandId);
+      const open = (await systems.read(systemRef)).commands.find(({ id }) => id === commandId);
       return commandView(
-        found(open ?? (await finishedCommand(db, place.id, commandId)), 'Command'),
+        found(open ?? (await finishedCommand(db, systemRef.id, commandId)), 'Command'),
       );
     },
   },

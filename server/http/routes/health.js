@@ -9,7 +9,7 @@ export const HEALTH_ROUTES = [
     answer: 'Health',
     async handle({ db, health }) {
       await db.one('SELECT 1');
-      if (!health.isWhole()) throw new Unavailable();
+      if (!health.isUp()) throw new Unavailable();
       return { status: 'ok' };
     },
   },

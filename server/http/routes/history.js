@@ -22,14 +22,19 @@ export const HISTORY_ROUTES = [
       range: choice('The range', Object.keys(HISTORY_RANGES)),
     }),
     answer: ['HistoryPoint'],
-    async handle(parts, { place, query: { zoneId, range = '24h' } }) {
-      const now = parts.now();
-      const system = await parts.systems.read(place);
+    async handle(services, { systemRef, query: { zoneId, range = '24h' } }) {
+      const now = services.now();
+      const system = await services.systems.read(systemRef);
       const { index } = found(
         system.zones.find(({ id }) => id === zoneId),
         'Zone',
       );
-      const samples = await samplesSince(parts.db, place.id, index, historyStart(range, now));
+      const samples = await samplesSince(
+        services.db,
+        systemRef.id,
+        index,
+        historyStart(range, now),
+      );
       const offsetAt = calendarOf(system.timeZone);
       return historyView(system, zoneId, range, samples, { now, offsetAt });
     },
@@ -42,9 +47,9 @@ export const HISTORY_ROUTES = [
       before: exactText('before').matches(/^\d{0,15}$/, 'before must be the id of an entry'),
     }),
     answer: ['ActivityEntry'],
-    async handle({ db, systems }, { place, query: { before } }) {
-      const offsetAt = calendarOf((await systems.read(place)).timeZone);
-      const entries = await activityBefore(db, place.id, before ? Number(before) : undefined);
+    async handle({ db, systems }, { systemRef, query: { before } }) {
+      const offsetAt = calendarOf((await systems.read(systemRef)).timeZone);
+      const entries = await activityBefore(db, systemRef.id, before ? Number(before) : undefined);
       return entries.map((entry) => activityView(entry, offsetAt));
     },
   },

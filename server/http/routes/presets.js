@@ -7,7 +7,7 @@ export const PRESET_ROUTES = [
     url: '/systems/:systemId/presets',
     summary: 'A system’s presets',
     answer: ['Preset'],
-    handle: async ({ systems }, { place }) => (await systems.read(place)).presets,
+    handle: async ({ systems }, { systemRef }) => (await systems.read(systemRef)).presets,
   },
   {
     method: 'POST',

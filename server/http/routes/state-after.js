@@ -4,7 +4,7 @@ import { stateOf } from '../../systems/views.js';
 export const stateAfter = (eventOf) => ({
   answer: 'State',
   async handle({ systems, now }, call) {
-    const { system } = await systems.request(call.place, eventOf(call));
+    const { system } = await systems.request(call.systemRef, eventOf(call));
     return stateOf(system, now());
   },
 });

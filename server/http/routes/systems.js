@@ -30,15 +30,16 @@ export const SYSTEM_ROUTES = [
       'already_linked',
       'unit_unreachable',
     ],
-    handle: async (parts, { session, body }) =>
-      stateOf(await pair(parts, session.user.id, body), parts.now()),
+    handle: async (services, { session, body }) =>
+      stateOf(await pair(services, session.user.id, body), services.now()),
   },
   {
     method: 'GET',
     url: '/systems/:systemId/state',
     summary: 'A system with its zones, outlets, presets and active alarms',
     answer: 'State',
-    handle: async ({ systems, now }, { place }) => stateOf(await systems.read(place), now()),
+    handle: async ({ systems, now }, { systemRef }) =>
+      stateOf(await systems.read(systemRef), now()),
   },
   {
     method: 'PATCH',
@@ -56,6 +57,6 @@ export const SYSTEM_ROUTES = [
     url: '/systems/:systemId',
     summary: 'Remove a system with all its history, and free its unit',
     status: 204,
-    handle: ({ systems }, { place }) => systems.remove(place),
+    handle: ({ systems }, { systemRef }) => systems.remove(systemRef),
   },
 ];

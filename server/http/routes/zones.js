@@ -21,8 +21,8 @@ export const ZONE_ROUTES = [
     url: '/zones/:zoneId/schedule',
     summary: 'A zone’s weekly schedule',
     answer: 'Schedule',
-    handle: async ({ systems }, { place, params }) =>
-      scheduleView(await systems.read(place), params.zoneId),
+    handle: async ({ systems }, { systemRef, params }) =>
+      scheduleView(await systems.read(systemRef), params.zoneId),
   },
   {
     method: 'PUT',
@@ -31,8 +31,8 @@ export const ZONE_ROUTES = [
     body: scheduleSchema,
     answer: 'Schedule',
     refusals: ['stale_version'],
-    async handle({ systems }, { place, params: { zoneId }, body }) {
-      const { system } = await systems.request(place, { type: 'schedule', zoneId, ...body });
+    async handle({ systems }, { systemRef, params: { zoneId }, body }) {
+      const { system } = await systems.request(systemRef, { type: 'schedule', zoneId, ...body });
       return scheduleView(system, zoneId);
     },
   },

@@ -1,24 +1,24 @@
-import { inUnit, roundTo, targetFromUnit, toCelsius } from '#core';
+import { inTempUnit, roundTo, targetFromTempUnit, toCelsius } from '#core';
 import { AUTO, modeCodesOf } from './modes.js';
 
 const USUAL = { C: { min: 15, max: 30, step: 0.5 }, F: { min: 60, max: 86, step: 1 } };
 const WATER_C = { from: 5, above: 40 };
 
-const unitOf = (raw) => (raw.units ? 'F' : 'C');
-const celsiusOf = (value, raw) => (unitOf(raw) === 'F' ? toCelsius(value) : value);
+const tempUnitOf = (raw) => (raw.units ? 'F' : 'C');
+const celsiusOf = (value, raw) => (tempUnitOf(raw) === 'F' ? toCelsius(value) : value);
 const positive = (value) => (Number.isFinite(value) && value > 0 ? value : null);
 
 /** A limit of 0 is unknown, and one in Fahrenheit may be out by a factor of ten. */
 function limitIn(raw, key) {
   const limit = positive(raw[key]);
-  if (limit === null || unitOf(raw) === 'C') return limit;
+  if (limit === null || tempUnitOf(raw) === 'C') return limit;
   const lowered = limit >= 140 ? limit / 10 : limit;
   return lowered <= 32 ? lowered * 10 : lowered;
 }
 
 /** In the zone's own unit. */
 function limitsOf(raw) {
-  const usual = USUAL[unitOf(raw)];
+  const usual = USUAL[tempUnitOf(raw)];
   return {
     min: limitIn(raw, 'minTemp') ?? usual.min,
     max: limitIn(raw, 'maxTemp') ?? usual.max,
@@ -37,7 +37,7 @@ export function rangeOf(raw) {
   return {
     minC: celsiusOf(min, raw),
     maxC: celsiusOf(max, raw),
-    stepC: unitOf(raw) === 'F' ? (step * 5) / 9 : step,
+    stepC: tempUnitOf(raw) === 'F' ? (step * 5) / 9 : step,
   };
 }
 
@@ -55,11 +55,11 @@ function hasTwoTargets(raw, master) {
 export function targetOf(raw, master) {
   const target = positive(raw.setpoint);
   if (target === null || target > limitsOf(raw).max || hasTwoTargets(raw, master)) return null;
-  return unitOf(raw) === 'F' ? targetFromUnit(target, 'F') : roundTo(target, 10);
+  return tempUnitOf(raw) === 'F' ? targetFromTempUnit(target, 'F') : roundTo(target, 10);
 }
 
 export function setpointFor(targetC, raw) {
   const { min, step } = limitsOf(raw);
-  const steps = Math.round((inUnit(targetC, unitOf(raw)) - min) / step);
+  const steps = Math.round((inTempUnit(targetC, tempUnitOf(raw)) - min) / step);
   return roundTo(min + steps * step, 10);
 }

@@ -1,4 +1,4 @@
-import { found } from '../refusal.js';
+import { found } from './refusal.js';
 
 export const blankSystem = ({ id, ownerId, serial, name, timeZone }, now) => ({
   id,
@@ -25,24 +25,6 @@ export const blankSystem = ({ id, ownerId, serial, name, timeZone }, now) => ({
   lapsed: [],
   alarms: [],
   lastAlarmAt: 0,
-});
-
-/**
- * One event's work. Rules may assign to the turn's system, its `link`, its zones and their `watch`,
- * which are copies. Everything deeper is shared with the previous system: replace it, never edit it.
- */
-export const beginTurn = (system, { now, newId, offsetAt, watchingSince }) => ({
-  now,
-  newId,
-  offsetAt,
-  watchingSince,
-  system: {
-    ...system,
-    revision: Math.max(system.revision + 1, now),
-    link: { ...system.link },
-    zones: system.zones.map((zone) => ({ ...zone, watch: { ...zone.watch } })),
-  },
-  effects: { messages: [], commands: [], alarms: [], activity: [], samples: [] },
 });
 
 export const zoneById = (system, zoneId) =>

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
 /** One run of the unit: its `boot`, its uptime, and the numbering of its reports. */
-export function createFrame() {
+export function createEnvelope() {
   const boot = randomBytes(6).toString('hex');
   const startedAt = performance.now();
   let seq = 0;

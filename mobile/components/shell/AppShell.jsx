@@ -9,7 +9,7 @@ import { FootMessage } from './FootMessage';
 import { OfflineBanner } from './OfflineBanner';
 
 /** What surrounds every screen: the safe area, room for the keyboard, banners and the foot message. */
-export function AppFrame({ children }) {
+export function AppShell({ children }) {
   const { dark, palette } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
   const mode = useSelector((state) => state.session.mode);

@@ -5,9 +5,9 @@ import { selectIsDemo, selectReadOnly } from '../store/selectors';
 
 let screens = null;
 
-/** Fetches the script of the later screens. Resolves to whether it has come. */
-export async function fetchLater() {
-  screens ??= (await import('./laterScreens').catch(() => null))?.SCREENS;
+/** Fetches the script of the lazy screens. Resolves to whether it has come. */
+export async function fetchLazyScreens() {
+  screens ??= (await import('./lazyScreens').catch(() => null))?.SCREENS;
   return Boolean(screens);
 }
 
@@ -16,12 +16,12 @@ function Awaited({ onCome }) {
   const [failed, setFailed] = useState(false);
 
   useEffect(() => {
-    fetchLater().then((came) => (came ? onCome(screens) : setFailed(true)));
+    fetchLazyScreens().then((came) => (came ? onCome(screens) : setFailed(true)));
   }, [onCome, serverAnswers]);
 
   // A server that answers but lacks the script was upgraded, and only a new page knows its name.
   async function retry() {
-    if (await fetchLater()) onCome(screens);
+    if (await fetchLazyScreens()) onCome(screens);
     else if (serverAnswers) window.location.reload();
   }
 
@@ -30,7 +30,7 @@ function Awaited({ onCome }) {
 }
 
 // Not React's `lazy`, which holds a screen back for 300 ms even if its script is there already.
-function Later({ name, ...props }) {
+function LazyScreen({ name, ...props }) {
   const [loaded, setLoaded] = useState(screens);
   const Screen = loaded?.[name];
   return Screen ? <Screen {...props} /> : <Awaited onCome={setLoaded} />;
@@ -38,6 +38,6 @@ function Later({ name, ...props }) {
 
 const components = {};
 
-/** A navigator's `getComponent` for one of the later screens. */
-export const later = (name) => () =>
-  (components[name] ??= (props) => <Later name={name} {...props} />);
+/** A navigator's `getComponent` for one of the lazy screens. */
+export const lazyScreen = (name) => () =>
+  (components[name] ??= (props) => <LazyScreen name={name} {...props} />);

@@ -4,7 +4,7 @@ import { opacity, size } from '../../theme';
 const SPACE_PRESSES = ['switch', 'tab', 'radio', 'checkbox'];
 
 /** Anything that can be tapped: big enough for a thumb, and visibly pressed or disabled. */
-export function Touch({ role = 'button', label, disabled, onPress, style, ...props }) {
+export function Touchable({ role = 'button', label, disabled, onPress, style, ...props }) {
   // On the web, Pressable takes the space bar only for buttons.
   function onKeyDown(event) {
     if (event.key !== ' ' || disabled || !SPACE_PRESSES.includes(role)) return;

@@ -10,7 +10,7 @@ export function logFailure(log, what, err) {
  * Runs each `{what, every, run}` over and over, never two runs of one at once. A run that returns
  * true has more to do, and goes again at once. Returns the function that stops them.
  */
-export function startChores(chores, log) {
+export function startJobs(jobs, log) {
   const stopping = new AbortController();
   const { signal } = stopping;
   const repeat = async ({ what, every, run }) => {
@@ -20,7 +20,7 @@ export function startChores(chores, log) {
       await sleep(more === true ? 0 : every, null, { signal }).catch(() => null);
     }
   };
-  const running = chores.map(repeat);
+  const running = jobs.map(repeat);
   return () => {
     stopping.abort();
     return Promise.all(running);

@@ -6,7 +6,7 @@ const KEYS = {
 };
 
 /** The SQL that deletes at most `limit` rows of a table. `which` is a WHERE clause, with any order. */
-export function deletingSome(table, which, limit) {
+export function batchDelete(table, which, limit) {
   const key = KEYS[table] ?? 'id';
   return `DELETE FROM ${table} WHERE (${key}) IN
     (SELECT ${key} FROM ${table} WHERE ${which} LIMIT ${limit})`;

@@ -1,7 +1,7 @@
 /** `inTurn(key, work)` starts `work` once all earlier work with that key has ended. */
-export function createTurns() {
+export function createMutex() {
   const lastOf = new Map();
-  return function inTurn(key, work) {
+  return function exclusively(key, work) {
     const result = (lastOf.get(key) ?? Promise.resolve()).then(work);
     const leave = () => {
       if (lastOf.get(key) === ended) lastOf.delete(key);

@@ -4,6 +4,6 @@ import { usePalette } from '../../hooks/usePalette';
 import { typeScale } from '../../theme';
 
 /** Text in one of the theme's sizes (`kind`) and colours (`tone`). */
-export const Words = memo(function Words({ kind = 'body', tone = 'text', style, ...props }) {
+export const AppText = memo(function AppText({ kind = 'body', tone = 'text', style, ...props }) {
   return <Text style={[typeScale[kind], { color: usePalette()[tone] }, style]} {...props} />;
 });

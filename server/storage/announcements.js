@@ -3,17 +3,17 @@ import { newId } from '../secrets.js';
 
 // The operator's tools run in processes of their own, and tell the servers through the database.
 
-export const NOTICES_KEPT = 10 * MINUTE;
+export const ANNOUNCEMENTS_KEPT = 10 * MINUTE;
 
-export const leaveNotice = (db, notice, now) =>
+export const leaveAnnouncement = (db, announcement, now) =>
   db.run('INSERT INTO notices (id, at, document) VALUES (?, ?, ?)', [
     newId(),
     now,
-    JSON.stringify(notice),
+    JSON.stringify(announcement),
   ]);
 
 /** Returns a function that gives the notices left since it was last called, or since now. */
-export async function followNotices(db) {
+export async function followAnnouncements(db) {
   let seen = new Set();
   async function fresh() {
     const rows = await db.all('SELECT id, document FROM notices ORDER BY at');

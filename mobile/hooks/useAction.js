@@ -3,12 +3,12 @@ import { useDispatch } from 'react-redux';
 import { isMoot } from '../api/apiError';
 import { messageShown } from '../store/messagesSlice';
 
-/** `[attempt, busy]`: `attempt(action)` dispatches it, and shows a failure at the foot. */
-export function useAttempt() {
+/** `[run, busy]`: `run(action)` dispatches it, and shows a failure at the foot. */
+export function useAction() {
   const dispatch = useDispatch();
   const [busy, setBusy] = useState(false);
 
-  async function attempt(action) {
+  async function run(action) {
     setBusy(true);
     try {
       await dispatch(action);
@@ -19,5 +19,5 @@ export function useAttempt() {
     }
   }
 
-  return [attempt, busy];
+  return [run, busy];
 }
