@@ -10,6 +10,10 @@ Settings, from the environment:
   HVAC_PORT          port of the API and the web app (8080; 0 is any free port)
   HVAC_RELAY_PORT    port of the relay for units (1883)
   HVAC_DATA_DIR      where the data is kept (./hvac-data)
+  HVAC_SIGN_UP       open, or invited: only the first account and those invited (open)
+  HVAC_PUBLIC_URL    the address in links, such as https://home.example.com
+  HVAC_SMTP_URL      the mail server, such as smtps://user:password@host; unset, no email
+  HVAC_MAIL_FROM     the sender of email
   HVAC_DATABASE_URL  PostgreSQL, in place of SQLite
   HVAC_BROKER_URL    Mosquitto, in place of the embedded relay
   HVAC_TLS_CERT      PEM certificate; with HVAC_TLS_KEY, both ports use TLS

@@ -25,8 +25,37 @@ const urlOf =
     return value;
   };
 
-function logLevel(value, name) {
-  insist(LOG_LEVELS.includes(value), `${name} must be one of: ${LOG_LEVELS.join(', ')}`);
+const oneOf = (choices) => (value, name) => {
+  const choice = value.toLowerCase();
+  insist(choices.includes(choice), `${name} must be one of: ${choices.join(', ')}`);
+  return choice;
+};
+
+/** The server is always at an address's root, so `/app/`, copied from a browser, is left off. */
+function publicUrl(value, name) {
+  const { href, origin } = new URL(urlOf('http://', 'https://')(value, name));
+  insist(
+    ['/', '/app', '/app/'].some((path) => href === origin + path),
+    `${name} must be an address with no path or login, such as https://home.example.com`,
+  );
+  return origin;
+}
+
+function smtpUrl(value, name) {
+  const hasStrayPercent = /%(?![\da-f]{2})/i.test(value);
+  insist(
+    /^smtps?:\/\/[^/?#]+\/?$/i.test(value) && URL.canParse(value) && !hasStrayPercent,
+    `${name} must look like smtps://user:password@host:465, or start with smtp://. ` +
+      'In the password, write # as %23, / as %2F, ? as %3F and % as %25',
+  );
+  return value;
+}
+
+function mailbox(value, name) {
+  insist(
+    /^([^\s<>@]+@[^\s<>@]+|[^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>)$/.test(value),
+    `${name} must be an address, such as heating@example.com or Heating <heating@example.com>`,
+  );
   return value;
 }
 
@@ -68,13 +97,16 @@ function tlsOf(cert, key) {
   return { cert, key };
 }
 
-/** The settings in an environment. An empty variable counts as unset. */
-export function readSettings(env) {
+/**
+ * The settings in an environment. An empty variable counts as unset. `defaults` are a command's
+ * own, by variable.
+ */
+export function readSettings(env, defaults = {}) {
   const setting = (name, read = (value) => value) => {
-    const value = env[name]?.trim();
+    const value = env[name]?.trim() || defaults[name];
     return value ? read(value, name) : undefined;
   };
-  return {
+  const settings = {
     host: setting('HVAC_HOST') ?? '127.0.0.1',
     port: setting('HVAC_PORT', port) ?? 8080,
     relayPort: setting('HVAC_RELAY_PORT', port) ?? 1883,
@@ -83,6 +115,19 @@ export function readSettings(env) {
     brokerUrl: setting('HVAC_BROKER_URL', urlOf('mqtt://', 'mqtts://')),
     tls: tlsOf(setting('HVAC_TLS_CERT', fileContents), setting('HVAC_TLS_KEY', fileContents)),
     trustProxy: setting('HVAC_TRUST_PROXY', trustedProxies) ?? false,
-    logLevel: setting('HVAC_LOG_LEVEL', logLevel) ?? 'info',
+    logLevel: setting('HVAC_LOG_LEVEL', oneOf(LOG_LEVELS)) ?? 'info',
+    signUp: setting('HVAC_SIGN_UP', oneOf(['open', 'invited'])) ?? 'open',
+    publicUrl: setting('HVAC_PUBLIC_URL', publicUrl),
+    smtpUrl: setting('HVAC_SMTP_URL', smtpUrl),
+    mailFrom: setting('HVAC_MAIL_FROM', mailbox),
   };
+  insist(
+    Boolean(settings.smtpUrl) === Boolean(settings.mailFrom),
+    'Set both HVAC_SMTP_URL and HVAC_MAIL_FROM, or neither',
+  );
+  insist(
+    !settings.smtpUrl || settings.publicUrl,
+    'Set HVAC_PUBLIC_URL with HVAC_SMTP_URL: it is the address in an email’s links',
+  );
+  return settings;
 }

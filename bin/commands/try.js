@@ -42,7 +42,7 @@ function openConsole(units) {
 
 export async function tryOut() {
   const stopping = stopRequested();
-  const settings = readSettings({ HVAC_LOG_LEVEL: 'warn', ...process.env });
+  const settings = readSettings(process.env, { HVAC_LOG_LEVEL: 'warn' });
   const server = await startServer(settings, { logDestination: process.stderr });
   const closers = [server.stop];
   try {
