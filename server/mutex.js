@@ -1,4 +1,4 @@
-/** `inTurn(key, work)` starts `work` once all earlier work with that key has ended. */
+/** `exclusively(key, work)` starts `work` once all earlier work with that key has ended. */
 export function createMutex() {
   const lastOf = new Map();
   return function exclusively(key, work) {

@@ -1,6 +1,9 @@
-import { MINUTE, SECOND } from '#core';
+import { SECOND } from '#core';
 import { createAccounts } from './accounts/accounts.js';
 import { createAttempts } from './accounts/attempts.js';
+import { createClock, forwardsOnly } from './clock.js';
+import { createEvents } from './events.js';
+import { FEATURES } from './features.js';
 import { logFailure, startJobs } from './jobs.js';
 import { createHealth } from './health.js';
 import { createApp } from './http/app.js';
@@ -10,9 +13,7 @@ import { listening, urlOfServer } from './listen.js';
 import { createLive } from './live/live.js';
 import { createLog } from './log.js';
 import { openDatabase } from './storage/database.js';
-import { followAnnouncements, probeWriting } from './storage/announcements.js';
-import { pruneBatch } from './storage/prune.js';
-import { purgeRemovedBatch } from './storage/removal.js';
+import { followAnnouncements } from './storage/announcements.js';
 import { createSystems } from './systems/systems.js';
 import { createUnitLinks } from './systems/unit-links.js';
 
@@ -24,54 +25,42 @@ const relayFor = async (services) =>
     : (await import('./relay/embedded.js')).embeddedRelay(services);
 
 /** Adds the services that stand on the database and the relay, each after those that it uses. */
-function assemble(services) {
-  services.live = createLive(services);
-  /** Tells the owner's sockets, on this process and on any other. */
+function addServices(services) {
+  /** Tells the listeners for announcements, in this process and in any other. */
   services.announce = (announcement, system) => {
     services.relay.tell(announcement);
-    return services.live.show(announcement, system);
+    return services.events.emit('announcement', announcement, system);
   };
+  services.live = createLive(services);
   services.attempt = createAttempts(services);
   services.accounts = createAccounts(services);
   services.unitLinks = createUnitLinks(services);
   services.systems = createSystems(services);
-  services.overCommandLimit = createRateLimit(services.limits.commands, services.now);
+  services.overCommandLimit = createRateLimit(services.limits.commands, services.clock.steady);
+
+  services.events.on('announcement', services.live.show);
+  services.events.on('gap', services.live.reconnectAll);
 }
 
-function startRelay({ relay, unitLinks, systems, live, log }) {
-  const showAnnouncement = async (payload) => live.show(JSON.parse(payload));
+function startRelay({ relay, unitLinks, systems, events, log }) {
+  const hear = async (payload) => events.emit('announcement', JSON.parse(payload));
   return relay.start({
     onReport: (serial, payload) => unitLinks.receive(serial, payload, systems.takeReport),
     onAnnouncement: (payload) =>
-      showAnnouncement(payload).catch((error) => logFailure(log, 'read an announcement', error)),
-    onGap() {
-      live.reconnectAll();
-      unitLinks.noteGap();
-    },
+      hear(payload).catch((error) => logFailure(log, 'read an announcement', error)),
+    onGap: () => events.emit('gap'),
   });
 }
 
-function jobsOf({ db, now, limits, health, relay, live, systems, unitLinks }, freshAnnouncements) {
-  async function followOperator() {
+async function followOperator({ db, relay, events, jobs }) {
+  const freshAnnouncements = await followAnnouncements(db);
+  async function run() {
     for (const announcement of await freshAnnouncements()) {
       if (announcement.type === 'secret') relay.disconnect(announcement.serial);
-      else await live.show(announcement);
+      else await events.emit('announcement', announcement);
     }
   }
-  async function recover() {
-    if (health.isDown('database')) {
-      await probeWriting(db, now());
-      health.noteUp('database');
-    }
-    if (health.isUp()) await unitLinks.askForMissed();
-  }
-  return [
-    { what: 'wake systems', every: 100, run: systems.wakeDue },
-    { what: 'follow the operator’s tools', every: 250, run: followOperator },
-    { what: 'recover from an outage', every: 500, run: recover },
-    { what: 'delete removed systems’ records', every: SECOND, run: () => purgeRemovedBatch(db) },
-    { what: 'delete old records', every: MINUTE, run: () => pruneBatch(db, now(), limits) },
-  ];
+  jobs.push({ what: 'follow the operator’s tools', every: 250, run });
 }
 
 async function closeApp(app) {
@@ -82,13 +71,18 @@ async function closeApp(app) {
 
 /**
  * Starts the API, the web app and the relay. Resolves to their `url` and `relayUrl`, and `stop()`.
- * Tests and benchmarks may give their own clock, `limits` and log.
+ * Tests and benchmarks may give their own `limits`, log and time, `now()`. One that sets its clock
+ * also gives `steady()`, the milliseconds that really pass.
  */
 export async function startServer(settings, options = {}) {
-  const { now = Date.now, webRoot = WEB_BUILD } = options;
+  const { now = () => Date.now(), webRoot = WEB_BUILD } = options;
+  const { steady = options.now ? forwardsOnly(now) : () => performance.now() } = options;
   const log = createLog(settings.logLevel, options.logDestination);
+  const clock = createClock({ now, steady, log });
   const health = createHealth({ now, log });
-  const services = { settings, now, log, health, limits: { ...LIMITS, ...options.limits } };
+  const events = createEvents(log);
+  const limits = { ...LIMITS, ...options.limits };
+  const services = { settings, limits, log, now, clock, health, events, jobs: [] };
 
   const closers = [];
   async function stop() {
@@ -99,10 +93,11 @@ export async function startServer(settings, options = {}) {
     const onOutage = (cause) => health.noteDown('database', cause);
     services.db = await openDatabase(settings, { onOutage });
     closers.push(services.db.close);
-    const freshAnnouncements = await followAnnouncements(services.db);
 
     services.relay = await relayFor(services);
-    assemble(services);
+    addServices(services);
+    await followOperator(services);
+    for (const addFeature of FEATURES) await addFeature(services);
     closers.push(services.systems.drain, services.relay.stop);
     const relayUrl = await startRelay(services);
 
@@ -110,7 +105,7 @@ export async function startServer(settings, options = {}) {
     closers.push(() => closeApp(app));
     const address = { host: settings.host, port: settings.port };
     await listening(() => app.listen(address), address, 'HVAC_PORT');
-    closers.push(startJobs(jobsOf(services, freshAnnouncements), log));
+    closers.push(startJobs(services.jobs, log), () => events.emit('stopping'));
 
     const url = urlOfServer(app.server, 'http', settings);
     log.info({ url, relayUrl }, `Serving ${url}, with the relay at ${relayUrl}`);

@@ -1,5 +1,4 @@
 import { systemOf, textsOf } from './documents.js';
-import { recordWrites } from './records.js';
 import { rowsBySerials, slotsWrite, systemUpdate } from './systems.js';
 
 const REMEMBERED = 256;
@@ -15,11 +14,11 @@ function loadedFrom(serial, row) {
 const changesSlots = (before, after) =>
   after.zones.some((zone, at) => zone.schedule !== before.zones[at]?.schedule);
 
-function changeOf({ loaded, outcomes }) {
+function changeOf({ loaded, outcomes }, writesFor) {
   const before = loaded.open();
   const { system, wakeAt } = outcomes.at(-1);
   const { document, zonesText } = textsOf(system, before);
-  const others = outcomes.flatMap(({ effects }) => recordWrites(effects));
+  const others = outcomes.flatMap(writesFor);
   if (changesSlots(before.system, system)) others.push(slotsWrite(system));
   return {
     serial: loaded.serial,
@@ -42,7 +41,7 @@ async function write(db, changes) {
  * as their next event may be moments away. Another process may have changed one since, so nothing that
  * came of a remembered system counts until a write has found its revision still in place.
  */
-export function createSystemStore(db) {
+export function createSystemStore(db, writesFor) {
   const recent = new Map();
 
   function remember(serial, stored) {
@@ -65,7 +64,7 @@ export function createSystemStore(db) {
       // Every process locks rows in the same order, so that no two wait for each other.
       const changes = runs
         .filter(({ outcomes }) => outcomes.length > 0)
-        .map(changeOf)
+        .map((run) => changeOf(run, writesFor))
         .sort((a, b) => (a.serial < b.serial ? -1 : 1));
       const written = await (changes.length > 1 || changes[0]?.others.length
         ? db.transaction((tx) => write(tx, changes))

@@ -25,6 +25,7 @@ function runTasks(services, loaded, tasks) {
       const host = hostOf(services, event.timeZone ?? stored.system.timeZone);
       const onTime = stored.wakeAt === null || stored.wakeAt > host.now;
       const outcome = advance(stored.system, event, host);
+      outcome.before = stored.system;
       // Only the unit's answer changes what a command is about, unless something else fell due.
       outcome.looksTheSame = event.type === 'command' && onTime;
       outcomes.push(outcome);
@@ -37,8 +38,8 @@ function runTasks(services, loaded, tasks) {
 }
 
 /** The queue's `commit`: load, apply the rules, save, and only then `perform(outcome)`. */
-export function committing(services, perform) {
-  const store = createSystemStore(services.db);
+export function committing(services, { writesFor, perform }) {
+  const store = createSystemStore(services.db, writesFor);
   return async function commit(batch) {
     const systems = await store.load([...batch.keys()]);
     const runs = systems.map((loaded) => runTasks(services, loaded, batch.get(loaded.serial)));

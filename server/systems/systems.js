@@ -1,4 +1,5 @@
 import { found, isOwnersCommand } from '#core';
+import { recordWrites } from '../storage/records.js';
 import { removeSystem } from '../storage/removal.js';
 import { systemRefById, serialsDue, systemById } from '../storage/systems.js';
 import { committing } from './commit.js';
@@ -13,26 +14,28 @@ function priorityOf({ result }) {
 
 /** Hosts the rules: every event for a system goes through here. */
 export function createSystems(services) {
-  const { db, now, announce, unitLinks } = services;
+  const { db, now, announce, events } = services;
   const systemRefs = new Map();
+  const writers = [({ effects }) => recordWrites(effects)];
 
-  function perform({ system, effects, looksTheSame }) {
-    const about = { ownerId: system.ownerId, systemId: system.id };
-    for (const message of effects.messages) unitLinks.send(system.serial, message);
-    if (!looksTheSame) announce({ type: 'state', ...about }, system);
-    for (const command of effects.commands)
-      announce({ type: 'command', ...about, command }, system);
-    for (const alarm of effects.alarms) announce({ type: 'alarm', ...about, alarm }, system);
-  }
-
-  const queue = createQueue(committing(services, perform));
+  const writesFor = (outcome) => writers.flatMap((writer) => writer(outcome));
+  const perform = (outcome) => events.emit('advanced', outcome);
+  const queue = createQueue(committing(services, { writesFor, perform }));
 
   // Another process, or an event just ahead in the queue, may have done the waking already.
   const tickIfDue = ({ wakeAt }) => (wakeAt !== null && wakeAt <= now() ? { type: 'tick' } : null);
 
   return {
     perform,
+    writesFor,
     drain: queue.drain,
+
+    /**
+     * Has `writer(outcome)` give more `[sql, values]` for the commit of each outcome of `advance`,
+     * whose `before` is the system as it was, unless that is new. It must do nothing else: after a
+     * conflict its writes are dropped, and it is asked again.
+     */
+    addWrites: (writer) => writers.push(writer),
 
     /** Where a system is kept, if it is this owner's. */
     async systemRefOf(ownerId, id) {

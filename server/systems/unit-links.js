@@ -16,9 +16,9 @@ function reportIn(payload) {
 }
 
 /** The server's side of the unit protocol, over either relay. */
-export function createUnitLinks({ db, relay, now, limits, log }) {
-  const overLimit = createRateLimit(limits.reports, now);
-  const complainedLately = createRateLimit({ max: 1, within: MINUTE }, now);
+export function createUnitLinks({ db, relay, events, clock, limits, log }) {
+  const overLimit = createRateLimit(limits.reports, clock.steady);
+  const complainedLately = createRateLimit({ max: 1, within: MINUTE }, clock.steady);
   const answersDue = new Map();
   const listeners = new Map();
   const missed = new Set();
@@ -38,6 +38,12 @@ export function createUnitLinks({ db, relay, now, limits, log }) {
   }
 
   const askForReport = (serial) => send(serial, reportRequest(newId()));
+
+  events.on('advanced', ({ system, effects }) => {
+    for (const message of effects.messages) send(system.serial, message);
+  });
+  // Units that got back to the broker before this server did have reported to nobody.
+  events.on('gap', () => (missedAny = true));
 
   return {
     send,
@@ -72,9 +78,6 @@ export function createUnitLinks({ db, relay, now, limits, log }) {
         }
       }
     },
-
-    /** Units that got back to the broker before this server did have reported to nobody. */
-    noteGap: () => (missedAny = true),
 
     /** A report that could not be stored is out of date by now, so a new one is asked for. */
     async askForMissed() {
