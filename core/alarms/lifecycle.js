@@ -1,5 +1,6 @@
 import { MAX_FAULTS } from '../limits.js';
-import { DETECTED_CODES } from './catalogue.js';
+import { MINUTE } from '../time.js';
+import { DETECTED_CODES, isUrgent } from './catalogue.js';
 import { THRESHOLDS } from './thresholds.js';
 
 // A system holds its active alarms and those that could still reopen. The host keeps the history.
@@ -11,50 +12,82 @@ export const isActive = (alarm) => alarm.clearedAt === null;
 export const sameCause = (a, b) =>
   a.code === b.code && a.zoneId === b.zoneId && a.origin === b.origin;
 
-function record({ system, effects }, alarm) {
+function keep(system, alarm) {
   system.alarms = [...system.alarms.filter((other) => !sameCause(other, alarm)), alarm];
+}
+
+function record({ system, effects }, alarm) {
+  keep(system, alarm);
   effects.alarms = [...effects.alarms.filter(({ id }) => id !== alarm.id), alarm];
 }
 
-const canReopen = (alarm, now) =>
-  now - alarm.clearedAt <= THRESHOLDS.reopenWithin &&
-  !(alarm.severity === 'fault' && alarm.acknowledged);
-
-/** `cause` is `{origin, code, zoneId, severity, evidence}`. While active, only `worse` is news. */
-export function raise(context, cause, worse = false) {
-  const { system, now } = context;
-  const known = system.alarms.find((alarm) => sameCause(alarm, cause));
-  if (known && isActive(known) && known.severity === cause.severity && !worse) return;
-  if (known && isActive(known)) clear(context, known);
-  else if (known?.severity === cause.severity && canReopen(known, now)) {
-    record(context, { ...known, evidence: cause.evidence, clearedAt: null });
-    return;
+/** Fresh evidence is no news. The system shows it, and the history gets it when the alarm ends. */
+function updateEvidence(system, alarm, evidence) {
+  if (JSON.stringify(evidence) !== JSON.stringify(alarm.evidence)) {
+    keep(system, { ...alarm, evidence });
   }
-  // No two alarms of a system share a time, so a time says exactly which ones a phone has seen.
+}
+
+// A time far ahead was stamped by a wrong clock, and must not keep an alarm's return quiet.
+const endedLately = (alarm, now) => Math.abs(now - alarm.clearedAt) <= THRESHOLDS.reopenWithin;
+
+export const canReopen = (alarm, now) =>
+  endedLately(alarm, now) && !(isUrgent(alarm) && alarm.acknowledged);
+
+/** Now, or just after: history is paged by time, so no two alarms of a system share one. */
+function unusedTime({ system, now }) {
+  const taken = system.alarms.map(({ raisedAt }) => raisedAt).filter((at) => at < now + MINUTE);
+  return Math.max(now, ...taken.map((at) => at + 1));
+}
+
+function open(context, cause) {
+  const { system, now } = context;
+  // Phones know by this which alarms they have seen, so it rises even when the clock goes back.
   system.lastAlarmAt = Math.max(now, system.lastAlarmAt + 1);
   record(context, {
     id: context.newId(),
     systemId: system.id,
     ...cause,
     zoneName: system.zones.find(({ id }) => id === cause.zoneId)?.name ?? null,
-    raisedAt: system.lastAlarmAt,
+    sequence: system.lastAlarmAt,
+    raisedAt: unusedTime(context),
     clearedAt: null,
     acknowledged: false,
   });
+}
+
+/**
+ * `cause` is `{origin, code, zoneId, severity, evidence}`. An alarm that is active, or ended just
+ * now, takes the evidence quietly, unless the cause is `news` or has another severity.
+ */
+export function raise(context, cause, news = false) {
+  const known = context.system.alarms.find((alarm) => sameCause(alarm, cause));
+  const continues = known?.severity === cause.severity && !news;
+  if (continues && isActive(known)) updateEvidence(context.system, known, cause.evidence);
+  else if (continues && canReopen(known, context.now)) {
+    record(context, { ...known, evidence: cause.evidence, clearedAt: null });
+  } else {
+    if (known && isActive(known)) clear(context, known);
+    open(context, cause);
+  }
 }
 
 export function clear(context, alarm) {
   record(context, { ...alarm, clearedAt: Math.max(context.now, alarm.raisedAt) });
 }
 
-export const activeDetection = (system, code, zoneId = null) =>
-  system.alarms.find(
-    (alarm) => isActive(alarm) && sameCause(alarm, { origin: 'server', code, zoneId }),
-  );
+/** The system's alarm of one of our own codes: active, or ended lately. */
+export const knownDetection = (system, code, zoneId = null) =>
+  system.alarms.find((alarm) => sameCause(alarm, { origin: 'server', code, zoneId }));
 
-export function raiseDetection(context, code, zoneId, evidence, worse) {
+export function activeDetection(system, code, zoneId = null) {
+  const alarm = knownDetection(system, code, zoneId);
+  return alarm && isActive(alarm) ? alarm : undefined;
+}
+
+export function raiseDetection(context, code, zoneId, evidence, news) {
   const { severity } = DETECTED_CODES[code];
-  raise(context, { origin: 'server', code, zoneId, severity, evidence }, worse);
+  raise(context, { origin: 'server', code, zoneId, severity, evidence }, news);
 }
 
 export function clearDetection(context, code, zoneId = null) {
@@ -77,8 +110,8 @@ export function acknowledge(context, { alarm: stored }) {
 }
 
 export function forgetCleared({ system, now }) {
-  const reopenable = system.alarms.filter(
-    (alarm) => !isActive(alarm) && now - alarm.clearedAt <= THRESHOLDS.reopenWithin,
-  );
-  system.alarms = [...reopenable.slice(-MAX_REOPENABLE), ...system.alarms.filter(isActive)];
+  if (system.alarms.every(isActive)) return;
+  const reopenable = system.alarms.filter((alarm) => !isActive(alarm) && endedLately(alarm, now));
+  const kept = [...reopenable.slice(-MAX_REOPENABLE), ...system.alarms.filter(isActive)];
+  if (kept.length < system.alarms.length) system.alarms = kept;
 }

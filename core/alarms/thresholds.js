@@ -3,7 +3,7 @@ import { DAY, HOUR, MINUTE } from '../time.js';
 export const THRESHOLDS = {
   reopenWithin: 10 * MINUTE,
   reading: { minC: -15, maxC: 55, jumpC: 8, jumpWithin: 15 * MINUTE },
-  S01: { after: 5 * MINUTE },
+  S01: { after: 5 * MINUTE, earlierOutages: 5 },
   S02: { commands: 3, reportGap: 45 * 1000 },
   Z01: { after: 10 * MINUTE },
   Z02: { after: DAY },

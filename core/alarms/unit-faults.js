@@ -4,8 +4,9 @@ import { clear, isActive, raise, sameCause } from './lifecycle.js';
 /** Makes the unit's alarms match the faults in its report. */
 export function watchFaults(context, reportedFaults) {
   const { system } = context;
+  if (reportedFaults.length === 0 && system.faults.length === 0) return;
   const causes = [];
-  system.faults = [];
+  const faults = [];
   for (const fault of reportedFaults) {
     const zone = system.zones.find(({ index }) => index === fault.zone);
     const cause = {
@@ -17,8 +18,9 @@ export function watchFaults(context, reportedFaults) {
     };
     if (causes.some((other) => sameCause(other, cause))) continue;
     causes.push(cause);
-    system.faults.push({ code: cause.code, zone: fault.zone, severity: cause.severity });
+    faults.push({ code: cause.code, zone: fault.zone, severity: cause.severity });
   }
+  if (JSON.stringify(faults) !== JSON.stringify(system.faults)) system.faults = faults;
   for (const alarm of system.alarms) {
     const ended = alarm.origin === 'unit' && !causes.some((cause) => sameCause(cause, alarm));
     if (ended && isActive(alarm)) clear(context, alarm);
