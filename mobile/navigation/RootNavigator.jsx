@@ -26,7 +26,11 @@ export function RootNavigator() {
       documentTitle={DOCUMENT_TITLE}
       onReady={fetchLazyScreens}
     >
-      <Stack.Navigator screenOptions={{ ...stackOptions, animation: 'none' }}>
+      <Stack.Navigator
+        screenOptions={{ ...stackOptions, animation: 'none' }}
+        // A link that was opened while signed out is followed after signing in.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      >
         {signedOut ? (
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
         ) : (
