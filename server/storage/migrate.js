@@ -1,7 +1,11 @@
 import { setupProblem } from '../errors.js';
 import * as firstRelease from './migrations/001-first-release.js';
+import * as household from './migrations/005-household.js';
 
-const MIGRATIONS = { '001-first-release': firstRelease };
+const MIGRATIONS = {
+  '001-first-release': firstRelease,
+  '005-household': household,
+};
 const NAMES = Object.keys(MIGRATIONS);
 
 const migrationSource = {

@@ -4,6 +4,7 @@ const WHOLE = `SELECT serial, wake_at AS "wakeAt", document, slots
   FROM systems JOIN schedules ON system_id = id`;
 const BY_ID = `${WHOLE} WHERE id = ?`;
 const BY_OWNER = `${WHOLE} WHERE owner_id = ? ORDER BY created_at, id`;
+const BY_IDS = `${WHOLE} WHERE id IN (SELECT value FROM json_each(?)) ORDER BY created_at, id`;
 const BY_SERIALS = `${WHOLE} WHERE serial IN (SELECT value FROM json_each(?))`;
 
 /** A system's `systemRef` is `{id, ownerId, serial}`, none of which ever changes. */
@@ -22,6 +23,9 @@ export async function systemById(db, id) {
 
 export const systemsOfOwner = async (db, ownerId) =>
   (await db.all(BY_OWNER, [ownerId])).map(systemOf);
+
+export const systemsByIds = async (db, ids) =>
+  (await db.all(BY_IDS, [JSON.stringify(ids)])).map(systemOf);
 
 /** How many systems an owner has, and when the newest was added. */
 export const tallyOfOwner = (db, ownerId) =>
@@ -63,3 +67,15 @@ export const systemUpdate = (system, wakeAt, document, revision) => [
   'UPDATE systems SET revision = ?, wake_at = ?, document = ? WHERE id = ? AND revision = ?',
   [system.revision, wakeAt, document, system.id, revision],
 ];
+
+/** Resolves to the system with its new owner, or to undefined if it has been removed. */
+export async function changeOwner(tx, id, ownerId) {
+  // This also holds off every commit to the system until the transaction ends.
+  if (!(await tx.run('UPDATE systems SET owner_id = ? WHERE id = ?', [ownerId, id])))
+    return undefined;
+  const row = await tx.one(BY_ID, [id]);
+  const before = systemOf(row);
+  const system = { ...before, ownerId, revision: before.revision + 1 };
+  await tx.run(...systemUpdate(system, row.wakeAt, textsOf(system).document, before.revision));
+  return system;
+}
