@@ -1,4 +1,4 @@
-import { holderOf } from './settings.js';
+import { holderOf } from '../settings.js';
 
 // Names are kept as they were, so that an entry still reads right after a rename.
 const named = (system, setting) => ({

@@ -4,7 +4,7 @@ import { COMMAND_TIMEOUT, NO_ANSWER_MESSAGE } from '../limits.js';
 import { MINUTE } from '../time.js';
 import { logActivity } from './activity.js';
 import { honourIntents } from './overrides.js';
-import { settingsIn, valueIn } from './settings.js';
+import { settingsIn, valueIn } from '../settings.js';
 import { zoneByIndex } from '../system.js';
 
 // Equipment can be slow to show a write that began just inside its deadline.

@@ -7,7 +7,7 @@ import { forgetLapsed, takeResult, wasCommanded } from './commands.js';
 import { overrideZone } from './overrides.js';
 import { oweSchedule, retryOwedNow } from './owed.js';
 import { takeSample } from './samples.js';
-import { settingsIn, valueIn } from './settings.js';
+import { SYSTEM_SETTINGS, settingsIn, valueIn } from '../settings.js';
 import { zoneByIndex } from '../system.js';
 import { mergeZones } from './zones.js';
 
@@ -16,9 +16,7 @@ const EQUIPMENT_FIELDS = [
   'supportsModeControl',
   'hasFancoil',
   'modes',
-  'power',
-  'mode',
-  'fancoilSpeed',
+  ...SYSTEM_SETTINGS,
   'resting',
 ];
 

@@ -1,5 +1,6 @@
 import { plausibleReading } from '../alarms/readings.js';
 import { outletIdOf, zoneIdOf } from '../ids.js';
+import { ZONE_SETTINGS } from '../settings.js';
 import { DAY } from '../time.js';
 import { zoneByIndex } from '../system.js';
 
@@ -23,12 +24,10 @@ function takeZone(context, zone, reported) {
   zone.reported = true;
   zone.retired = false;
   zone.reportedMs = context.system.link.watchedMs;
-  zone.on = reported.on;
+  for (const field of ZONE_SETTINGS) zone[field] = reported[field];
   zone.ambientC = plausibleReading(zone.watch, reported.ambientC, context.now);
-  zone.targetC = reported.targetC;
   zone.targetRange = reported.targetRange;
   zone.demand = reported.demand;
-  zone.valveOpen = reported.valveOpen;
   zone.spill = reported.spill;
   zone.outlets = reported.outlets.map((outlet) => ({
     id: outletIdOf(zone.id, outlet.index),

@@ -1,43 +1,33 @@
 import { mixed } from 'yup';
-import {
-  FANCOIL_SPEEDS,
-  MAX_OUTLETS,
-  MAX_ZONES,
-  MODES,
-  OUTLET_STEP,
-  RUN_FOR_MINUTES,
-} from '../limits.js';
+import { MAX_OUTLETS, MAX_ZONES, RUN_FOR_MINUTES } from '../limits.js';
 import { Refusal } from '../refusal.js';
+import { OUTLET_SETTINGS, SETTINGS, SYSTEM_SETTINGS, ZONE_SETTINGS } from '../settings.js';
 import {
   choice,
   exactNumber,
   exactText,
   flag,
-  inSteps,
   isoTime,
   list,
   parse,
   record,
-  targetC,
   within,
 } from './fields.js';
 
 const needed = (schema, key) => schema.required(`${key} is missing`);
 
-const OUTLET_MESSAGE = `Outlet output must be 0 to 100% in steps of ${OUTLET_STEP}`;
+const optionalSettings = (fields) =>
+  Object.fromEntries(fields.map((field) => [field, SETTINGS[field].schema]));
+
+const neededSettings = (fields) =>
+  Object.fromEntries(fields.map((field) => [field, needed(SETTINGS[field].schema, field)]));
+
 const RUN_MESSAGE = `Run for ${RUN_FOR_MINUTES.min} to ${RUN_FOR_MINUTES.max} whole minutes`;
 
 const outletChange = record(
   {
     outletId: needed(exactText('outletId'), 'outletId'),
-    outputPct: needed(
-      inSteps(
-        within(exactNumber('outputPct'), 0, 100, OUTLET_MESSAGE),
-        OUTLET_STEP,
-        OUTLET_MESSAGE,
-      ),
-      'outputPct',
-    ),
+    ...neededSettings(OUTLET_SETTINGS),
   },
   'An outlet change',
 );
@@ -45,9 +35,7 @@ const outletChange = record(
 const zoneChange = record(
   {
     zoneId: needed(exactText('zoneId'), 'zoneId'),
-    on: flag('on'),
-    targetC,
-    valveOpen: flag('valveOpen'),
+    ...optionalSettings(ZONE_SETTINGS),
     runForMinutes: within(
       exactNumber('runForMinutes').integer(RUN_MESSAGE),
       RUN_FOR_MINUTES.min,
@@ -67,9 +55,9 @@ const zoneChange = record(
 const payload = (shape) => record(shape, 'The payload');
 
 export const payloadSchemas = {
-  power: payload({ power: needed(flag('power'), 'power') }),
-  mode: payload({ mode: needed(choice('The mode', MODES), 'mode') }),
-  fancoil: payload({ fancoilSpeed: needed(choice('The speed', FANCOIL_SPEEDS), 'fancoilSpeed') }),
+  ...Object.fromEntries(
+    SYSTEM_SETTINGS.map((field) => [SETTINGS[field].command, payload(neededSettings([field]))]),
+  ),
   zones: payload({
     zones: needed(
       within(list(zoneChange, 'zones', MAX_ZONES), 1, MAX_ZONES, `Change 1 to ${MAX_ZONES} zones`),
@@ -95,7 +83,7 @@ function contradictionIn(changes) {
   for (const change of changes) {
     const { zoneId, followSchedule, outlets = [], ...settings } = change;
     if (!outlets.length && !Object.keys(settings).length) {
-      return 'Give each zone one of: on, targetC, valveOpen, runForMinutes, outlets';
+      return `Give each zone one of: ${ZONE_SETTINGS.join(', ')}, runForMinutes, outlets`;
     }
     if (repeats(outlets.map((outlet) => outlet.outletId))) return 'Name each outlet only once';
     if (change.runForMinutes && change.runUntil) return 'Give runForMinutes or runUntil, not both';

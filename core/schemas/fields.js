@@ -1,5 +1,5 @@
 import { ValidationError, array, boolean, number, object, string } from 'yup';
-import { MAX_NAME_LENGTH, TARGET_RANGE } from '../limits.js';
+import { MAX_NAME_LENGTH, OUTLET_STEP, TARGET_RANGE } from '../limits.js';
 import { Refusal } from '../refusal.js';
 import { cleanText, lengthOf } from '../text.js';
 
@@ -79,6 +79,14 @@ export const targetC = inSteps(
   within(exactNumber('The target'), minC, maxC, `Target must be between ${minC} and ${maxC} °C`),
   stepC,
   `Target must be in steps of ${stepC} °C`,
+);
+
+const OUTLET_MESSAGE = `Outlet output must be 0 to 100% in steps of ${OUTLET_STEP}`;
+
+export const outputPct = inSteps(
+  within(exactNumber('outputPct'), 0, 100, OUTLET_MESSAGE),
+  OUTLET_STEP,
+  OUTLET_MESSAGE,
 );
 
 /** The clean value, or a Refusal that names the first thing wrong. */

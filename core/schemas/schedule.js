@@ -19,7 +19,8 @@ export const slotEnd = typedText('The end', (typed) => padded(typed).replace('00
 
 // Order and overlap are judged only on real times, so that a mistyped one is named as such.
 const isTime = (value, form) => typeof value === 'string' && form.test(value);
-export const hasTimes = (slot) => isRecord(slot) && isTime(slot.start, START) && isTime(slot.end, END);
+export const hasTimes = (slot) =>
+  isRecord(slot) && isTime(slot.start, START) && isTime(slot.end, END);
 
 export const slotInOrder = {
   name: 'order',

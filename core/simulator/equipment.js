@@ -1,4 +1,5 @@
 import { Refusal } from '../refusal.js';
+import { OUTLET_SETTINGS, SYSTEM_SETTINGS, ZONE_SETTINGS, pick } from '../settings.js';
 import { roundTo } from '../temperature.js';
 import { MINUTE } from '../time.js';
 import { control, hasFault, isBlind } from './control.js';
@@ -29,19 +30,18 @@ function changed(items, changes = [], what, change) {
   });
 }
 
-function setZone(equipment, zone, { on, targetC, valveOpen, outlets }) {
+function setZone(equipment, zone, wanted) {
+  const { valveOpen, outlets } = wanted;
   if (valveOpen !== undefined && valveOpen !== zone.valveOpen) {
     if (zone.valveOpen === null) refuse('This system has no zone valves');
     if (hasFault(equipment, ['E05'], zone.index)) refuse('The valve is stuck');
   }
   return {
     ...zone,
-    on: on ?? zone.on,
-    targetC: targetC ?? zone.targetC,
-    valveOpen: valveOpen ?? zone.valveOpen,
-    outlets: changed(zone.outlets, outlets, 'outlet', (outlet, { outputPct }) => ({
+    ...pick(wanted, ZONE_SETTINGS),
+    outlets: changed(zone.outlets, outlets, 'outlet', (outlet, change) => ({
       ...outlet,
-      outputPct,
+      ...pick(change, OUTLET_SETTINGS),
     })),
   };
 }
@@ -50,9 +50,7 @@ function setZone(equipment, zone, { on, targetC, valveOpen, outlets }) {
 export const setEquipment = (equipment, set) =>
   control({
     ...equipment,
-    power: set.power ?? equipment.power,
-    mode: set.mode ?? equipment.mode,
-    fancoilSpeed: set.fancoilSpeed ?? equipment.fancoilSpeed,
+    ...pick(set, SYSTEM_SETTINGS),
     zones: changed(equipment.zones, set.zones, 'zone', (zone, wanted) =>
       setZone(equipment, zone, wanted),
     ),
@@ -77,23 +75,19 @@ export const readEquipment = (equipment) => ({
   type: equipment.type,
   supportsModeControl: equipment.supportsModeControl,
   hasFancoil: equipment.hasFancoil,
-  power: equipment.power,
-  mode: equipment.mode,
-  fancoilSpeed: equipment.fancoilSpeed,
+  ...pick(equipment, SYSTEM_SETTINGS),
   resting: equipment.resting,
   zones: equipment.zones.map((zone) => ({
     index: zone.index,
     name: zone.name,
-    on: zone.on,
+    ...pick(zone, ZONE_SETTINGS),
     ambientC: isBlind(equipment, zone) ? null : roundTo(zone.ambientC, 10),
-    targetC: zone.targetC,
     demand: zone.demand,
-    valveOpen: zone.valveOpen,
     spill: zone.spill,
-    outlets: zone.outlets.map(({ index, outputPct, positionPct }) => ({
-      index,
-      outputPct,
-      positionPct: Math.round(positionPct),
+    outlets: zone.outlets.map((outlet) => ({
+      index: outlet.index,
+      ...pick(outlet, OUTLET_SETTINGS),
+      positionPct: Math.round(outlet.positionPct),
     })),
   })),
   faults: equipment.faults,

@@ -1,4 +1,4 @@
-import { formatTemperature } from '../temperature.js';
+import { SETTINGS } from '../settings.js';
 import { capitalised, formatDuration } from '../text.js';
 import { isoLocal } from '../time.js';
 
@@ -10,16 +10,8 @@ export const SOURCE_NAMES = {
   unit: 'Unit',
 };
 
-const onOrOff = (on) => (on ? 'on' : 'off');
-
-const PHRASES = {
-  power: ({ value }) => `power ${onOrOff(value)}`,
-  mode: ({ value }) => `mode ${value}`,
-  fancoilSpeed: ({ value }) => `fan coil ${value}`,
-  on: ({ value }) => onOrOff(value),
-  targetC: ({ value }, tempUnit) => `target ${formatTemperature(value, tempUnit)}`,
-  valveOpen: ({ value }) => (value ? 'valve open' : 'valve closed'),
-  outputPct: ({ value, outletName }) => `${outletName} ${value}%`,
+// What an entry can tell of besides settings.
+const NOTES = {
   runForMinutes: ({ value }) => `for ${formatDuration(value)}`,
   resume: () => 'schedule resumed',
   restarted: () => 'restarted',
@@ -31,10 +23,8 @@ export function describeActivity({ changes }, tempUnit) {
   const byZone = new Map();
   for (const change of changes) {
     const zoneName = change.zoneName ?? null;
-    byZone.set(zoneName, [
-      ...(byZone.get(zoneName) ?? []),
-      PHRASES[change.field](change, tempUnit),
-    ]);
+    const phrase = SETTINGS[change.field]?.phrase ?? NOTES[change.field];
+    byZone.set(zoneName, [...(byZone.get(zoneName) ?? []), phrase(change, tempUnit)]);
   }
   return [...byZone].map(([zoneName, phrases]) =>
     zoneName === null ? capitalised(phrases.join(', ')) : `${zoneName}: ${phrases.join(', ')}`,

@@ -1,5 +1,6 @@
 import { isActive } from '../alarms/lifecycle.js';
 import { connectionOf } from '../connection.js';
+import { SYSTEM_SETTINGS, ZONE_SETTINGS, pick } from '../settings.js';
 import { zoneById } from '../system.js';
 import { isoLocal, isoUtc } from '../time.js';
 import { alarmFacts, newestFirst } from './alarm.js';
@@ -10,13 +11,11 @@ const zoneView = (system, zone, offsetAt) => ({
   index: zone.index,
   name: zone.name,
   reported: zone.reported,
-  on: zone.on,
+  ...pick(zone, ZONE_SETTINGS),
   ambientC: zone.ambientC,
-  targetC: zone.targetC,
   targetRange: zone.targetRange,
   demand: zone.demand,
   spill: zone.spill,
-  valveOpen: zone.valveOpen,
   overrideUntil: isoLocal(zone.overrideUntil, offsetAt),
   timerUntil: isoLocal(zone.timerUntil, offsetAt),
   scheduleEnabled: zone.schedule.enabled,
@@ -37,9 +36,7 @@ export function stateView(system, { now, offsetAt }) {
     supportsModeControl: system.supportsModeControl,
     hasFancoil: system.hasFancoil,
     modes: system.modes,
-    power: system.power,
-    mode: system.mode,
-    fancoilSpeed: system.fancoilSpeed,
+    ...pick(system, SYSTEM_SETTINGS),
     resting: system.resting,
     connection: connectionOf(system.faults, system.link.seenAt, now),
     lastSeenAt: isoLocal(system.link.seenAt, offsetAt),
