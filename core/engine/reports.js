@@ -95,7 +95,7 @@ function takeState(context, report) {
 
   watchFaults(context, report.faults);
   watchRooms(context, elapsed);
-  takeSample(context);
+  takeSample(context, elapsed);
 }
 
 /** A report as `readReport` returns it. The unit is the truth: only this changes what is shown. */

@@ -1,5 +1,16 @@
-import { MAX_SLOTS_PER_DAY } from '../limits.js';
-import { exactNumber, flag, isRecord, list, record, targetC, typedText, within } from './fields.js';
+import { mixed } from 'yup';
+import { MAX_SLOTS_PER_DAY, MAX_ZONES } from '../limits.js';
+import {
+  exactNumber,
+  exactText,
+  flag,
+  isRecord,
+  list,
+  record,
+  targetC,
+  typedText,
+  within,
+} from './fields.js';
 
 export const SLOT_LIMIT_MESSAGE = `Maximum ${MAX_SLOTS_PER_DAY} slots per day`;
 const WEEKDAY_MESSAGE = 'The weekday must be 0 (Sunday) to 6';
@@ -38,6 +49,7 @@ const slotSchema = record(
     start: slotStart,
     end: slotEnd,
     targetC: targetC.required('Enter a target'),
+    coolTargetC: targetC.nullable(),
   },
   'A slot',
 ).test(slotInOrder);
@@ -59,10 +71,33 @@ function clashWithin(slots, { createError }) {
   return true;
 }
 
+const version = exactNumber('version').integer('version must be a whole number');
+
 export const scheduleSchema = record({
   enabled: flag('enabled').required('enabled is missing'),
   slots: list(slotSchema, 'slots', 7 * MAX_SLOTS_PER_DAY)
     .required('slots is missing')
     .test('clash', clashWithin),
-  version: exactNumber('version').integer('version must be a whole number'),
+  version,
+});
+
+const ZONES_MESSAGE = `Choose 1 to ${MAX_ZONES} zones to copy to`;
+
+export const scheduleCopySchema = record({
+  zoneIds: within(
+    list(exactText('A zone id').required('A zone id is missing'), 'zoneIds', MAX_ZONES),
+    1,
+    MAX_ZONES,
+    ZONES_MESSAGE,
+  ).required(ZONES_MESSAGE),
+  versions: mixed().test(
+    'versions',
+    'versions must give a whole number for each zone id',
+    (value) =>
+      value === undefined || (isRecord(value) && Object.values(value).every(Number.isInteger)),
+  ),
+});
+
+export const coolTargetsSchema = record({
+  coolTargetC: targetC.required('Enter a cooling target'),
 });

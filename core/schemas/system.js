@@ -16,6 +16,8 @@ const pairingCode = typedText('The pairing code', cleanCode)
 // Only the host has a calendar, so it is the host that says whether the zone exists.
 const timeZone = typedText('The time zone').matches(/^[A-Za-z][\w/+\- ]{0,63}$/, TIME_ZONE_MESSAGE);
 
+const frostGuard = flag('frostGuard');
+
 const requiredName = name.defined('Enter a name');
 
 export const newSystemSchema = record({
@@ -23,10 +25,17 @@ export const newSystemSchema = record({
   pairingCode,
   name: requiredName,
   timeZone,
+  frostGuard,
 });
 
-export const systemEditSchema = record({ name, timeZone });
+export const systemEditSchema = record({ name, timeZone, frostGuard });
 
 export const nameSchema = record({ name: requiredName });
 
-export const presetEditSchema = record({ name, overwrite: flag('overwrite') });
+export const newPresetSchema = record({ name: requiredName, outlets: flag('outlets') });
+
+export const presetEditSchema = record({
+  name,
+  overwrite: flag('overwrite'),
+  outlets: flag('outlets'),
+});

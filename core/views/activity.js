@@ -6,6 +6,8 @@ export const SOURCE_NAMES = {
   app: 'App',
   schedule: 'Schedule',
   timer: 'Timer',
+  away: 'Away',
+  frost_guard: 'Frost guard',
   wall: 'Wall thermostat',
   unit: 'Unit',
 };

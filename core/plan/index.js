@@ -1,0 +1,1 @@
+export { awaySchema } from '../schemas/away.js';

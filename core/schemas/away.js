@@ -1,0 +1,29 @@
+import { exactText, record, targetC } from './fields.js';
+
+const TIME = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(?::\d\d(?:\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/;
+
+export const hasOffset = (time) => Boolean(TIME.exec(time)[2]);
+
+// `Date.parse` takes 31 February for a day in March.
+function isRealTime(time) {
+  const [, date] = TIME.exec(time) ?? [];
+  if (!date || Number.isNaN(Date.parse(hasOffset(time) ? time : `${time}Z`))) return false;
+  return new Date(date).toISOString().startsWith(date);
+}
+
+/** With no offset, it is a time on the home's own clock. */
+const time = (label) =>
+  exactText(label)
+    .nullable()
+    .test(
+      'time',
+      `${label} must be a date and time such as 2027-02-01T18:00`,
+      (value) => value == null || isRealTime(value),
+    );
+
+export const awaySchema = record({
+  from: time('from'),
+  until: time('until'),
+  heatC: targetC.nullable(),
+  coolC: targetC.nullable(),
+}).default({});
