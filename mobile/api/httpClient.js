@@ -1,6 +1,12 @@
 import { COMMAND_TIMEOUT, SECOND } from '@hvac-zone-control/core';
 import axios from 'axios';
 import { ApiError, cancelled, unreachable } from './apiError';
+import { accountCalls } from './calls/account';
+import { alertCalls } from './calls/alerts';
+import { householdCalls } from './calls/household';
+import { planCalls } from './calls/plan';
+import { recordCalls } from './calls/records';
+import { systemCalls } from './calls/systems';
 import { openLiveSocket } from './liveSocket';
 
 function apiErrorOf(failure) {
@@ -37,47 +43,28 @@ export function createHttpClient({ serverUrl, token, onUnauthorized }) {
     }
     if (session.signal.aborted) throw cancelled();
     // A hotel's sign-in page, or a wrong address, answers 200 with something that is not ours.
-    if (response.status !== 204 && typeof response.data !== 'object') throw unreachable();
+    const expectsJson = response.status === 200 && options.responseType !== 'text';
+    if (expectsJson && typeof response.data !== 'object') throw unreachable();
     return response.data;
   }
 
-  const get = (url, params) => call('get', url, { params });
-  const send = (method) => (url, data) => call(method, url, { data });
-  const [post, patch, put, remove] = ['post', 'patch', 'put', 'delete'].map(send);
+  const send = (method) => (url, data, options) => call(method, url, { data, ...options });
+  const verbs = {
+    get: (url, params) => call('get', url, { params }),
+    getText: (url, params) => call('get', url, { params, responseType: 'text' }),
+    post: send('post'),
+    patch: send('patch'),
+    put: send('put'),
+    remove: send('delete'),
+  };
 
   return {
-    register: (credentials) => post('/auth/register', credentials),
-    signIn: (credentials) => post('/auth/login', credentials),
-    signOut: () => post('/auth/logout', {}),
-    changePassword: (passwords) => post('/auth/password', passwords),
-    deleteAccount: () => remove('/account'),
-    getUser: () => get('/me'),
-    editUser: (changes) => patch('/me', changes),
-
-    listSystems: () => get('/systems'),
-    addSystem: (pairing) => post('/systems', pairing),
-    editSystem: (id, changes) => patch(`/systems/${id}`, changes),
-    removeSystem: (id) => remove(`/systems/${id}`),
-    getState: (id) => get(`/systems/${id}/state`),
-    renameZone: (zoneId, name) => patch(`/zones/${zoneId}`, { name }),
-    renameOutlet: (outletId, name) => patch(`/outlets/${outletId}`, { name }),
-
-    sendCommand: (id, data, signal) => call('post', `/systems/${id}/commands`, { data, signal }),
-    getCommand: (id, commandId) => get(`/systems/${id}/commands/${commandId}`),
-
-    savePreset: (id, name) => post(`/systems/${id}/presets`, { name }),
-    editPreset: (id, presetId, changes) => patch(`/systems/${id}/presets/${presetId}`, changes),
-    deletePreset: (id, presetId) => remove(`/systems/${id}/presets/${presetId}`),
-
-    getSchedule: (zoneId) => get(`/zones/${zoneId}/schedule`),
-    saveSchedule: (zoneId, schedule) => put(`/zones/${zoneId}/schedule`, schedule),
-
-    listAlarms: (id, before) => get(`/systems/${id}/alarms`, { before }),
-    acknowledge: (alarmId) => post(`/alarms/${alarmId}/ack`, {}),
-    acknowledgeAll: (id) => post(`/systems/${id}/alarms/ack`, {}),
-    getHistory: (id, zoneId, range) => get(`/systems/${id}/history`, { zoneId, range }),
-    listActivity: (id, before) => get(`/systems/${id}/activity`, { before }),
-
+    ...accountCalls(verbs),
+    ...alertCalls(verbs),
+    ...householdCalls(verbs),
+    ...planCalls(verbs),
+    ...recordCalls(verbs),
+    ...systemCalls(verbs),
     listen: (listener) => openLiveSocket({ serverUrl, token, onUnauthorized, ...listener }),
     close: () => session.abort(),
   };

@@ -1,23 +1,29 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { isMoot } from '../api/apiError';
-import { messageShown } from '../store/messagesSlice';
+import { reportingFailure } from '../store/messagesSlice';
+import { useOneAtATime } from './useOneAtATime';
 
-/** `[run, busy]`: `run(action)` dispatches it, and shows a failure at the foot. */
+// A quick answer can move another row under the finger before the second half of a double tap.
+const DOUBLE_TAP = 400;
+
+const doubleTapOver = () => new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP));
+
+/**
+ * `[run, busy]`: `run(action)` dispatches it, shows a failure at the foot, and resolves to whether
+ * it worked. While `busy`, another `run` dispatches nothing.
+ */
 export function useAction() {
   const dispatch = useDispatch();
+  const oneAtATime = useOneAtATime();
   const [busy, setBusy] = useState(false);
 
-  async function run(action) {
-    setBusy(true);
-    try {
-      await dispatch(action);
-    } catch (error) {
-      if (!isMoot(error)) dispatch(messageShown({ text: error.message }));
-    } finally {
+  const run = (action) =>
+    oneAtATime(async () => {
+      setBusy(true);
+      const [worked] = await Promise.all([dispatch(reportingFailure(action)), doubleTapOver()]);
       setBusy(false);
-    }
-  }
+      return worked;
+    });
 
   return [run, busy];
 }

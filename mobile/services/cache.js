@@ -17,5 +17,6 @@ export const cache = {
   preferences: cacheEntry('hvac.preferences.1'),
   demo: cacheEntry('hvac.demo.1'),
   snapshot: cacheEntry('hvac.snapshot.1'),
+  schedules: cacheEntry('hvac.schedules.1'),
   announced: cacheEntry('hvac.announced.1'),
 };

@@ -70,18 +70,16 @@ export const switchAll = (systemId, on) => (dispatch, getState) => {
   const changes = zones.map((zone) => ({ zoneId: zone.id, on }));
   if (!dispatch(changeZones(systemId, changes))) return;
   const text = withScheduleNote(`Switching all zones ${on ? 'on' : 'off'}`, zones);
-  dispatch(messageShown({ text, undo: { systemId, changes: zones.map(wayBackFor) } }));
+  dispatch(messageShown({ text, undo: putBack(systemId, zones.map(wayBackFor)) }));
 };
 
-export const undo =
-  ({ systemId, changes }) =>
-  (dispatch, getState) => {
-    const ranOut = ({ runUntil }) => Date.parse(runUntil) <= selectServerNow(getState());
-    const restored = changes.map((change) =>
-      ranOut(change) ? { zoneId: change.zoneId, on: false, followSchedule: true } : change,
-    );
-    dispatch(changeZones(systemId, restored));
-  };
+const putBack = (systemId, changes) => (dispatch, getState) => {
+  const ranOut = ({ runUntil }) => Date.parse(runUntil) <= selectServerNow(getState());
+  const restored = changes.map((change) =>
+    ranOut(change) ? { zoneId: change.zoneId, on: false, followSchedule: true } : change,
+  );
+  dispatch(changeZones(systemId, restored));
+};
 
 export const applyPreset = (systemId, preset) => (dispatch, getState) => {
   const { zones } = selectSystem(getState(), systemId);

@@ -1,11 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { isMoot } from '../api/apiError';
 
 /** The message at the foot, and alarm notices, which take turns at the top, faults first. */
 export const messagesSlice = createSlice({
   name: 'messages',
   initialState: { count: 0, foot: null, notices: [] },
   reducers: {
-    /** `{text, undo?}`, where `undo` is the `{systemId, changes}` that would put things back. */
+    /** `{text, undo?}`, where `undo` is the action that would put things back. */
     messageShown(state, { payload }) {
       state.foot = { id: ++state.count, ...payload };
     },
@@ -24,3 +25,14 @@ export const messagesSlice = createSlice({
 
 export const { messageShown, messageDismissed, noticeArrived, noticeDismissed } =
   messagesSlice.actions;
+
+/** Dispatches `action`, shows a failure at the foot, and resolves to whether it worked. */
+export const reportingFailure = (action) => async (dispatch) => {
+  try {
+    await dispatch(action);
+    return true;
+  } catch (error) {
+    if (!isMoot(error)) dispatch(messageShown({ text: error.message }));
+    return false;
+  }
+};

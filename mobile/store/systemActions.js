@@ -1,34 +1,73 @@
+import { systemIdOf } from '@hvac-zone-control/core';
+import { sendOrFindOut } from '../api/lostReply';
 import { records } from './records';
 import { stateReceived, systemRemoved } from './systemsSlice';
 
 // Changes that the server alone makes. Each resolves once saved, or throws an error fit to show.
 
-const answeredWithState =
-  (method) =>
-  (...args) =>
+/** Stores the state that `ask(client)` resolves to. */
+export const takeState =
+  (ask) =>
   async (dispatch, _getState, { connection }) => {
-    const state = await connection.client[method](...args);
+    const state = await ask(connection.client);
     dispatch(stateReceived(state));
     connection.onNews();
     return state;
   };
 
-export const addSystem = answeredWithState('addSystem');
-export const editSystem = answeredWithState('editSystem');
-export const renameZone = answeredWithState('renameZone');
-export const renameOutlet = answeredWithState('renameOutlet');
-export const savePreset = answeredWithState('savePreset');
-export const editPreset = answeredWithState('editPreset');
-export const deletePreset = answeredWithState('deletePreset');
+/** `send(client)` answers with the state. If that is lost, `isDone(state)` tells if it worked. */
+export const changeSystem = (systemId, { send, isDone, repeatCodes }) =>
+  takeState((client) =>
+    sendOrFindOut({
+      send: () => send(client),
+      findOut: () => client.getState(systemId).then((state) => isDone(state) && state),
+      repeatCodes,
+    }),
+  );
 
-const reloadSystem = answeredWithState('getState');
+export const reloadSystem = (systemId) => takeState((client) => client.getState(systemId));
+
+/** Also resolves to the state of a unit that is on this account already. */
+export const addSystem = (pairing) =>
+  takeState((client) =>
+    sendOrFindOut({
+      send: () => client.addSystem(pairing),
+      findOut: async () =>
+        (await client.listSystems()).find(({ serial }) => serial === pairing.serial),
+      repeatCodes: ['already_linked', 'system_limit'],
+    }),
+  );
+
+export const editSystem = (systemId, changes) =>
+  changeSystem(systemId, {
+    send: (client) => client.editSystem(systemId, changes),
+    isDone: (state) => Object.entries(changes).every(([field, value]) => state[field] === value),
+  });
+
+const hasName = (things, id, name) => things.find((thing) => thing.id === id)?.name === name;
+
+export const renameZone = (zoneId, name) =>
+  changeSystem(systemIdOf(zoneId), {
+    send: (client) => client.renameZone(zoneId, name),
+    isDone: ({ zones }) => hasName(zones, zoneId, name),
+  });
+
+export const renameOutlet = (outletId, name) =>
+  changeSystem(systemIdOf(outletId), {
+    send: (client) => client.renameOutlet(outletId, name),
+    isDone: ({ zones }) => zones.some((zone) => hasName(zone.outlets, outletId, name)),
+  });
 
 export const removeSystem =
   (systemId) =>
-  async (dispatch, _getState, { connection }) => {
-    await connection.client.removeSystem(systemId);
+  async (dispatch, _getState, { connection: { client, onNews } }) => {
+    await sendOrFindOut({
+      send: () => client.removeSystem(systemId),
+      findOut: async () => (await client.listSystems()).every(({ id }) => id !== systemId),
+      repeatCodes: ['not_found'],
+    });
     dispatch(systemRemoved(systemId));
-    connection.onNews();
+    onNews();
   };
 
 export const saveSchedule =

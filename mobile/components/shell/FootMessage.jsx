@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
-import { undo } from '../../store/controlActions';
-import { messageDismissed } from '../../store/messagesSlice';
+import { messageDismissed, reportingFailure } from '../../store/messagesSlice';
 import { radius, size, space } from '../../theme';
 import { Icon } from '../ui/Icon';
 
@@ -28,7 +27,7 @@ export function FootMessage() {
         message.undo && {
           label: 'Undo',
           contentStyle: styles.undo,
-          onPress: () => dispatch(undo(message.undo)),
+          onPress: () => dispatch(reportingFailure(message.undo)),
         }
       }
       wrapperStyle={styles.container}

@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { radius } from '../../theme';
+import { radius, size } from '../../theme';
 import { AppText } from './AppText';
+import { IconButton } from './buttons';
 
 export function Problem({ children }) {
   return children ? (
@@ -13,8 +15,9 @@ export function Problem({ children }) {
 
 export const errorOf = (form, name) => (form.submitCount > 0 ? form.errors[name] : undefined);
 
-/** One text field of a `useForm` form, with its error or `hint` beneath. */
-export function Field({ form, name, label, hint, ...input }) {
+/** One text field of a `useForm` form, with its error or `hint` beneath. A password has an eye. */
+export function Field({ form, name, label, hint, secureTextEntry, ...input }) {
+  const [revealed, setRevealed] = useState(false);
   const error = errorOf(form, name);
   return (
     <View style={styles.field}>
@@ -29,8 +32,19 @@ export function Field({ form, name, label, hint, ...input }) {
         onSubmitEditing={() => form.isSubmitting || form.submitForm()}
         autoCorrect={false}
         outlineStyle={styles.outline}
+        secureTextEntry={secureTextEntry && !revealed}
+        contentStyle={secureTextEntry && styles.besideEye}
         {...input}
       />
+      {secureTextEntry ? (
+        <IconButton
+          icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+          label={`${revealed ? 'Hide' : 'Show'} ${label.toLowerCase()}`}
+          tone="caption"
+          onPress={() => setRevealed(!revealed)}
+          style={styles.eye}
+        />
+      ) : null}
       <Problem>{error}</Problem>
       {hint && !error ? (
         <AppText kind="caption" tone="caption">
@@ -41,4 +55,9 @@ export function Field({ form, name, label, hint, ...input }) {
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 4 }, outline: { borderRadius: radius.field } });
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  outline: { borderRadius: radius.field },
+  besideEye: { marginRight: size.touch },
+  eye: { position: 'absolute', top: 12, right: 4 },
+});

@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, ThemeProvider, useTheme } from 'react-native-paper';
 import { radius, space } from '../../theme';
@@ -6,14 +6,15 @@ import { TextButton } from './buttons';
 import { Row } from './layout';
 import { AppText } from './AppText';
 
-const InOverlay = createContext(false);
+const SetOverlayLocked = createContext(null);
 
 /**
  * Keeps the keyboard's focus inside, and takes Escape and Android's back button. Dialogs that follow
  * each other share one, as an iPhone cannot present a Modal while it is dismissing another.
  */
 export function Overlay({ label, onClose, children }) {
-  if (useContext(InOverlay)) return children;
+  const [locked, setLocked] = useState(false);
+  if (useContext(SetOverlayLocked)) return children;
   return (
     <Modal
       transparent
@@ -21,25 +22,38 @@ export function Overlay({ label, onClose, children }) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
-      onRequestClose={onClose}
+      onRequestClose={() => locked || onClose()}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={styles.fill}>
-          <InOverlay value>{children}</InOverlay>
+          <SetOverlayLocked value={setLocked}>{children}</SetOverlayLocked>
         </View>
       </KeyboardAvoidingView>
     </Modal>
   );
 }
 
-/** A Paper dialog, shown while it is mounted. With `holds`, a stray tap outside does not close it. */
-export function Sheet({ title, holds, closeLabel = 'Cancel', onClose, action, children }) {
+/** While this is mounted, the overlay around it takes no Escape and no back button. */
+function OverlayLock() {
+  const setLocked = useContext(SetOverlayLocked);
+  useEffect(() => {
+    setLocked(true);
+    return () => setLocked(false);
+  }, [setLocked]);
+  return null;
+}
+
+/**
+ * A Paper dialog, shown while it is mounted. With `holds`, a stray tap outside does not close it.
+ * While `busy` with a request, which cannot be called back, nothing closes it.
+ */
+export function Sheet({ title, holds, busy, closeLabel = 'Cancel', onClose, action, children }) {
   const theme = useTheme();
   // A field's label is drawn on the theme's background, which here is the dialog's own.
   const inner = { ...theme, colors: { ...theme.colors, background: theme.palette.card } };
   return (
     <Overlay label={title} onClose={onClose}>
-      <Dialog visible dismissable={!holds} onDismiss={onClose} style={styles.dialog}>
+      <Dialog visible dismissable={!holds && !busy} onDismiss={onClose} style={styles.dialog}>
         <AppText kind="heading" role="heading" style={styles.title}>
           {title}
         </AppText>
@@ -47,7 +61,7 @@ export function Sheet({ title, holds, closeLabel = 'Cancel', onClose, action, ch
           <ThemeProvider theme={inner}>{children}</ThemeProvider>
         </ScrollView>
         <Row wrap style={styles.actions}>
-          <TextButton onPress={onClose}>{closeLabel}</TextButton>
+          {busy ? <OverlayLock /> : <TextButton onPress={onClose}>{closeLabel}</TextButton>}
           {action}
         </Row>
       </Dialog>

@@ -5,7 +5,10 @@ import { Field, Problem } from './Field';
 import { Sheet } from './Sheet';
 import { AppText } from './AppText';
 
-/** A form in a dialog that closes once `onSubmit` has worked. `children` is a function of the form. */
+/**
+ * A form in a dialog that closes once `onSubmit` has worked. `children` is a function of the form,
+ * and `submitLabel` may be one.
+ */
 export function FormDialog({
   title,
   submitLabel = 'Save',
@@ -23,11 +26,17 @@ export function FormDialog({
   });
   const submit = (
     <MainButton small busy={form.isSubmitting} onPress={form.submitForm}>
-      {submitLabel}
+      {typeof submitLabel === 'function' ? submitLabel(form) : submitLabel}
     </MainButton>
   );
   return (
-    <Sheet title={title} holds={form.dirty} onClose={onClose} action={submit}>
+    <Sheet
+      title={title}
+      holds={form.dirty}
+      busy={form.isSubmitting}
+      onClose={onClose}
+      action={submit}
+    >
       {children(form)}
       <Problem>{form.status}</Problem>
     </Sheet>
@@ -49,6 +58,8 @@ export function NameDialog({ name = '', hint, onSave, ...dialog }) {
     <FormDialog
       schema={nameSchema}
       initialValues={{ name }}
+      basis={name}
+      changedNote={`Someone else has just named this ${name}. Save again to use your name.`}
       fieldOfCode={{ invalid: 'name', name_taken: 'name' }}
       onSubmit={(values) => onSave(values.name)}
       {...dialog}

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { ApiError } from '../../api/apiError';
 import { cache } from '../../services/cache';
-import { switchAll, undo } from '../../store/controlActions';
+import { switchAll } from '../../store/controlActions';
 import { selectConnection } from '../../store/selectors';
 import { openPhone, pass } from '../support/phone';
 import { createServer } from '../support/server';
@@ -167,7 +167,7 @@ describe.each([
     phone.dispatch(switchAll('home', false));
     await pass(4000);
     expect(switches()).toEqual(before.map(() => [false, null]));
-    phone.dispatch(undo(phone.getState().messages.foot.undo));
+    phone.dispatch(phone.getState().messages.foot.undo);
     await pass(4000);
     expect(switches()).toEqual(before);
   });

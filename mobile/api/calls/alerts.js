@@ -1,0 +1,13 @@
+export const alertCalls = ({ get, post, patch, remove }) => ({
+  getAlerts: () => get('/me/alerts'),
+  editAlerts: (changes) => patch('/me/alerts', changes),
+  startFeed: () => post('/me/alerts/feed', {}),
+  stopFeed: () => remove('/me/alerts/feed'),
+  startEmail: () => post('/me/alerts/email', {}),
+  stopEmail: () => remove('/me/alerts/email'),
+  sendTestAlert: () => post('/me/alerts/test', {}),
+
+  confirmEmail: (token) => post('/auth/confirm-email', { token }),
+  forgotPassword: (email) => post('/auth/forgot', { email }),
+  resetPassword: (reset) => post('/auth/reset', reset),
+});

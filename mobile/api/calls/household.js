@@ -1,0 +1,11 @@
+export const householdCalls = ({ get, post, remove }) => ({
+  invite: (id, invitation) => post(`/systems/${id}/invitations`, invitation),
+  acceptInvitation: (code) => post('/invitations/accept', { code }),
+  listMembers: (id) => get(`/systems/${id}/members`),
+  removeMember: (id, userId) => remove(`/systems/${id}/members/${userId}`),
+  transferSystem: (id, userId) => post(`/systems/${id}/transfer`, { userId }),
+
+  listTokens: () => get('/me/tokens'),
+  createToken: (token) => post('/me/tokens', token),
+  deleteToken: (tokenId) => remove(`/me/tokens/${tokenId}`),
+});
