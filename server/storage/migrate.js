@@ -1,9 +1,11 @@
 import { setupProblem } from '../errors.js';
 import * as firstRelease from './migrations/001-first-release.js';
+import * as zoneSamples from './migrations/003-zone-samples.js';
 import * as household from './migrations/005-household.js';
 
 const MIGRATIONS = {
   '001-first-release': firstRelease,
+  '003-zone-samples': zoneSamples,
   '005-household': household,
 };
 const NAMES = Object.keys(MIGRATIONS);

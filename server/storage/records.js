@@ -1,4 +1,5 @@
 import { PAGE_SIZE } from '#core';
+import { sampleWrite } from './samples.js';
 
 // What systems leave behind them: finished commands, alarms, activity and samples.
 
@@ -18,16 +19,14 @@ const WRITERS = Object.entries({
     sql: 'INSERT INTO activity (system_id, at, document) VALUES (?, ?, ?)',
     values: (entry) => [entry.at, JSON.stringify(entry)],
   },
-  samples: {
-    sql: 'INSERT INTO samples (system_id, at, zones) VALUES (?, ?, ?) ON CONFLICT DO NOTHING',
-    values: (sample) => [sample.at, JSON.stringify(sample.zones)],
-  },
 });
 
-export const recordWrites = (effects) =>
-  WRITERS.flatMap(([kind, { sql, values }]) =>
+export const recordWrites = (effects) => [
+  ...WRITERS.flatMap(([kind, { sql, values }]) =>
     effects[kind].map((record) => [sql, [record.systemId, ...values(record)]]),
-  );
+  ),
+  ...effects.samples.map(sampleWrite),
+];
 
 export const saveRecords = (db, effects) => db.runAll(recordWrites(effects));
 
@@ -51,21 +50,25 @@ export async function clearedAlarms(db, systemId, raisedBefore = NEWEST) {
   return rows.map((row) => JSON.parse(row.document));
 }
 
-export async function activityBefore(db, systemId, id = NEWEST) {
+/** The alarms that were active at some time during this one, itself included. */
+export async function alarmsDuring(db, { systemId, raisedAt, clearedAt }) {
   const rows = await db.all(
-    'SELECT id, document FROM activity WHERE system_id = ? AND id < ? ORDER BY id DESC LIMIT ?',
-    [systemId, id, PAGE_SIZE],
+    `SELECT document FROM alarms
+     WHERE system_id = ? AND raised_at <= ? AND (cleared_at IS NULL OR cleared_at >= ?)`,
+    [systemId, clearedAt ?? NEWEST, raisedAt],
+  );
+  return rows.map((row) => JSON.parse(row.document));
+}
+
+async function activityPage(db, systemId, condition, value) {
+  const rows = await db.all(
+    `SELECT id, document FROM activity WHERE system_id = ? AND ${condition} ORDER BY id DESC LIMIT ?`,
+    [systemId, value, PAGE_SIZE],
   );
   return rows.map((row) => ({ id: String(row.id), ...JSON.parse(row.document) }));
 }
 
-/** Samples with one zone's row each. It is cut out of the text, as parsing all eight is most of the work. */
-export async function samplesSince(db, systemId, zoneIndex, since) {
-  const sql = 'SELECT at, zones FROM samples WHERE system_id = ? AND at >= ? ORDER BY at';
-  const rows = await db.all(sql, [systemId, since]);
-  const zoneRow = new RegExp(`\\[${zoneIndex},.*?]`);
-  return rows.map(({ at, zones }) => ({
-    at,
-    zones: JSON.parse(`[${zoneRow.exec(zones)?.[0] ?? ''}]`),
-  }));
-}
+export const activityBefore = (db, systemId, id = NEWEST) =>
+  activityPage(db, systemId, 'id < ?', id);
+
+export const activityUntil = (db, systemId, at) => activityPage(db, systemId, 'at <= ?', at);

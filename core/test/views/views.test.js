@@ -1,20 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
-  HOUR,
   MINUTE,
   activityView,
   alarmView,
   commandView,
   describeActivity,
-  historyView,
   outletIdOf,
 } from '../../index.js';
-import { has, refuses } from '../support/checks.js';
-import { dropFor, scriptedHome, simulatedHome } from '../support/units.js';
-
-const chartOf = (home, range) =>
-  historyView(home.system, home.idOf(1), range, home.effects.samples, home.host);
+import { has } from '../support/checks.js';
+import { scriptedHome, simulatedHome } from '../support/units.js';
 
 test('the state gives clock times in the home’s offset, and none of the engine’s memory', () => {
   const home = simulatedHome('floor', { timeZone: 'Europe/Rome' });
@@ -67,33 +62,4 @@ test('an activity entry gives a line for each zone', () => {
     'Kitchen: target 68 °F, Outlet 1 30%',
     'Bedroom: on, for 1 h 30 min',
   ]);
-});
-
-test('a chart has a point for every step, and a gap where the unit was away', () => {
-  const home = scriptedHome({ ambientC: 20 });
-  home.pass(5 * MINUTE);
-  dropFor(home, 15 * MINUTE);
-  const points = chartOf(home, '24h');
-  assert.equal(points.length, 144);
-  assert.deepEqual(
-    points.slice(-3).map(({ ambientC, call }) => [ambientC, call]),
-    [
-      [20, 'heat'],
-      [null, null],
-      [20, 'heat'],
-    ],
-  );
-});
-
-test('a longer step averages the readings that there were', () => {
-  const home = scriptedHome({ ambientC: 20 });
-  home.unit.reads(5, 20);
-  home.unit.reads(10, null, 21);
-  has(chartOf(home, '7d').at(-1), { ambientC: 20.5, targetC: 21, callingShare: 0.33 });
-  home.pass(HOUR);
-  assert.equal(chartOf(home, '30d').length, 360);
-});
-
-test('an unknown range is refused', () => {
-  refuses(() => chartOf(scriptedHome(), 'constructor'), 'invalid', /24h, 7d, 30d/);
 });

@@ -1,5 +1,16 @@
-import { PAGE_SIZE, exactText, found, isActive, newestFirst, record } from '#core';
-import { alarmById, clearedAlarms } from '../../storage/records.js';
+import {
+  PAGE_SIZE,
+  alarmReportPeriod,
+  alarmReportView,
+  exactText,
+  found,
+  isActive,
+  newestFirst,
+  record,
+} from '#core';
+import { calendarOf } from '../../calendar.js';
+import { activityUntil, alarmById, alarmsDuring, clearedAlarms } from '../../storage/records.js';
+import { samplesIn } from '../../storage/samples.js';
 import { alarmOf } from '../../systems/views.js';
 import { isId } from '../access.js';
 
@@ -50,6 +61,23 @@ export const ALARM_ROUTES = [
     async handle(services, call) {
       const alarm = await alarmIn(services.db, call.systemRef, call.params.alarmId);
       return (await acknowledge(services, call, alarm))[0];
+    },
+  },
+  {
+    method: 'GET',
+    url: '/alarms/:alarmId/report',
+    summary: 'An alarm with the readings and activity before it, and the other alarms of its time',
+    answer: 'AlarmReport',
+    async handle({ db, systems }, { session, systemRef, params }) {
+      const alarm = await alarmIn(db, systemRef, params.alarmId);
+      const [samples, alarms, activity] = await Promise.all([
+        samplesIn(db, systemRef.id, alarmReportPeriod(alarm)),
+        alarmsDuring(db, alarm),
+        activityUntil(db, systemRef.id, alarm.raisedAt),
+      ]);
+      const system = await systems.read(systemRef);
+      const reader = { offsetAt: calendarOf(system.timeZone), tempUnit: session.user.tempUnit };
+      return alarmReportView(system, alarm, { samples, alarms, activity }, reader);
     },
   },
 ];

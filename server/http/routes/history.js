@@ -2,41 +2,86 @@ import {
   HISTORY_RANGES,
   PAGE_SIZE,
   activityView,
+  balancePeriod,
+  balanceView,
   choice,
   exactText,
   found,
-  historyStart,
+  historyPeriod,
   historyView,
   record,
+  runtimePeriod,
+  runtimeView,
 } from '#core';
 import { calendarOf } from '../../calendar.js';
-import { activityBefore, samplesSince } from '../../storage/records.js';
+import { activityBefore } from '../../storage/records.js';
+import { samplesIn } from '../../storage/samples.js';
+import { historyCsv } from '../history-csv.js';
+
+const rangeField = choice('The range', Object.keys(HISTORY_RANGES));
+
+async function systemWithClock({ systems, now }, systemRef) {
+  const system = await systems.read(systemRef);
+  return { system, clock: { now: now(), offsetAt: calendarOf(system.timeZone) } };
+}
 
 export const HISTORY_ROUTES = [
   {
     method: 'GET',
     url: '/systems/:systemId/history',
     summary: 'A zone’s temperatures, oldest first; `range` is 24h unless given',
-    query: record({
-      zoneId: exactText('zoneId').required('zoneId is missing'),
-      range: choice('The range', Object.keys(HISTORY_RANGES)),
-    }),
+    query: record({ zoneId: exactText('zoneId').required('zoneId is missing'), range: rangeField }),
     answer: ['HistoryPoint'],
     async handle(services, { systemRef, query: { zoneId, range = '24h' } }) {
-      const now = services.now();
-      const system = await services.systems.read(systemRef);
+      const { system, clock } = await systemWithClock(services, systemRef);
       const { index } = found(
         system.zones.find(({ id }) => id === zoneId),
         'Zone',
       );
-      const samples = await samplesSince(
+      const period = historyPeriod(range, clock.now);
+      const samples = await samplesIn(services.db, system.id, period, [index]);
+      return historyView(system, zoneId, range, samples, clock);
+    },
+  },
+  {
+    method: 'GET',
+    url: '/systems/:systemId/history.csv',
+    summary: 'Every zone’s samples, for a spreadsheet; `range` is 24h unless given',
+    query: record({ range: rangeField }),
+    contentType: 'text/csv; charset=utf-8',
+    headers: () => ({ 'content-disposition': 'attachment; filename="history.csv"' }),
+    async handle(services, { session, systemRef, query: { range = '24h' } }) {
+      const { system, clock } = await systemWithClock(services, systemRef);
+      return historyCsv(
         services.db,
-        systemRef.id,
-        index,
-        historyStart(range, now),
+        system,
+        historyPeriod(range, clock.now),
+        session.user.tempUnit,
       );
-      const offsetAt = calendarOf(system.timeZone);
-      return historyView(system, zoneId, range, samples, { now, offsetAt });
+    },
+  },
+  {
+    method: 'GET',
+    url: '/systems/:systemId/runtime',
+    summary:
+      'Each zone’s minutes of heating and cooling, by the home’s days; `range` is 24h unless given',
+    query: record({ range: rangeField }),
+    answer: ['Runtime'],
+    async handle(services, { systemRef, query: { range = '24h' } }) {
+      const { system, clock } = await systemWithClock(services, systemRef);
+      const samples = await samplesIn(services.db, system.id, runtimePeriod(range, clock));
+      return runtimeView(system, range, samples, clock);
+    },
+  },
+  {
+    method: 'GET',
+    url: '/systems/:systemId/balance',
+    summary: 'How long each zone ran in the last 24 hours, and how far short of its target it was',
+    answer: ['Balance'],
+    async handle(services, { systemRef }) {
+      const { system, clock } = await systemWithClock(services, systemRef);
+      const samples = await samplesIn(services.db, system.id, balancePeriod(clock.now));
+      return balanceView(system, samples, clock);
     },
   },
   {
