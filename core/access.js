@@ -1,3 +1,5 @@
+import { outletIdOf } from './ids.js';
+
 const EVERYONE = ['owner', 'member', 'guest'];
 const RESIDENTS = ['owner', 'member'];
 const OWNER = ['owner'];
@@ -49,3 +51,11 @@ export function actionOfCommand({ kind, payload }) {
   const goesFurther = (change) => change.valveOpen !== undefined || change.followSchedule;
   return kind === 'zones' && !payload.zones.some(goesFurther) ? 'controlZones' : 'controlSystem';
 }
+
+export const zonesNamedIn = ({ payload }) =>
+  (payload.zones ?? [payload]).flatMap(({ zoneId }) => zoneId ?? []);
+
+/** Whether a person's zones, null for all, take in a zone or one of its outlets. */
+export const covers = ({ zoneIds }, id) =>
+  zoneIds === null ||
+  zoneIds.some((zoneId) => id === zoneId || id.startsWith(outletIdOf(zoneId, '')));

@@ -2,8 +2,9 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { STATUS_CODES } from 'node:http';
 import { fileURLToPath } from 'node:url';
-import { payloadSchemas } from '#core';
+import { ACTIONS, payloadSchemas } from '#core';
 import { statusOf } from '../server/http/errors.js';
+import { OPEN, actionOfRoute } from '../server/http/route-actions.js';
 import { ROUTES } from '../server/http/routes/index.js';
 
 export const OPENAPI_FILE = new URL('../docs/openapi.json', import.meta.url);
@@ -13,7 +14,7 @@ const ANSWERS = {
   Health: 'status:string',
   SignedIn: 'token:string user:User',
   User: 'id:string email:string tempUnit:string pushToken:string? createdAt:time',
-  State: `id:string ownerId:string serial:string name:string timeZone:string type:string
+  State: `id:string role:string ownerId:string? serial:string? name:string timeZone:string type:string
     supportsModeControl:boolean hasFancoil:boolean modes:string[] power:boolean mode:string?
     fancoilSpeed:string? resting:boolean connection:string lastSeenAt:time faults:object[]
     activeAlarms:integer alarms:object[] lastAlarmAt:time? presets:Preset[] revision:integer
@@ -35,6 +36,10 @@ const ANSWERS = {
   HistoryPoint: 'at:time ambientC:number? targetC:number? call:string? callingShare:number',
   ActivityEntry: `id:string systemId:string at:time source:string status:string reason:string?
     changes:object[]`,
+  Person: 'userId:string email:string role:string zoneIds:string[]? until:time?',
+  Invitation:
+    'id:string role:string zoneIds:string[]? until:time? expiresAt:time code:string? link:string?',
+  Token: 'id:string name:string access:string createdAt:time usedAt:time? token:string?',
   Failure: 'error:Reason',
   Reason: 'code:string message:string',
 };
@@ -74,16 +79,20 @@ function inputSchema({ type, fields, innerType, oneOf, nullable, tests }) {
   };
 }
 
+const BEARER = { type: 'http', scheme: 'bearer' };
+
 const json = (schema) => ({ 'application/json': { schema } });
 
-function responsesOf({ url, open, body, query, status = 200, answer, refusals = [] }) {
+function responsesOf(route) {
+  const { url, body, query, status = 200, answer, contentType, refusals = [] } = route;
+  const action = actionOfRoute(route);
   const shape = Array.isArray(answer) ? `${answer[0]}[]` : answer;
-  const responses = {
-    [status]: { description: STATUS_CODES[status], content: shape && json(typeNamed(shape)) },
-  };
+  const content = contentType ? { [contentType]: {} } : shape && json(typeNamed(shape));
+  const responses = { [status]: { description: STATUS_CODES[status], content } };
   const codes = [
     (body || query) && 'invalid',
-    !open && 'unauthorized',
+    action !== OPEN && 'unauthorized',
+    action !== OPEN && action !== 'seeSystem' && 'forbidden',
     url.includes(':') && 'not_found',
     body && 'too_large',
     ...refusals,
@@ -94,6 +103,16 @@ function responsesOf({ url, open, body, query, status = 200, answer, refusals = 
     responses[statusOf(code)] = { description, content: json(typeNamed('Failure')) };
   }
   return responses;
+}
+
+function accessTo(route) {
+  const action = actionOfRoute(route);
+  if (action === OPEN) return { security: [] };
+  const { roles = ['any account'], tokens } = ACTIONS[action];
+  return {
+    description: `For: ${roles.join(', ')}. API tokens: ${tokens.join(', ') || 'none'}.`,
+    security: [{ session: [] }, ...(tokens.length ? [{ apiToken: [] }] : [])],
+  };
 }
 
 function operationOf(route) {
@@ -111,10 +130,10 @@ function operationOf(route) {
   }));
   return {
     summary: route.summary,
-    security: route.open ? [] : [{ session: [] }],
+    ...accessTo(route),
     parameters: [...inPath, ...inQuery],
     requestBody: route.body && {
-      required: true,
+      required: !route.body.describe().optional,
       content: json(inputSchema(route.body.describe())),
     },
     responses: responsesOf(route),
@@ -133,7 +152,7 @@ export function describeApi() {
     info: { title: 'Hvac Zone Control', version },
     paths,
     components: {
-      securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+      securitySchemes: { session: BEARER, apiToken: BEARER },
       schemas: mapValues(ANSWERS, answerSchema),
     },
   };

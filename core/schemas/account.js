@@ -1,5 +1,6 @@
 import { cleanText, lengthOf } from '../text.js';
 import { choice, exactText, record, typedText } from './fields.js';
+import { invitationField } from './household.js';
 
 const EMAIL_MESSAGE = 'Enter an email address, such as name@example.com';
 
@@ -23,7 +24,13 @@ const newPassword = exactText('The password')
 
 export const signInSchema = record({ email: emailField, password });
 
-export const registerSchema = record({ email: emailField, password: newPassword });
+export const registerSchema = record({
+  email: emailField,
+  password: newPassword,
+  invitation: invitationField.nullable(),
+});
+
+export const passwordSchema = record({ password });
 
 export const passwordChangeSchema = record({ password, newPassword });
 

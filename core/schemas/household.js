@@ -31,6 +31,8 @@ export const invitationSchema = record({
   until: forGuestsOnly(isoTime('until'), 'an end'),
 });
 
+export const invitationLink = (serverUrl, code) => `${serverUrl}/app/join?invitation=${code}`;
+
 /** The code as it was typed, or the whole link that carries it. */
 export const invitationField = typedText('The invitation', (typed) =>
   cleanCode(/[?&]invitation=([\w-]+)/.exec(typed)?.[1] ?? typed),

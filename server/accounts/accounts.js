@@ -1,19 +1,17 @@
 import { hash, verify } from '@node-rs/argon2';
-import { Refusal, isoUtc } from '#core';
-import { newId, newToken } from '../secrets.js';
+import { Refusal } from '#core';
+import { accountChanged } from '../live/live.js';
+import { newToken } from '../secrets.js';
 import { removeSystemsOf } from '../storage/removal.js';
+import { deleteSession } from '../storage/sessions.js';
+import { systemsOfOwner } from '../storage/systems.js';
 import * as users from '../storage/users.js';
-import { beginSession, signedOut } from './sessions.js';
-
-export const userView = ({ id, email, tempUnit, pushToken, createdAt }) => ({
-  id,
-  email,
-  tempUnit,
-  pushToken,
-  createdAt: isoUtc(createdAt),
-});
+import { beginSession, lockAccount, signedOut } from './sessions.js';
+import { setPassword } from './set-password.js';
 
 const wrongSignIn = () => new Refusal('wrong_sign_in', 'Wrong email or password');
+
+const wrongPassword = () => new Refusal('wrong_password', 'That is not your current password');
 
 export function createAccounts({ db, now, attempt, announce }) {
   // Checked in place of an unknown email's, so that the answer takes as long either way.
@@ -21,27 +19,16 @@ export function createAccounts({ db, now, attempt, announce }) {
 
   /** `check()` counts as a guess at the password of `email` if it comes to nothing. */
   const guess = (email, address, check) =>
-    attempt([{ kind: 'passwords', subject: email, address }], check, (result) => !result);
-
-  const announceChange = (user) => announce({ type: 'account', ownerId: user.id });
-
-  async function create({ email, password }) {
-    const passwordHash = await hash(password);
-    const createdAt = now();
-    const user = { id: newId(), email, passwordHash, tempUnit: 'C', pushToken: null, createdAt };
-    return db.transaction(async (tx) => {
-      if (!(await users.insertUser(tx, user))) return null;
-      return { token: await beginSession(tx, user.id, createdAt), user: userView(user) };
-    });
-  }
+    attempt(
+      [
+        { kind: 'passwordsPerAddress', address },
+        { kind: 'passwords', subject: email, address },
+      ],
+      check,
+      (result) => !result,
+    );
 
   return {
-    async register(form, address) {
-      const signedIn = await attempt([{ kind: 'accounts', address }], () => create(form), Boolean);
-      if (signedIn) return signedIn;
-      throw new Refusal('email_taken', 'There is already an account with this email. Sign in');
-    },
-
     async signIn(form, address) {
       const user = await users.userByEmail(db, form.email);
       const check = async () => verify(user?.passwordHash ?? (await decoyHash), form.password);
@@ -50,13 +37,13 @@ export function createAccounts({ db, now, attempt, announce }) {
         // The password may have been changed while it was being checked.
         const current = await users.lockUser(tx, user.id);
         if (current?.passwordHash !== user.passwordHash) throw wrongSignIn();
-        return { token: await beginSession(tx, user.id, now()), user: userView(user) };
+        return { token: await beginSession(tx, user.id, now()), user };
       });
     },
 
     async signOut({ user, tokenHash }) {
-      await users.deleteSession(db, tokenHash);
-      await announceChange(user);
+      await deleteSession(db, tokenHash);
+      await announce(accountChanged(user.id));
     },
 
     async changePassword({ user, tokenHash }, { password, newPassword }, address) {
@@ -66,25 +53,37 @@ export function createAccounts({ db, now, attempt, announce }) {
         const [right, newHash] = await Promise.all(both);
         return right && newHash;
       });
-      if (!passwordHash) throw new Refusal('wrong_password', 'That is not your current password');
-      await db.transaction((tx) => users.replacePassword(tx, user.id, passwordHash, tokenHash));
-      await announceChange(user);
+      if (!passwordHash) throw wrongPassword();
+      await db.transaction(async (tx) => {
+        await lockAccount(tx, user);
+        await setPassword(tx, user, passwordHash, now(), tokenHash);
+      });
+      await announce(accountChanged(user.id));
     },
 
     async edit({ user }, changes) {
       const edited = await users.editUser(db, user.id, changes);
       if (!edited) throw signedOut();
-      await announceChange(user);
-      return userView(edited);
+      await announce(accountChanged(user.id));
+      return edited;
     },
 
-    async remove({ user }) {
-      await db.transaction(async (tx) => {
-        await users.lockUser(tx, user.id);
+    /** A `password` is checked if it is given. */
+    async remove({ user }, { password }, address) {
+      const check = () => verify(user.passwordHash, password);
+      if (password !== undefined && !(await guess(user.email, address, check)))
+        throw wrongPassword();
+      const removed = await db.transaction(async (tx) => {
+        await lockAccount(tx, user);
+        const systems = await systemsOfOwner(tx, user.id);
         await removeSystemsOf(tx, user.id);
         await users.deleteUser(tx, user.id);
+        return systems;
       });
-      await announceChange(user);
+      await announce(accountChanged(user.id));
+      // For their members and guests.
+      for (const { id } of removed)
+        await announce({ type: 'removed', ownerId: user.id, systemId: id });
     },
   };
 }

@@ -5,6 +5,12 @@ import { createMutex } from '../mutex.js';
 
 const keyOf = ({ kind, subject, address }) => `${kind} ${subject} ${address}`;
 
+function tooMany({ what, advice }, waitMs) {
+  const refusal = new TooMany(what, waitMs);
+  if (advice) refusal.message += `, ${advice}`;
+  return refusal;
+}
+
 /**
  * Limits that hold across processes and restarts. `attempt(counters, work, counts)` refuses if any
  * counter `{kind, subject, address}` is at the limit named by its kind. Otherwise it gives the result
@@ -17,12 +23,12 @@ export function createAttempts({ db, now, limits }) {
   const reserve = (id, counters) =>
     db.transaction(async (tx) => {
       for (const counter of counters) {
-        const { max, within, what } = limits[counter.kind];
+        const limit = limits[counter.kind];
         await tx.lock(keyOf(counter));
         const time = now();
-        const until = await blockedUntil(tx, counter, max, time);
-        if (until) throw new TooMany(what, until - time);
-        await insertAttempt(tx, id, counter, time + within);
+        const until = await blockedUntil(tx, counter, limit.max, time);
+        if (until) throw tooMany(limit, until - time);
+        await insertAttempt(tx, id, counter, time + limit.within);
       }
     });
 
@@ -32,9 +38,14 @@ export function createAttempts({ db, now, limits }) {
     return exclusively(keyOf(counters[0]), async () => {
       const id = newId();
       await reserve(id, counters);
-      const result = await work();
-      if (!counts(result)) await deleteAttempt(db, id);
-      return result;
+      let counted = false;
+      try {
+        const result = await work();
+        counted = counts(result);
+        return result;
+      } finally {
+        if (!counted) await deleteAttempt(db, id);
+      }
     });
   };
 }

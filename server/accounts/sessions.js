@@ -1,11 +1,15 @@
 import { HOUR, Refusal } from '#core';
-import { digestOf, newToken } from '../secrets.js';
-import { insertSession, touchSession, userBySession } from '../storage/users.js';
+import { API_TOKEN_PREFIX, digestOf, newToken } from '../secrets.js';
+import { API_TOKENS, SIGN_INS, insertSession } from '../storage/sessions.js';
+import { lockUser } from '../storage/users.js';
 
 // Noting every use would add a commit to every request.
 const TOUCH_EVERY = HOUR;
 
 export const signedOut = () => new Refusal('unauthorized', 'Your session has ended. Sign in again');
+
+const tokenEnded = () =>
+  new Refusal('unauthorized', 'This API token is not valid. Make a new one in Settings');
 
 export async function beginSession(db, userId, now) {
   const token = newToken();
@@ -13,13 +17,23 @@ export async function beginSession(db, userId, now) {
   return token;
 }
 
-/** The `{user, tokenHash}` of a token, or a Refusal. Read each time, so signing out is at once. */
-export async function sessionOf({ db, now, limits }, token) {
+/**
+ * Who bears a token, or a Refusal: `{user, tokenHash}`, with `access` if it is an API token, and with
+ * `grant` and `systemRef` if they have the system `systemId`. Read each time, so access ends at once.
+ */
+export async function sessionOf({ db, now, limits }, token, systemId = null) {
   if (typeof token !== 'string') throw signedOut();
-  const tokenHash = digestOf(token);
-  const user = await userBySession(db, tokenHash);
-  const idle = user ? now() - user.usedAt : Infinity;
-  if (idle > limits.sessionIdle) throw signedOut();
-  if (idle > TOUCH_EVERY) await touchSession(db, tokenHash, now());
-  return { user, tokenHash };
+  const isApiToken = token.startsWith(API_TOKEN_PREFIX);
+  const bearers = isApiToken ? API_TOKENS : SIGN_INS;
+  const session = await bearers.find(db, digestOf(token), systemId, now());
+  if (!session) throw isApiToken ? tokenEnded() : signedOut();
+  const idle = now() - (session.usedAt ?? 0);
+  if (!isApiToken && idle > limits.sessionIdle) throw signedOut();
+  if (Math.abs(idle) > TOUCH_EVERY) await bearers.touch(db, session.tokenHash, now());
+  return session;
+}
+
+/** Locks a session's account. What a new password ends must not be made just behind it. */
+export async function lockAccount(tx, user) {
+  if ((await lockUser(tx, user.id))?.passwordHash !== user.passwordHash) throw signedOut();
 }

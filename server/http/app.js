@@ -5,6 +5,7 @@ import { CLOSE, serveSocket } from '../live/socket.js';
 import { checkAccess } from './access.js';
 import { answerError } from './errors.js';
 import { registerHeaders, securing } from './headers.js';
+import { OPEN, actionOfRoute } from './route-actions.js';
 import { ROUTES } from './routes/index.js';
 import { registerWebApp } from './web-app.js';
 
@@ -18,22 +19,27 @@ function readBodiesAsJson(app) {
 }
 
 function registerRoute(app, services, route) {
-  const { method, url, open, body, query, status = 200, handle } = route;
+  const { method, url, body, query, status = 200, contentType, headers, handle } = route;
+  const action = actionOfRoute(route);
   const readBody = route.readBody ?? ((input) => body && parse(body, input));
   app.route({
     method,
     url,
-    config: { open },
-    onRequest: open ? [] : checkAccess(services),
+    onRequest: action === OPEN ? [] : checkAccess(services, action),
     async handler(request, reply) {
-      const answer = await handle(services, {
-        session: request.session,
-        systemRef: request.systemRef,
+      const { session } = request;
+      const call = {
+        session,
+        systemRef: session?.systemRef,
+        grant: session?.grant,
         params: request.params,
         address: request.ip,
         body: readBody(request.body),
         query: query && parse(query, request.query),
-      });
+      };
+      const answer = await handle(services, call);
+      if (contentType) reply.type(contentType);
+      if (headers) reply.headers(headers(answer, call));
       return reply.code(status).header('cache-control', 'no-store').send(answer);
     },
   });
@@ -56,10 +62,9 @@ export async function createApp(services, webRoot) {
     return503OnClosing: false,
   });
   app.decorateRequest('session', null);
-  app.decorateRequest('place', null);
   app.decorate('routeList', []);
-  app.addHook('onRoute', ({ method, url, config }) => {
-    app.routeList.push({ method, url, open: Boolean(config?.open) });
+  app.addHook('onRoute', ({ method, url }) => {
+    app.routeList.push({ method, url });
   });
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
@@ -80,7 +85,7 @@ export async function createApp(services, webRoot) {
   for (const route of ROUTES) registerRoute(app, services, route);
   // A browser cannot give a socket a header, so the token is its first message.
   const wsHandler = (socket) => serveSocket(services, socket);
-  app.get('/live', { wsHandler, config: { open: true } }, () => {
+  app.get('/live', { wsHandler }, () => {
     throw new Refusal('invalid', 'Open this address as a WebSocket');
   });
   return app;

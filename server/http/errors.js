@@ -4,6 +4,8 @@ const STATUS = {
   invalid: 400,
   unauthorized: 401,
   wrong_sign_in: 401,
+  forbidden: 403,
+  sign_up_closed: 403,
   wrong_password: 403,
   system_limit: 403,
   not_found: 404,

@@ -1,5 +1,6 @@
 import { isoUtc } from '#core';
 import { sessionOf, signedOut } from '../accounts/sessions.js';
+import { userView } from '../accounts/user-view.js';
 import { logFailure } from '../jobs.js';
 
 // Only the first tells the app to sign out. After any other it connects again.
@@ -17,6 +18,7 @@ function tokenIn(message) {
 export function serveSocket(services, socket) {
   const { now, limits, live, log } = services;
   let token;
+  let ready = false;
   let answered = true;
   let timer = setTimeout(() => socket.close(CLOSE.noGreeting), limits.socketGreeting);
 
@@ -34,22 +36,30 @@ export function serveSocket(services, socket) {
     user: null,
     close: (code) => socket.close(code),
     send(text) {
+      if (!ready) return;
       socket.send(text);
       dropIfSlow();
     },
     /** Reads the session afresh: it may have ended, or the temperature unit may have changed. */
-    refresh: () => sessionOf(services, token).then(({ user }) => (client.user = user), closeFor),
+    refresh: () => sessionOf(services, token).then(takeSession, closeFor),
   };
+
+  function takeSession({ user, access }) {
+    if (!access && user.tempUnit !== client.user.tempUnit) {
+      client.send(JSON.stringify({ type: 'user', user: userView(user) }));
+    }
+    client.user = user;
+  }
 
   const sendTime = (type) => client.send(JSON.stringify({ type, serverTime: isoUtc(now()) }));
 
-  function ping() {
+  function ping(checkAccess) {
     if (!answered) return socket.terminate();
     answered = false;
     // Browsers answer this one by themselves, and show their page only the other.
     socket.ping();
     sendTime('ping');
-    return client.refresh();
+    return checkAccess();
   }
 
   async function greet(message) {
@@ -57,11 +67,13 @@ export function serveSocket(services, socket) {
     client.user = (await sessionOf(services, token)).user;
     if (socket.readyState !== socket.OPEN) return;
     clearTimeout(timer);
-    timer = setInterval(ping, limits.socketPing);
-    socket.once('close', live.join(client));
+    const { check, leave } = live.join(client);
+    timer = setInterval(() => ping(check), limits.socketPing);
+    socket.once('close', leave);
+    // This loads the memberships, and catches a session that ended between reading it and joining.
+    await check();
+    ready = true;
     sendTime('ready');
-    // The session may have ended between reading it and joining.
-    await client.refresh();
   }
 
   socket.once('message', (message) => greet(message).catch(closeFor));

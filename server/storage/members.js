@@ -4,6 +4,7 @@ import { newId } from '../secrets.js';
 // A grant is what one person has in one system: `{role, zoneIds, until}`, the last two null for no limit.
 
 export const OWNERS_GRANT = { role: 'owner', zoneIds: null, until: null };
+export const MEMBERS_GRANT = { ...OWNERS_GRANT, role: 'member' };
 
 export const GRANT = 'role, zone_ids AS "zoneIds", ends_at AS until';
 
@@ -55,3 +56,10 @@ export const saveMember = (db, systemId, userId, grant, now) =>
 
 export const deleteMember = (db, systemId, userId) =>
   db.run('DELETE FROM members WHERE system_id = ? AND user_id = ?', [systemId, userId]);
+
+/** Holds off other changes to a system's people, and its removal. Gives its owner's id, if it exists. */
+export async function lockSystem(tx, id) {
+  // A write that changes nothing is the row lock that both databases have.
+  const sql = 'UPDATE systems SET revision = revision WHERE id = ? RETURNING owner_id AS "ownerId"';
+  return (await tx.one(sql, [id]))?.ownerId;
+}

@@ -1,15 +1,13 @@
-const USER = `users.id, email, temp_unit AS "tempUnit", push_token AS "pushToken",
-  created_at AS "createdAt", password_hash AS "passwordHash"`;
+export const USER = `users.id, email, temp_unit AS "tempUnit", push_token AS "pushToken",
+  users.created_at AS "createdAt", password_hash AS "passwordHash"`;
 
 const BY_EMAIL = `SELECT ${USER} FROM users WHERE email = ?`;
-const BY_SESSION = `SELECT ${USER}, used_at AS "usedAt" FROM sessions
-  JOIN users ON users.id = user_id WHERE token_hash = ?`;
 const EDIT = `UPDATE users SET temp_unit = COALESCE(?, temp_unit),
   push_token = CASE WHEN ? = 1 THEN ? ELSE push_token END WHERE id = ? RETURNING ${USER}`;
 
 export const userByEmail = (db, email) => db.one(BY_EMAIL, [email]);
 
-export const userBySession = (db, tokenHash) => db.one(BY_SESSION, [tokenHash]);
+export const hasUsers = async (db) => Boolean(await db.one('SELECT id FROM users LIMIT 1'));
 
 /** Locks the account against its own other changes, and says whether it still exists. */
 export async function lockUser(tx, id) {
@@ -36,16 +34,3 @@ export async function replacePassword(tx, id, passwordHash, keptTokenHash = '') 
   await tx.run('UPDATE users SET password_hash = ? WHERE id = ?', [passwordHash, id]);
   await tx.run('DELETE FROM sessions WHERE user_id = ? AND token_hash <> ?', [id, keptTokenHash]);
 }
-
-export const insertSession = (db, tokenHash, userId, now) =>
-  db.run('INSERT INTO sessions (token_hash, user_id, used_at) VALUES (?, ?, ?)', [
-    tokenHash,
-    userId,
-    now,
-  ]);
-
-export const touchSession = (db, tokenHash, now) =>
-  db.run('UPDATE sessions SET used_at = ? WHERE token_hash = ?', [now, tokenHash]);
-
-export const deleteSession = (db, tokenHash) =>
-  db.run('DELETE FROM sessions WHERE token_hash = ?', [tokenHash]);

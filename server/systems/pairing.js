@@ -19,10 +19,10 @@ const unreachable = () =>
 const alreadyLinked = () =>
   new Refusal(
     'already_linked',
-    'This unit is already linked to an account. A household shares one sign-in: use that one, or remove the system there first',
+    'This unit is already linked to an account. Ask its owner to invite you, or to remove the system first',
   );
 
-async function tallyWithRoom(db, ownerId) {
+export async function tallyWithRoom(db, ownerId) {
   const tally = await tallyOfOwner(db, ownerId);
   if (tally.count >= MAX_SYSTEMS) throw new Refusal('system_limit', SYSTEM_LIMIT_MESSAGE);
   return tally;
@@ -62,8 +62,8 @@ const link = (services, identity, report) =>
 /** Links a unit to an owner, and resolves to the new system. */
 export async function pair(services, ownerId, form) {
   const { db, health, limits, systems, unitLinks } = services;
-  const { serial, name } = form;
-  const identity = { id: newId(), ownerId, serial, name };
+  const { serial, name, frostGuard } = form;
+  const identity = { id: newId(), ownerId, serial, name, frostGuard };
   identity.timeZone = timeZoneNamed(form.timeZone ?? 'UTC');
 
   await tallyWithRoom(db, ownerId);

@@ -1,8 +1,20 @@
-import { alarmView, stateView } from '#core';
+import { alarmView, commandView, covers, roleMay, stateView, zonesNamedIn } from '#core';
 import { calendarOf } from '../calendar.js';
+import { guestCommand, guestState } from '../household/guest-views.js';
 
-export const stateOf = (system, now) =>
-  stateView(system, { now, offsetAt: calendarOf(system.timeZone) });
+/** A system as the holder of a grant sees it. */
+export function stateOf(system, now, { role, zoneIds }) {
+  const state = stateView(system, { now, offsetAt: calendarOf(system.timeZone) });
+  state.role = role;
+  return role === 'guest' ? guestState(state, zoneIds) : state;
+}
+
+/** Null if it is not theirs to see: other people's commands, and the plan's, are activity. */
+export function commandOf(command, grant, { email }) {
+  if (roleMay(grant.role, 'seeHistory')) return commandView(command);
+  const isTheirs = command.by === email && zonesNamedIn(command).every((id) => covers(grant, id));
+  return isTheirs ? guestCommand(commandView(command)) : null;
+}
 
 export const alarmOf = (alarm, system, { tempUnit }) =>
   alarmView(alarm, system, { offsetAt: calendarOf(system.timeZone), tempUnit });

@@ -1,27 +1,37 @@
-import { passwordChangeSchema, profileSchema, registerSchema, signInSchema } from '#core';
-import { userView } from '../../accounts/accounts.js';
+import {
+  parse,
+  passwordChangeSchema,
+  passwordSchema,
+  profileSchema,
+  registerSchema,
+  signInSchema,
+} from '#core';
+import { register } from '../../accounts/register.js';
+import { userView } from '../../accounts/user-view.js';
+
+const signedIn = ({ token, user }) => ({ token, user: userView(user) });
 
 export const ACCOUNT_ROUTES = [
   {
     method: 'POST',
     url: '/auth/register',
     summary: 'Create an account and sign in',
-    open: true,
     body: registerSchema,
     status: 201,
     answer: 'SignedIn',
-    refusals: ['email_taken', 'too_many_requests'],
-    handle: ({ accounts }, { body, address }) => accounts.register(body, address),
+    refusals: ['email_taken', 'sign_up_closed', 'wrong_code', 'too_many_requests'],
+    handle: async (services, { body, address }) =>
+      signedIn(await register(services, body, address)),
   },
   {
     method: 'POST',
     url: '/auth/login',
     summary: 'Sign in',
-    open: true,
     body: signInSchema,
     answer: 'SignedIn',
     refusals: ['wrong_sign_in', 'too_many_requests'],
-    handle: ({ accounts }, { body, address }) => accounts.signIn(body, address),
+    handle: async ({ accounts }, { body, address }) =>
+      signedIn(await accounts.signIn(body, address)),
   },
   {
     method: 'POST',
@@ -33,7 +43,8 @@ export const ACCOUNT_ROUTES = [
   {
     method: 'POST',
     url: '/auth/password',
-    summary: 'Change the password, and end every other session',
+    summary:
+      'Change the password, and end other sessions, API tokens, open invitations and the phone feed',
     body: passwordChangeSchema,
     status: 204,
     refusals: ['wrong_password', 'too_many_requests'],
@@ -43,9 +54,12 @@ export const ACCOUNT_ROUTES = [
   {
     method: 'DELETE',
     url: '/account',
-    summary: 'Delete the account and all its systems',
+    summary: 'Delete the account and all its systems. A password, if one is sent, must be right',
+    body: passwordSchema.optional(),
+    readBody: (input) => (input?.password === undefined ? {} : parse(passwordSchema, input)),
     status: 204,
-    handle: ({ accounts }, { session }) => accounts.remove(session),
+    refusals: ['wrong_password', 'too_many_requests'],
+    handle: ({ accounts }, { session, body, address }) => accounts.remove(session, body, address),
   },
   {
     method: 'GET',
@@ -60,6 +74,6 @@ export const ACCOUNT_ROUTES = [
     summary: 'Set the temperature unit or the push token',
     body: profileSchema,
     answer: 'User',
-    handle: ({ accounts }, { session, body }) => accounts.edit(session, body),
+    handle: async ({ accounts }, { session, body }) => userView(await accounts.edit(session, body)),
   },
 ];

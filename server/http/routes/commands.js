@@ -1,6 +1,16 @@
-import { commandSchema, commandView, found, parseCommand } from '#core';
+import {
+  actionOfCommand,
+  commandSchema,
+  commandView,
+  covers,
+  found,
+  parseCommand,
+  zonesNamedIn,
+} from '#core';
 import { TooMany, Unavailable } from '../../errors.js';
 import { finishedCommand } from '../../storage/records.js';
+import { commandOf } from '../../systems/views.js';
+import { demand } from '../access.js';
 
 export const COMMAND_ROUTES = [
   {
@@ -19,11 +29,20 @@ export const COMMAND_ROUTES = [
       'expired',
       'too_many_requests',
     ],
-    async handle({ systems, health, limits, overCommandLimit }, { session, systemRef, body }) {
+    async handle(
+      { systems, health, limits, overCommandLimit },
+      { session, systemRef, grant, body },
+    ) {
+      found(
+        zonesNamedIn(body).every((id) => covers(grant, id)),
+        'Zone',
+      );
+      demand(session, actionOfCommand(body));
       const wait = overCommandLimit(session.user.id);
       if (wait) throw new TooMany(limits.commands.what, wait);
       if (health.isDown('broker')) throw new Unavailable();
-      const { result } = await systems.request(systemRef, { type: 'command', ...body });
+      const event = { type: 'command', ...body, by: session.user.email };
+      const { result } = await systems.request(systemRef, event);
       return commandView(result);
     },
   },
@@ -32,12 +51,11 @@ export const COMMAND_ROUTES = [
     url: '/systems/:systemId/commands/:commandId',
     summary: 'How a command stands',
     answer: 'Command',
-    async handle({ db, systems }, { systemRef, params: { commandId } }) {
+    async handle({ db, systems }, { session, systemRef, grant, params: { commandId } }) {
       // Open ones first: a command that finishes between the two reads is then still found.
       const open = (await systems.read(systemRef)).commands.find(({ id }) => id === commandId);
-      return commandView(
-        found(open ?? (await finishedCommand(db, systemRef.id, commandId)), 'Command'),
-      );
+      const command = open ?? (await finishedCommand(db, systemRef.id, commandId));
+      return found(command && commandOf(command, grant, session.user), 'Command');
     },
   },
 ];

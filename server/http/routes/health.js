@@ -5,7 +5,6 @@ export const HEALTH_ROUTES = [
     method: 'GET',
     url: '/health',
     summary: 'Whether the database and the relay work',
-    open: true,
     answer: 'Health',
     async handle({ db, health }) {
       await db.one('SELECT 1');

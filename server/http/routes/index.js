@@ -3,13 +3,15 @@ import { ALARM_ROUTES } from './alarms.js';
 import { COMMAND_ROUTES } from './commands.js';
 import { HEALTH_ROUTES } from './health.js';
 import { HISTORY_ROUTES } from './history.js';
+import { PEOPLE_ROUTES } from './people.js';
 import { PRESET_ROUTES } from './presets.js';
 import { SYSTEM_ROUTES } from './systems.js';
+import { TOKEN_ROUTES } from './tokens.js';
 import { ZONE_ROUTES } from './zones.js';
 
 /**
- * The API as data, from which both the server and its OpenAPI description are made. A route needs a
- * session unless it is `open`. `body` and `query` are schemas; `answer` names the shape of a success,
+ * The API as data, from which both the server and its OpenAPI description are made. Who may call a
+ * route is in `route-actions.js`. `body` and `query` are schemas; `answer` names the shape of a success,
  * in brackets for a list; `refusals` are the error codes that are its own.
  */
 export const ROUTES = [
@@ -21,4 +23,6 @@ export const ROUTES = [
   ...PRESET_ROUTES,
   ...ALARM_ROUTES,
   ...HISTORY_ROUTES,
+  ...PEOPLE_ROUTES,
+  ...TOKEN_ROUTES,
 ];

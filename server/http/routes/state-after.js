@@ -4,7 +4,8 @@ import { stateOf } from '../../systems/views.js';
 export const stateAfter = (eventOf) => ({
   answer: 'State',
   async handle({ systems, now }, call) {
-    const { system } = await systems.request(call.systemRef, eventOf(call));
-    return stateOf(system, now());
+    const event = { ...eventOf(call), by: call.session.user.email };
+    const { system } = await systems.request(call.systemRef, event);
+    return stateOf(system, now(), call.grant);
   },
 });
