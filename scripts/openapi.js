@@ -32,7 +32,7 @@ const ANSWERS = {
     createdAt:time revision:integer? reason:string?`,
   Alarm: `id:string systemId:string zoneId:string? zoneName:string? origin:string code:string
     severity:string evidence:object raisedAt:time clearedAt:time? acknowledged:boolean
-    title:string message:string nextStep:string`,
+    title:string message:string nextStep:string sequence:integer?`,
   HistoryPoint: 'at:time ambientC:number? targetC:number? call:string? callingShare:number',
   ActivityEntry: `id:string systemId:string at:time source:string status:string reason:string?
     changes:object[]`,

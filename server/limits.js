@@ -11,7 +11,7 @@ export const LIMITS = {
     max: 20,
     within: DAY,
     what: 'wrong pairing codes for this unit',
-    advice: 'or ask whoever runs the server to lift the block with its “unblock” command',
+    advice: 'or ask the server’s operator to run “hvac-zone-control unblock” with its serial',
   },
   accounts: { max: 30, within: HOUR, what: 'new accounts from this address' },
   sessionIdle: 90 * DAY,

@@ -26,7 +26,7 @@ export function createAttempts({ db, now, limits }) {
         const limit = limits[counter.kind];
         await tx.lock(keyOf(counter));
         const time = now();
-        const until = await blockedUntil(tx, counter, limit.max, time);
+        const until = await blockedUntil(tx, counter, limit, time);
         if (until) throw tooMany(limit, until - time);
         await insertAttempt(tx, id, counter, time + limit.within);
       }

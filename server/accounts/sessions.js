@@ -21,14 +21,14 @@ export async function beginSession(db, userId, now) {
  * Who bears a token, or a Refusal: `{user, tokenHash}`, with `access` if it is an API token, and with
  * `grant` and `systemRef` if they have the system `systemId`. Read each time, so access ends at once.
  */
-export async function sessionOf({ db, now, limits }, token, systemId = null) {
+export async function sessionOf({ db, now, clock, limits }, token, systemId = null) {
   if (typeof token !== 'string') throw signedOut();
   const isApiToken = token.startsWith(API_TOKEN_PREFIX);
   const bearers = isApiToken ? API_TOKENS : SIGN_INS;
   const session = await bearers.find(db, digestOf(token), systemId, now());
   if (!session) throw isApiToken ? tokenEnded() : signedOut();
   const idle = now() - (session.usedAt ?? 0);
-  if (!isApiToken && idle > limits.sessionIdle) throw signedOut();
+  if (!isApiToken && idle > limits.sessionIdle && clock.mayExpire()) throw signedOut();
   if (Math.abs(idle) > TOUCH_EVERY) await bearers.touch(db, session.tokenHash, now());
   return session;
 }

@@ -55,9 +55,10 @@ const ROUTES_BY_ACTION = {
     'GET /systems/:systemId/history',
     'GET /systems/:systemId/history.csv',
     'GET /systems/:systemId/runtime',
+    'GET /systems/:systemId/balance',
     'GET /systems/:systemId/activity',
   ],
-  seeAlarms: ['GET /systems/:systemId/alarms'],
+  seeAlarms: ['GET /systems/:systemId/alarms', 'GET /alarms/:alarmId/report'],
   acknowledge: ['POST /systems/:systemId/alarms/ack', 'POST /alarms/:alarmId/ack'],
   seePeople: ['GET /systems/:systemId/members'],
   managePeople: [

@@ -53,7 +53,7 @@ export function createAudience(userId, now) {
     /** How much work is waiting on the database, and the timer for a guest's end. */
     queued: 0,
     expiry: null,
-    show: (announcement, system) => SHOW[announcement.type](announcement, system),
+    show: (announcement, system) => SHOW[announcement.type]?.(announcement, system),
 
     /** Says what a change of role leaves of a system, which may itself be gone. */
     showAfresh(systemId, system) {

@@ -1,10 +1,13 @@
-/** When the oldest of the last `max` attempts stops counting, or undefined if there are fewer. */
-export async function blockedUntil(db, { kind, subject, address }, max, now) {
+/**
+ * When the oldest of the last `max` attempts stops counting, or undefined if there are fewer. One that
+ * was stamped by a clock far ahead blocks nothing.
+ */
+export async function blockedUntil(db, { kind, subject, address }, { max, within }, now) {
   const row = await db.one(
     `SELECT expires_at AS until FROM attempts
-     WHERE kind = ? AND subject = ? AND address = ? AND expires_at > ?
+     WHERE kind = ? AND subject = ? AND address = ? AND expires_at > ? AND expires_at < ?
      ORDER BY expires_at DESC LIMIT 1 OFFSET ?`,
-    [kind, subject, address, now, max - 1],
+    [kind, subject, address, now, now + 2 * within, max - 1],
   );
   return row?.until;
 }

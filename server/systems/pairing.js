@@ -3,7 +3,6 @@ import { signedOut } from '../accounts/sessions.js';
 import { timeZoneNamed } from '../calendar.js';
 import { Unavailable } from '../errors.js';
 import { newId } from '../secrets.js';
-import { saveRecords } from '../storage/records.js';
 import { insertSystem, systemRefBySerial, tallyOfOwner } from '../storage/systems.js';
 import { hasPairingCode, unitBySerial } from '../storage/units.js';
 import { lockUser } from '../storage/users.js';
@@ -55,7 +54,7 @@ const link = (services, identity, report) =>
     const outcome = createSystem(identity, report, hostOf(services, identity.timeZone));
     if (!(await insertSystem(tx, outcome, Math.max(services.now(), newest + 1))))
       throw alreadyLinked();
-    await saveRecords(tx, outcome.effects);
+    await tx.runAll(services.systems.writesFor(outcome));
     return outcome;
   });
 

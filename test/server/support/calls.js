@@ -39,6 +39,9 @@ export async function fullHome(server) {
     outletId: system.zones[0].outlets[0].id,
     alarmId: (await owner.stateWhen(system, (state) => state.activeAlarms)).alarms[0].id,
     commandId: (await owner.command(system, 'power', { power: true })).id,
+    userId: 'nobody',
+    invitationId: 'none',
+    tokenId: 'none',
     presetId: (await owner.post(`/systems/${system.id}/presets`, { name: 'Day' })).presets[0].id,
   };
   return {
