@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE, SECOND } from '#core';
+import { ALERT_LIMITS } from './alerts/limits.js';
 
 export const LIMITS = {
   commands: { max: 600, within: MINUTE, what: 'commands' },
@@ -20,6 +21,7 @@ export const LIMITS = {
   socketPing: 20 * SECOND,
   socketBacklogBytes: 1024 * 1024,
   socketsPerAccount: 100,
+  ...ALERT_LIMITS,
 };
 
 /** Counts in this process's memory. `take(key)` gives 0, or how long to wait if it is over. */
