@@ -1,4 +1,3 @@
-import createKnex from 'knex';
 import { Refusal } from '#core';
 import { Unavailable, reasonOf, setupProblem } from '../errors.js';
 import { migrate } from './migrate.js';
@@ -18,60 +17,35 @@ function queriesThrough(execute) {
   };
 }
 
-// Knex lends the connections. Queries go to the driver itself, which can keep them prepared.
-function databaseOn(knex, dialect, onOutage) {
-  let closed = false;
-
-  function outage(cause) {
-    if (!closed) onOutage(cause);
-    return new Unavailable(cause);
-  }
-
-  async function execute(connection, queries) {
-    try {
-      return await dialect.execute(connection, queries);
-    } catch (error) {
-      throw dialect.isOutage(error) ? outage(error) : error;
-    }
-  }
-
-  async function withConnection(work) {
-    const connection = await knex.client.acquireConnection().catch((error) => {
-      throw outage(error);
-    });
-    try {
-      return await work(connection);
-    } finally {
-      knex.client.releaseConnection(connection);
-    }
-  }
-
-  async function transact(connection, work) {
-    const tx = queriesThrough((queries) => execute(connection, queries));
+// `pool.withConnection(work)` calls `work` with the `execute(queries)` of one connection.
+function databaseOn(pool, dialect) {
+  async function transact(execute, work) {
+    const tx = queriesThrough(execute);
     /** Holds off every other transaction that locks the same key, in any process. */
     tx.lock = (key) => dialect.lock(tx, key);
+    await tx.run(dialect.begin);
     try {
-      await tx.run(dialect.begin);
       const result = await work(tx);
       await tx.run('COMMIT');
       return result;
     } catch (error) {
-      await dialect.abandon(connection);
+      // This fails only if the transaction has ended by itself, as with a full disk or a lost link.
+      await tx.run('ROLLBACK').catch(ignore);
       throw error;
     }
   }
 
-  const db = {
-    ...queriesThrough((queries) => withConnection((each) => execute(each, queries))),
+  const transaction = (work) => pool.withConnection((execute) => transact(execute, work));
+  const alone = queriesThrough((queries) => pool.withConnection((execute) => execute(queries)));
+  return {
+    ...alone,
     /** `work` must use only the `tx` that it is given: SQLite has one connection. */
-    transaction: (work) => withConnection((connection) => transact(connection, work)),
-    backUp: (file) => dialect.backUp(file, db),
-    close() {
-      closed = true;
-      return knex.destroy();
-    },
+    transaction,
+    /** All or nothing. */
+    runAll: (writes) =>
+      writes.length > 1 ? transaction((tx) => tx.runAll(writes)) : alone.runAll(writes),
+    backUp: (file) => dialect.backUp(file, alone),
   };
-  return db;
 }
 
 /** Opens the database of the settings and, unless `asItIs`, brings its tables up to date. */
@@ -79,16 +53,22 @@ export async function openDatabase(settings, { onOutage = ignore, mustExist, asI
   const dialect = settings.databaseUrl
     ? (await import('./postgres.js')).postgres(settings)
     : (await import('./sqlite.js')).sqlite(settings, { mustExist });
-  let knex;
+  let pool;
+  let closing;
+  const close = () => (closing ??= pool?.close());
+
+  function outage(cause) {
+    if (!closing) onOutage(cause);
+    return new Unavailable(cause);
+  }
+
   try {
-    dialect.prepare();
-    // Every failure that Knex would print also reaches its caller.
-    knex = createKnex({ ...dialect.knex, log: { warn: ignore, error: ignore } });
-    if (!asItIs) await migrate(knex, dialect);
+    pool = dialect.open(outage);
+    if (!asItIs) await migrate(dialect);
   } catch (error) {
-    await knex?.destroy();
+    await close();
     if (error instanceof Refusal) throw error;
     throw setupProblem(`Cannot open the database at ${dialect.location}: ${reasonOf(error)}`);
   }
-  return databaseOn(knex, dialect, onOutage);
+  return { ...databaseOn(pool, dialect), close };
 }

@@ -1,3 +1,4 @@
+import createKnex from 'knex';
 import { setupProblem } from '../errors.js';
 import * as firstRelease from './migrations/001-first-release.js';
 import * as zoneSamples from './migrations/003-zone-samples.js';
@@ -17,7 +18,7 @@ const migrationSource = {
   getMigration: async (name) => ({ ...MIGRATIONS[name], down: () => undefined }),
 };
 
-export async function migrate(knex, dialect) {
+async function runMissing(knex, dialect) {
   const begun = await knex.schema.hasTable('knex_migrations');
   const done = begun ? await knex('knex_migrations').pluck('name') : [];
   if (done.some((name) => !NAMES.includes(name))) {
@@ -31,4 +32,17 @@ export async function migrate(knex, dialect) {
     await trx.raw(dialect.lockMigrations);
     await trx.migrate.latest({ migrationSource, disableTransactions: true });
   });
+}
+
+const ignore = () => undefined;
+
+/** Brings the tables up to date. Knex serves only here: queries go to the drivers themselves. */
+export async function migrate(dialect) {
+  // Every failure that Knex would print also reaches its caller.
+  const knex = createKnex({ ...dialect.knex, log: { warn: ignore, error: ignore } });
+  try {
+    await runMissing(knex, dialect);
+  } finally {
+    await knex.destroy();
+  }
 }

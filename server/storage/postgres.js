@@ -26,64 +26,68 @@ function statementOf(sql) {
 
 const isOutage = (error) => !(error instanceof pg.DatabaseError) || OUTAGE.test(error.code);
 
-// Knex's pool ends a connection with this mark instead of lending it again.
-function discard(connection, error) {
-  connection.__knex__disposed = error;
-}
+// A connection that breaks also fails its queries, which is where that is dealt with.
+const ignore = () => undefined;
 
-function sendTogether(connection, queries) {
-  const socket = connection.connection.stream;
-  socket.cork();
-  try {
-    return queries.map(([sql, values]) => connection.query(statementOf(sql), values));
-  } finally {
-    socket.uncork();
+function openPool(connectionString, outage) {
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    pipeline: true,
+    connectionTimeoutMillis: PATIENCE,
+    query_timeout: PATIENCE,
+    // A server that froze inside a transaction must not hold up the others.
+    idle_in_transaction_session_timeout: 2 * PATIENCE,
+  });
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+
+  async function withConnection(work) {
+    const client = await pool.connect().catch((error) => {
+      throw outage(error);
+    });
+    let failure;
+    async function execute(queries) {
+      if (failure) throw failure;
+      try {
+        return await Promise.all(
+          queries.map(([sql, values]) => client.query(statementOf(sql), values)),
+        );
+      } catch (error) {
+        if (isOutage(error)) failure = outage(error);
+        throw failure ?? error;
+      }
+    }
+    try {
+      return await work(execute);
+    } finally {
+      // Given an error, the pool ends the connection instead of lending it again.
+      client.release(failure);
+    }
   }
+
+  return { withConnection, close: () => pool.end() };
 }
 
-async function execute(connection, queries) {
-  try {
-    return await Promise.all(sendTogether(connection, queries));
-  } catch (error) {
-    if (isOutage(error)) discard(connection, error);
-    throw error;
-  }
-}
-
-function dump(databaseUrl, file) {
+/** Runs one of PostgreSQL's own programs, such as pg_dump, on the database. */
+export function runTool(program, args, databaseUrl) {
   // A command line is open to every user of the machine; the environment is not.
   const url = new URL(databaseUrl);
   const env = { ...process.env };
   if (url.password) env.PGPASSWORD = decodeURIComponent(url.password);
   url.password = '';
-  return promisify(execFile)('pg_dump', ['--format=custom', `--file=${file}`, url.href], { env });
+  return promisify(execFile)(program, [...args, `--dbname=${url.href}`], { env });
 }
 
 export const postgres = ({ databaseUrl }) => ({
   location: new URL(databaseUrl).host,
-  prepare: () => undefined,
+  open: (outage) => openPool(databaseUrl, outage),
+  begin: 'BEGIN',
+  lock: (tx, key) => tx.all('SELECT pg_advisory_xact_lock(hashtext(?))', [key]),
+  backUp: (file) => runTool('pg_dump', ['--format=custom', `--file=${file}`], databaseUrl),
+  // A migration takes as long as it needs, and so does another server's wait for it.
   knex: {
     client: 'pg',
-    connection: {
-      connectionString: databaseUrl,
-      types,
-      pipeline: true,
-      connectionTimeoutMillis: PATIENCE,
-      query_timeout: PATIENCE,
-      // A server that froze inside a transaction must not hold up the others.
-      idle_in_transaction_session_timeout: 2 * PATIENCE,
-    },
-    pool: { min: 0, max: 10 },
-    acquireConnectionTimeout: PATIENCE,
+    connection: { connectionString: databaseUrl, types, connectionTimeoutMillis: PATIENCE },
   },
-  execute,
-  isOutage,
-  begin: 'BEGIN',
-  abandon: (connection) =>
-    connection.__knex__disposed
-      ? connection.end()
-      : connection.query('ROLLBACK').catch((error) => discard(connection, error)),
-  lock: (tx, key) => tx.all('SELECT pg_advisory_xact_lock(hashtext(?))', [key]),
   lockMigrations: "SELECT pg_advisory_xact_lock(hashtext('migrations'))",
-  backUp: (file) => dump(databaseUrl, file),
 });
