@@ -78,10 +78,11 @@ export function embeddedRelay({ settings, db, log }) {
     async start({ onReport }) {
       await broker.listen();
       broker.on('publish', (packet, client) => client && onReport(client.id, packet.payload));
-      const address = { host: settings.host, port: settings.relayPort, backlog: BACKLOG };
+      const host = settings.relayHost ?? settings.host;
+      const address = { host, port: settings.relayPort, backlog: BACKLOG };
       await listening(() => once(server.listen(address), 'listening'), address, 'HVAC_RELAY_PORT');
       server.on('error', (err) => log.error({ err }, 'The relay cannot accept a connection'));
-      return urlOfServer(server, 'mqtt', settings);
+      return urlOfServer(server, 'mqtt', { ...settings, host });
     },
     send(serial, payload) {
       // Only one client may hear the topic, so the broker need not search for its subscribers.
