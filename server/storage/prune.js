@@ -15,7 +15,7 @@ export async function pruneBatch(db, now, { sessionIdle }) {
     [oldest('samples', 'at'), KEPT.samples],
     [oldest('sessions', 'used_at'), sessionIdle],
     [oldest('attempts', 'expires_at'), 0],
-    [oldest('notices', 'at'), ANNOUNCEMENTS_KEPT],
+    [oldest('announcements', 'at'), ANNOUNCEMENTS_KEPT],
   ];
   for (const [sql, age] of ages) {
     if ((await db.run(sql, [now - age])) === BATCH) return true;

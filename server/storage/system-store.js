@@ -1,32 +1,7 @@
-import { systemOf, textsOf } from './documents.js';
-import { rowsBySerials, slotsWrite, systemUpdate } from './systems.js';
+import { systemOf } from './system-parts.js';
+import { partWrites, rowsBySerials, systemUpdate } from './systems.js';
 
 const REMEMBERED = 256;
-
-// A row is parsed only when it is opened, so that one which cannot be read costs only itself.
-function loadedFrom(serial, row) {
-  let stored;
-  const open = () => (stored ??= row && { system: systemOf(row), wakeAt: row.wakeAt });
-  return { serial, open };
-}
-
-// The rules replace a schedule and never edit one.
-const changesSlots = (before, after) =>
-  after.zones.some((zone, at) => zone.schedule !== before.zones[at]?.schedule);
-
-function changeOf({ loaded, outcomes }, writesFor) {
-  const before = loaded.open();
-  const { system, wakeAt } = outcomes.at(-1);
-  const { document, zonesText } = textsOf(system, before);
-  const others = outcomes.flatMap(writesFor);
-  if (changesSlots(before.system, system)) others.push(slotsWrite(system));
-  return {
-    serial: loaded.serial,
-    stored: { system, wakeAt, zonesText },
-    update: systemUpdate(system, wakeAt, document, before.system.revision),
-    others,
-  };
-}
 
 /** Resolves to the changes that were written: those whose systems nobody else had changed. */
 async function write(db, changes) {
@@ -36,22 +11,42 @@ async function write(db, changes) {
   return written;
 }
 
+// A row that cannot be read must cost only its own system.
+function loadedFrom(serial, row) {
+  try {
+    return { serial, stored: row && { system: systemOf(row), wakeAt: row.wakeAt } };
+  } catch (error) {
+    return { serial, error };
+  }
+}
+
 /**
  * Loads and saves systems in batches. Those that were lately commanded are remembered instead of read,
  * as their next event may be moments away. Another process may have changed one since, so nothing that
  * came of a remembered system counts until a write has found its revision still in place.
  */
-export function createSystemStore(db, writesFor) {
+export function createSystemStore({ db, now }, writesFor) {
   const recent = new Map();
 
-  function remember(serial, stored) {
+  function remember({ serial, stored }) {
     if (!recent.delete(serial) && stored.system.commands.length === 0) return;
-    recent.set(serial, { serial, remembered: true, open: () => stored });
+    recent.set(serial, { serial, stored, remembered: true });
     if (recent.size > REMEMBERED) recent.delete(recent.keys().next().value);
   }
 
+  function changeOf({ loaded, outcomes }) {
+    const before = loaded.stored.system;
+    const { system, wakeAt } = outcomes.at(-1);
+    return {
+      serial: loaded.serial,
+      stored: { system, wakeAt },
+      update: systemUpdate({ system, wakeAt }, now(), before.revision),
+      others: [...partWrites(system, before), ...outcomes.flatMap(writesFor)],
+    };
+  }
+
   return {
-    /** `{serial, open}` for each serial. `open()` gives `{system, wakeAt}`, if the unit is paired. */
+    /** `{serial, stored, error}` for each serial. `stored` is `{system, wakeAt}`, if it is paired. */
     async load(serials) {
       const unknown = serials.filter((serial) => !recent.has(serial));
       const rows = unknown.length ? await rowsBySerials(db, unknown) : [];
@@ -64,13 +59,13 @@ export function createSystemStore(db, writesFor) {
       // Every process locks rows in the same order, so that no two wait for each other.
       const changes = runs
         .filter(({ outcomes }) => outcomes.length > 0)
-        .map((run) => changeOf(run, writesFor))
+        .map(changeOf)
         .sort((a, b) => (a.serial < b.serial ? -1 : 1));
       const written = await (changes.length > 1 || changes[0]?.others.length
         ? db.transaction((tx) => write(tx, changes))
         : write(db, changes));
 
-      for (const { serial, stored } of written) remember(serial, stored);
+      written.forEach(remember);
       const outdated = runs
         .filter(({ loaded, outcomes }) => loaded.remembered || outcomes.length > 0)
         .map(({ loaded }) => loaded.serial)

@@ -1,7 +1,10 @@
-import { slotsOf, systemOf, textsOf } from './documents.js';
+import { readingsOf, sameSettings, settingsOf, systemOf } from './system-parts.js';
 
-const WHOLE = `SELECT serial, wake_at AS "wakeAt", document, slots
-  FROM systems JOIN schedules ON system_id = id`;
+const WHOLE = `SELECT serial, wake_at AS "wakeAt", saved_at AS "savedAt", readings,
+    system_settings.document AS settings, plans.document AS plan
+  FROM systems
+  JOIN system_settings ON system_settings.system_id = id
+  JOIN plans ON plans.system_id = id`;
 const BY_ID = `${WHOLE} WHERE id = ?`;
 const BY_OWNER = `${WHOLE} WHERE owner_id = ? ORDER BY created_at, id`;
 const BY_IDS = `${WHOLE} WHERE id IN (SELECT value FROM json_each(?)) ORDER BY created_at, id`;
@@ -33,7 +36,7 @@ export const tallyOfOwner = (db, ownerId) =>
     ownerId,
   ]);
 
-/** Rows with the document still as text. */
+/** Rows with the parts still as text. */
 export const rowsBySerials = (db, serials) => db.all(BY_SERIALS, [JSON.stringify(serials)]);
 
 export const allSerials = async (db) =>
@@ -44,28 +47,40 @@ export async function serialsDue(db, now, limit) {
   return (await db.all(sql, [now, limit])).map((row) => row.serial);
 }
 
-export const slotsWrite = (system) => [
-  `INSERT INTO schedules (system_id, slots) VALUES (?, ?)
-   ON CONFLICT (system_id) DO UPDATE SET slots = excluded.slots`,
-  [system.id, slotsOf(system)],
+const partWrite = (table, system, part) => [
+  `INSERT INTO ${table} (system_id, document) VALUES (?, ?)
+   ON CONFLICT (system_id) DO UPDATE SET document = excluded.document`,
+  [system.id, JSON.stringify(part)],
 ];
+
+/** The writes of the settings and the plan, unless they are as they were `before`. */
+export function partWrites(system, before) {
+  const writes = [];
+  if (!before || !sameSettings(system, before))
+    writes.push(partWrite('system_settings', system, settingsOf(system)));
+  if (!before || system.plan !== before.plan)
+    writes.push(partWrite('plans', system, system.plan ?? null));
+  return writes;
+}
 
 /** False if the unit has a system already. */
 export async function insertSystem(tx, { system, wakeAt }, createdAt) {
-  const { id, ownerId, serial, revision } = system;
+  const { id, ownerId, serial, revision, link } = system;
+  const readings = JSON.stringify(readingsOf(system));
   const inserted = await tx.run(
-    `INSERT INTO systems (id, owner_id, serial, created_at, revision, wake_at, document)
-     VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT (serial) DO NOTHING`,
-    [id, ownerId, serial, createdAt, revision, wakeAt, textsOf(system).document],
+    `INSERT INTO systems (id, owner_id, serial, created_at, revision, wake_at, saved_at, readings)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?) ON CONFLICT (serial) DO NOTHING`,
+    [id, ownerId, serial, createdAt, revision, wakeAt, link.seenAt, readings],
   );
-  if (inserted) await tx.run(...slotsWrite(system));
+  if (inserted) await tx.runAll(partWrites(system));
   return inserted === 1;
 }
 
 /** It changes no row if someone else has changed or removed the system since it had `revision`. */
-export const systemUpdate = (system, wakeAt, document, revision) => [
-  'UPDATE systems SET revision = ?, wake_at = ?, document = ? WHERE id = ? AND revision = ?',
-  [system.revision, wakeAt, document, system.id, revision],
+export const systemUpdate = ({ system, wakeAt }, savedAt, revision) => [
+  `UPDATE systems SET revision = ?, wake_at = ?, saved_at = ?, readings = ?
+   WHERE id = ? AND revision = ?`,
+  [system.revision, wakeAt, savedAt, JSON.stringify(readingsOf(system)), system.id, revision],
 ];
 
 /** Resolves to the system with its new owner, or to undefined if it has been removed. */
@@ -76,6 +91,7 @@ export async function changeOwner(tx, id, ownerId) {
   const row = await tx.one(BY_ID, [id]);
   const before = systemOf(row);
   const system = { ...before, ownerId, revision: before.revision + 1 };
-  await tx.run(...systemUpdate(system, row.wakeAt, textsOf(system).document, before.revision));
+  const update = systemUpdate({ system, wakeAt: row.wakeAt }, row.savedAt, before.revision);
+  await tx.runAll([update, ...partWrites(system, before)]);
   return system;
 }

@@ -19,7 +19,8 @@ function runTasks(services, loaded, tasks) {
   const outcomes = [];
   const settlers = tasks.map((task) => {
     try {
-      const stored = outcomes.at(-1) ?? loaded.open();
+      if (loaded.error) throw loaded.error;
+      const stored = outcomes.at(-1) ?? loaded.stored;
       const event = stored && task.eventFor(stored);
       if (!event) return () => task.resolve(null);
       const host = hostOf(services, event.timeZone ?? stored.system.timeZone);
@@ -39,7 +40,7 @@ function runTasks(services, loaded, tasks) {
 
 /** The queue's `commit`: load, apply the rules, save, and only then `perform(outcome)`. */
 export function committing(services, { writesFor, perform }) {
-  const store = createSystemStore(services.db, writesFor);
+  const store = createSystemStore(services, writesFor);
   return async function commit(batch) {
     const systems = await store.load([...batch.keys()]);
     const runs = systems.map((loaded) => runTasks(services, loaded, batch.get(loaded.serial)));

@@ -55,17 +55,9 @@ onBothBackends('A system that the server remembers', {}, (context) => {
     const command = () => ({ type: 'command', kind: 'power', payload: { power: true } });
     const rename = () => ({ type: 'renameZone', zoneId: system.zones[0].id, name: 'Den' });
     const plan = () => ({ type: 'schedule', zoneId: system.zones[1].id, enabled: false, slots });
-    const whole = ({ zones, ...rest }) =>
-      asJson([
-        rest,
-        zones.map(({ schedule: { enabled, slots, version }, ...zone }) => [
-          zone,
-          { enabled, slots, version },
-        ]),
-      ]);
     for (const event of [command, report, command, rename, command, plan, command, report]) {
       const outcome = await systems.request(system, event());
-      assert.deepEqual(whole(await systemById(db, system.id)), whole(outcome.system));
+      assert.deepEqual(asJson(await systemById(db, system.id)), asJson(outcome.system));
     }
   });
 });
