@@ -14,6 +14,7 @@ const inAnotherZone = (a, b) =>
   a.systemId === b.systemId &&
   a.code === b.code &&
   a.origin === b.origin &&
+  a.evidence.call === b.evidence.call &&
   a.zoneId !== null &&
   b.zoneId !== null &&
   a.zoneId !== b.zoneId;

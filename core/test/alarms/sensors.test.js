@@ -16,7 +16,7 @@ test('one wild reading is a gap in the samples, and no alarm', () => {
   home.unit.reads(0.5, -295.6);
   home.unit.reads(15, 21);
   assert.deepEqual(
-    home.effects.samples.map(({ zones }) => zones[0][1]),
+    home.effects.samples.map(({ zones }) => zones[0].ambientC),
     [21, null, 21],
   );
   assert.deepEqual(home.notices, []);
