@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -6,9 +6,11 @@ import { enableScreens } from 'react-native-screens';
 import { useSelector } from 'react-redux';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import { fetchLazyScreens } from './lazyScreen';
-import { linking } from './linking';
+import { linkingFor } from './linking';
 import { MainTabs } from './MainTabs';
 import { stackOptions } from './stackOptions';
+import { useLinkAfterSignIn } from './useLinkAfterSignIn';
+import { useOpeningState } from './useOpeningState';
 
 // On the web this is off by default, which leaves covered screens within the keyboard's reach.
 enableScreens();
@@ -19,18 +21,22 @@ const DOCUMENT_TITLE = { formatter: () => 'Zone Control' };
 
 export function RootNavigator() {
   const signedOut = useSelector((state) => state.session.mode === 'signedOut');
+  const navigation = useNavigationContainerRef();
+  const followLink = useLinkAfterSignIn(navigation);
   return (
     <NavigationContainer
+      ref={navigation}
+      initialState={useOpeningState()}
       theme={useTheme().navigation}
-      linking={Platform.OS === 'web' ? linking : undefined}
+      linking={Platform.OS === 'web' ? linkingFor(signedOut) : undefined}
       documentTitle={DOCUMENT_TITLE}
-      onReady={fetchLazyScreens}
+      onReady={() => {
+        followLink();
+        fetchLazyScreens();
+      }}
+      onStateChange={followLink}
     >
-      <Stack.Navigator
-        screenOptions={{ ...stackOptions, animation: 'none' }}
-        // A link that was opened while signed out is followed after signing in.
-        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
-      >
+      <Stack.Navigator screenOptions={{ ...stackOptions, animation: 'none' }}>
         {signedOut ? (
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
         ) : (

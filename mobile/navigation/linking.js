@@ -1,28 +1,39 @@
-/** On the web each screen has an address under /app/, so Back and reload work. */
-export const linking = {
-  prefixes: [],
-  config: {
-    path: 'app',
-    screens: {
-      Welcome: 'welcome',
-      Main: {
-        screens: {
-          Systems: {
-            initialRouteName: 'SystemList',
-            screens: {
-              SystemList: 'systems',
-              AddSystem: 'add',
-              System: 'systems/:systemId',
-              Air: 'systems/:systemId/air',
-              Activity: 'systems/:systemId/activity',
-              Zone: 'zones/:zoneId',
-              Schedule: 'zones/:zoneId/schedule',
-            },
+import { getStateFromPath } from '@react-navigation/native';
+
+const config = {
+  path: 'app',
+  screens: {
+    Welcome: 'welcome',
+    Main: {
+      screens: {
+        Systems: {
+          initialRouteName: 'SystemList',
+          screens: {
+            SystemList: 'systems',
+            AddSystem: 'add',
+            System: 'systems/:systemId',
+            Air: 'systems/:systemId/air',
+            Activity: 'systems/:systemId/activity',
+            Zone: 'zones/:zoneId',
+            Schedule: 'zones/:zoneId/schedule',
           },
-          Alarms: 'alarms',
-          Settings: 'settings',
         },
+        Alarms: 'alarms',
+        Settings: 'settings',
       },
     },
   },
 };
+
+export const stateAt = (path) => getStateFromPath(path, config);
+
+/** On the web each screen has an address under /app/, so Back and reload work. */
+export const linkingFor = (signedOut) => ({
+  prefixes: [],
+  config,
+  getStateFromPath(path) {
+    const state = stateAt(path);
+    const needsSignIn = signedOut && state?.routes[0].name === 'Main';
+    return needsSignIn ? { routes: [{ name: 'Welcome', params: { next: path } }] } : state;
+  },
+});
