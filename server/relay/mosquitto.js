@@ -53,7 +53,10 @@ export function mosquittoRelay({ settings, health }) {
         else onReport(topic.split('/')[1], payload);
       });
       await subscribe().catch((error) => {
-        throw setupProblem(`The broker does not let this server subscribe: ${error.message}`);
+        throw setupProblem(
+          `The broker does not let this server subscribe (${error.message}). On Mosquitto 2.1, run: ` +
+            "mosquitto_ctrl -u hvac dynsec addRoleACL admin subscribePattern '$share/servers/#' allow",
+        );
       });
       // The units stayed on the broker while no server listened, so they will not report unasked.
       onGap();

@@ -16,10 +16,12 @@ const BINS = [
   '/usr/sbin',
   ...inside('/usr/lib/postgresql', 'bin'),
 ];
-const LIBS = ['/usr/lib', '/usr/local/lib', '/opt/homebrew/lib', ...inside('/usr/lib')];
 
 export const program = (name) => find(name, BINS);
-export const PLUGIN = find('mosquitto_dynamic_security.so', LIBS);
+
+// The plugin must be of the same version as the Mosquitto that comes first on the PATH.
+const LIB = join(program('mosquitto') ?? '/', '../../lib');
+export const PLUGIN = find('mosquitto_dynamic_security.so', [LIB, ...inside(LIB)]);
 const INSTALLED = PLUGIN && ['initdb', 'postgres', 'mosquitto', 'mosquitto_ctrl'].every(program);
 
 /** A program in a folder of its own. Neither PostgreSQL nor Mosquitto will stay root. */
@@ -83,11 +85,12 @@ export async function startMosquitto(tls) {
   ];
   writeFileSync(join(dir, 'mosquitto.conf'), `${settings.join('\n')}\n`, { mode: 0o644 });
   await run('mosquitto_ctrl', ['dynsec', 'init', 'access.json', 'hvac', 'test-password']);
-  // What `mosquitto_ctrl dynsec addRoleACL` does, without the wait that each call of it takes.
+  // What the manual's `addRoleACL` lines do, without the wait that each of them takes.
   const accessFile = join(dir, 'access.json');
   const access = JSON.parse(readFileSync(accessFile, 'utf8'));
-  for (const topic of ['units/+/command', 'servers/+']) {
-    access.roles[0].acls.push({ acltype: 'publishClientSend', topic, allow: true });
+  const manual = readFileSync(new URL('../../docs/operating.md', import.meta.url), 'utf8');
+  for (const [, acltype, topic] of manual.matchAll(/addRoleACL admin (\w+) '(.+)' allow/g)) {
+    access.roles[0].acls.push({ acltype, topic, allow: true });
   }
   writeFileSync(accessFile, JSON.stringify(access));
   const service = await daemon('mosquitto', ['-c', 'mosquitto.conf'], /running/);
