@@ -27,7 +27,7 @@ async function checkInBackground() {
   const client = createHttpClient({ ...session, onUnauthorized: () => (signedOut = true) });
   try {
     const [systems, { tempUnit }] = await Promise.all([client.listSystems(), client.getUser()]);
-    const settings = () => ({ tempUnit, enabled: true });
+    const settings = () => ({ tempUnit, enabled: true, feedId: preferences?.feedId });
     const announced = cache.announced;
     await createLocalPushChannel({ client, notifications, announced, settings }).poll(
       () => systems,

@@ -1,29 +1,25 @@
-import { describeAlarm } from '@hvac-zone-control/core';
-import { placeOf } from '../helpers/alarmText';
+import { isUrgent } from '@hvac-zone-control/core';
+import { localNotices } from './localNotices';
 
-const MOST_SEPARATE_NOTICES = 3;
+// The open app and the background check each have a channel, and can run at the same time.
+let announcing = Promise.resolve();
 
-function noticeOf({ alarm, systemName }, tempUnit) {
-  const { title, message } = describeAlarm(alarm, tempUnit);
-  return {
-    title: `${title} (${alarm.code})`,
-    body: `${placeOf(alarm, systemName)}: ${message}${alarm.clearedAt ? ' It has since cleared.' : ''}`,
-    severity: alarm.severity,
-    data: { alarmId: alarm.id, systemId: alarm.systemId },
-  };
-}
+const markOf = (alarm) => alarm.sequence ?? Date.parse(alarm.raisedAt);
 
-const summaryOf = (news) => ({
-  title: `${news.length} new alarms`,
-  body: `At ${[...new Set(news.map(({ systemName }) => systemName))].join(', ')}.`,
-  severity: news.some(({ alarm }) => alarm.severity === 'fault') ? 'fault' : 'warning',
-  data: {},
-});
+// A phone that meets a system for the first time is told only what is still wrong.
+const isNew = (alarm, mark) =>
+  !alarm.acknowledged && (mark === undefined ? !alarm.clearedAt : markOf(alarm) > mark);
+
+/** Whether ntfy has announced an alarm, or is about to. Where that is in doubt, this app speaks up. */
+const isInFeed = (alarm, { level, feed }) =>
+  (level === 'all' || isUrgent(alarm)) &&
+  (feed.connected || Date.parse(feed.lastSuccessAt) >= Date.parse(alarm.raisedAt));
 
 /**
  * The local PushChannel: it finds new alarms by asking the server, and announces each once.
  * `announced` stores, per system, the time of the newest alarm that this phone has dealt with.
- * `settings()` gives `{tempUnit, enabled}`, where `enabled` is the notification switch.
+ * `settings()` gives `{tempUnit, enabled, feedId}`: `enabled` is the notification switch, and
+ * `feedId` names the feed that the ntfy app on this phone is subscribed to.
  */
 export function createLocalPushChannel({ client, notifications, announced, settings }) {
   const handlers = new Set();
@@ -32,31 +28,45 @@ export function createLocalPushChannel({ client, notifications, announced, setti
 
   const permission = async () => injectedPermission ?? notifications.permission();
 
-  async function announce(news) {
-    const { tempUnit, enabled } = settings();
-    const notices =
-      news.length > MOST_SEPARATE_NOTICES
-        ? [summaryOf(news)]
-        : news.map((item) => noticeOf(item, tempUnit));
-    for (const notice of notices) handlers.forEach((handler) => handler(notice));
-    if (!enabled || (await permission()) !== 'granted') return;
-    await Promise.allSettled(notices.map((notice) => notifications.show(notice)));
+  /** The account's alert settings if their feed rings on this phone, or else null. */
+  async function alertsOnThisPhone() {
+    const { feedId } = settings();
+    if (!feedId) return null;
+    const alerts = await client.getAlerts().catch(() => null);
+    return alerts?.feed?.id === feedId ? alerts : null;
   }
 
-  async function newsOf(system, mark) {
-    if (!system.lastAlarmAt) return { systemId: system.id, mark: 0, news: [] };
-    const alarms = await client.listAlarms(system.id);
-    const raised = (alarm) => Date.parse(alarm.raisedAt);
-    // A phone that meets a system for the first time is told only what is still wrong.
-    const isNew = (alarm) => (mark === undefined ? !alarm.clearedAt : raised(alarm) > mark);
-    return {
-      systemId: system.id,
-      mark: Math.max(Date.parse(system.lastAlarmAt), ...alarms.map(raised)),
-      news: alarms
-        .filter((alarm) => isNew(alarm) && !alarm.acknowledged)
-        .map((alarm) => ({ alarm, systemName: system.name })),
-    };
+  async function announce(alarms, alerts) {
+    const { tempUnit, enabled } = settings();
+    for (const notice of localNotices(alarms, tempUnit)) {
+      handlers.forEach((handler) => handler(notice));
+    }
+    if (!enabled || (await permission()) !== 'granted') return;
+    const unheard = alarms.filter((alarm) => !alerts || !isInFeed(alarm, alerts));
+    await Promise.allSettled(
+      localNotices(unheard, tempUnit).map((notice) => notifications.show(notice)),
+    );
   }
+
+  async function announceNew(lists, alerts) {
+    const marks = (await announced.read()) ?? {};
+    const news = lists.flatMap(({ system, alarms }) =>
+      alarms
+        .filter((alarm) => isNew(alarm, marks[system.id]))
+        .map((alarm) => ({ ...alarm, systemName: system.name })),
+    );
+    for (const { system, alarms } of lists) {
+      const last = system.lastAlarmAt ? Date.parse(system.lastAlarmAt) : 0;
+      marks[system.id] = Math.max(marks[system.id] ?? 0, last, ...alarms.map(markOf));
+    }
+    await announce(news, alerts);
+    await announced.write(marks);
+  }
+
+  const listOf = async (system) => ({
+    system,
+    alarms: system.lastAlarmAt ? await client.listAlarms(system.id) : [],
+  });
 
   async function check(systems) {
     const marks = (await announced.read()) ?? {};
@@ -64,10 +74,9 @@ export function createLocalPushChannel({ client, notifications, announced, setti
       ({ id, lastAlarmAt }) => !(id in marks) || Date.parse(lastAlarmAt) > marks[id],
     );
     if (!due.length) return;
-    const results = await Promise.all(due.map((system) => newsOf(system, marks[system.id])));
-    for (const { systemId, mark } of results) marks[systemId] = mark;
-    await announce(results.flatMap(({ news }) => news));
-    await announced.write(marks);
+    const [alerts, ...lists] = await Promise.all([alertsOnThisPhone(), ...due.map(listOf)]);
+    announcing = announcing.catch(() => undefined).then(() => announceNew(lists, alerts));
+    await announcing;
   }
 
   return {
@@ -92,7 +101,7 @@ export function createLocalPushChannel({ client, notifications, announced, setti
       return checking;
     },
 
-    injectAlarm: (alarm, systemName) => announce([{ alarm, systemName }]),
+    injectAlarm: (alarm, systemName) => announce([{ ...alarm, systemName }]),
 
     injectPermission(next) {
       injectedPermission = next;

@@ -5,9 +5,10 @@ export const alertCalls = ({ get, post, patch, remove }) => ({
   stopFeed: () => remove('/me/alerts/feed'),
   startEmail: () => post('/me/alerts/email', {}),
   stopEmail: () => remove('/me/alerts/email'),
-  sendTestAlert: () => post('/me/alerts/test', {}),
+  sendTestAlert: (channel) => post('/me/alerts/test', { channel }),
 
   confirmEmail: (token) => post('/auth/confirm-email', { token }),
+  stopEmailByKey: (key) => post('/auth/stop-email', { key }),
   forgotPassword: (email) => post('/auth/forgot', { email }),
   resetPassword: (reset) => post('/auth/reset', reset),
 });

@@ -12,7 +12,7 @@ import { AppText } from '../ui/AppText';
 
 const HOW_LATE = backgroundCheck
   ? 'With the app open you are told at once. With it closed, your phone decides when to check: every 15 minutes at best, often hours on an iPhone, and never after a force-quit. Anything missed is announced when you open the app.'
-  : 'With this page open you are told at once. With it closed nothing can reach you: anything missed is announced when you open it again.';
+  : 'With this page open you are told at once. With it closed the page can show nothing: anything missed is announced when you open it again.';
 
 export function AlertSettings() {
   const [run, busy] = useAction();

@@ -7,7 +7,7 @@ export function registerOneClickStop(app, { alerts }) {
     // The form says nothing that the address does not.
     scope.removeAllContentTypeParsers();
     scope.addContentTypeParser('*', { parseAs: 'buffer' }, async () => undefined);
-    scope.post(STOP_PAGE, { config: { open: true } }, async (request, reply) => {
+    scope.post(STOP_PAGE, async (request, reply) => {
       await alerts.email.stopByKey(parse(stopEmailSchema, request.query).key);
       return reply.code(204).send();
     });

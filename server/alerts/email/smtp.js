@@ -1,12 +1,10 @@
 import { Socket } from 'node:net';
-import { SECOND } from '#core';
+import { SECOND, isThisMachine } from '#core';
 import { reasonOf } from '../../errors.js';
-
-const THIS_MACHINE = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i;
 
 export function transportOptions(smtpUrl) {
   const { hostname, username, password } = new URL(smtpUrl);
-  const isLocal = THIS_MACHINE.test(hostname);
+  const isLocal = isThisMachine(hostname);
   return {
     url: smtpUrl,
     requireTLS: Boolean(username || password) && !isLocal,

@@ -65,7 +65,6 @@ export function registerFeedRoutes(app, services) {
 
   app.decorateRequest('subscription', null);
   const options = {
-    config: { open: true },
     exposeHeadRoute: false,
     async preHandler(request) {
       request.subscription = await subscriptionOf(services, request.params.topics, request.query);

@@ -4,6 +4,7 @@ import {
   feedByTopic,
   newestPosition,
   noticesAfter,
+  positionAt,
   positionOf,
 } from '../../storage/alerts/feeds.js';
 
