@@ -1,3 +1,4 @@
+import { alerts } from './alerts/alerts.js';
 import { announceChanges } from './systems/announce-changes.js';
 import { upkeep } from './upkeep.js';
 
@@ -6,4 +7,4 @@ import { upkeep } from './upkeep.js';
  * may listen with `events.on`, add a job to `jobs`, add to commits with `systems.addWrites`, and
  * put a service of its own on `services` for its routes.
  */
-export const FEATURES = [announceChanges, upkeep];
+export const FEATURES = [announceChanges, alerts, upkeep];

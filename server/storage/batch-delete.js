@@ -3,6 +3,8 @@ const KEYS = {
   samples: 'system_id, at',
   sessions: 'token_hash',
   attempts: 'id, kind',
+  mail_links: 'token_hash',
+  alert_states: 'system_id',
 };
 
 /** The SQL that deletes at most `limit` rows of a table. `which` is a WHERE clause, with any order. */

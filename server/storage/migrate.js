@@ -3,12 +3,14 @@ import { setupProblem } from '../errors.js';
 import * as firstRelease from './migrations/001-first-release.js';
 import * as systemParts from './migrations/002-system-parts.js';
 import * as zoneSamples from './migrations/003-zone-samples.js';
+import * as alerts from './migrations/004-alerts.js';
 import * as household from './migrations/005-household.js';
 
 const MIGRATIONS = {
   '001-first-release': firstRelease,
   '002-system-parts': systemParts,
   '003-zone-samples': zoneSamples,
+  '004-alerts': alerts,
   '005-household': household,
 };
 const NAMES = Object.keys(MIGRATIONS);

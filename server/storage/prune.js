@@ -7,7 +7,7 @@ const BATCH = 500;
 const oldest = (table, time) => batchDelete(table, `${time} < ? ORDER BY ${time}`, BATCH);
 
 /** Deletes a few of the rows that have had their time. True if there are more. */
-export async function pruneBatch(db, now, { sessionIdle }) {
+export async function pruneBatch(db, now, { sessionIdle, noticesKept }) {
   const ages = [
     [oldest('commands', 'at'), KEPT.commands],
     [oldest('alarms', 'cleared_at'), KEPT.alarms],
@@ -16,6 +16,11 @@ export async function pruneBatch(db, now, { sessionIdle }) {
     [oldest('sessions', 'used_at'), sessionIdle],
     [oldest('attempts', 'expires_at'), 0],
     [oldest('announcements', 'at'), ANNOUNCEMENTS_KEPT],
+    [oldest('invitations', 'expires_at'), 0],
+    [oldest('members', 'ends_at'), 0],
+    [oldest('feed_notices', 'at'), noticesKept],
+    [oldest('feeds', 'ended_at'), KEPT.alarms],
+    [oldest('mail_links', 'expires_at'), 0],
   ];
   for (const [sql, age] of ages) {
     if ((await db.run(sql, [now - age])) === BATCH) return true;

@@ -5,9 +5,16 @@ import { batchDelete } from './batch-delete.js';
 
 const BATCH = 100;
 
-const DELETES = ['commands', 'alarms', 'activity', 'samples'].map((table) =>
-  batchDelete(table, 'system_id = ?', BATCH),
-);
+const TABLES = [
+  'mails',
+  'alert_states',
+  'feed_notices',
+  'commands',
+  'alarms',
+  'activity',
+  'samples',
+];
+const DELETES = TABLES.map((table) => batchDelete(table, 'system_id = ?', BATCH));
 
 const ANY_REMOVED = 'SELECT id FROM removed_systems LIMIT 1';
 

@@ -1,7 +1,7 @@
 import { found, isOwnersCommand } from '#core';
 import { recordWrites } from '../storage/records.js';
 import { removeSystem } from '../storage/removal.js';
-import { systemRefById, serialsDue, systemById } from '../storage/systems.js';
+import { serialsDue, systemById } from '../storage/systems.js';
 import { committing } from './commit.js';
 import { PRIORITY, createQueue } from './queue.js';
 
@@ -15,7 +15,6 @@ function priorityOf({ result }) {
 /** Hosts the rules: every event for a system goes through here. */
 export function createSystems(services) {
   const { db, now, announce, events } = services;
-  const systemRefs = new Map();
   const writers = [({ effects }) => recordWrites(effects)];
 
   const writesFor = (outcome) => writers.flatMap((writer) => writer(outcome));
@@ -36,13 +35,6 @@ export function createSystems(services) {
      * conflict its writes are dropped, and it is asked again.
      */
     addWrites: (writer) => writers.push(writer),
-
-    /** Where a system is kept, if it is this owner's. */
-    async systemRefOf(ownerId, id) {
-      const systemRef = systemRefs.get(id) ?? (await systemRefById(db, id));
-      if (systemRef) systemRefs.set(id, systemRef);
-      return systemRef?.ownerId === ownerId ? systemRef : undefined;
-    },
 
     read: async ({ id }) => found(await systemById(db, id), 'System'),
 
@@ -77,7 +69,6 @@ export function createSystems(services) {
 
     async remove({ id, ownerId }) {
       found(await db.transaction((tx) => removeSystem(tx, id)), 'System');
-      systemRefs.delete(id);
       await announce({ type: 'removed', ownerId, systemId: id });
     },
   };
