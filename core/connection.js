@@ -1,6 +1,7 @@
 import { OFFLINE_AFTER } from './limits.js';
 
-export const isOffline = (lastSeenAt, now) => now - lastSeenAt > OFFLINE_AFTER;
+// A time far ahead came from a wrong clock, and says nothing of the unit.
+export const isOffline = (lastSeenAt, now) => Math.abs(now - lastSeenAt) > OFFLINE_AFTER;
 
 const hasUnitFault = (faults) => faults.some((fault) => fault.severity === 'fault');
 

@@ -1,11 +1,9 @@
-import { fitTarget } from './temperature.js';
 import { DAY, MINUTE, instantOfWallTime, minutesOfClock, wallTimeAt } from './time.js';
 
 export const bySlotOrder = (a, b) =>
   a.weekday - b.weekday || minutesOfClock(a.start) - minutesOfClock(b.start);
 
-/** The slot in force at `now` (or null) and the instant of the next edge. `slots` are in order. */
-export function periodAt(slots, now, offsetAt) {
+function singlePeriodAt(slots, now, offsetAt) {
   const today = Math.floor(wallTimeAt(now, offsetAt) / DAY);
   // Two weeks, as a zone's only slot may fall in an hour that the clocks skip.
   for (let day = today; day <= today + 14; day++) {
@@ -24,12 +22,28 @@ export function periodAt(slots, now, offsetAt) {
   return { slot: null, until: null };
 }
 
-/** What a zone is set to when nobody overrides it: its slot's target, or off. */
-export function scheduledSettings(zone, now, offsetAt) {
-  const slot = zone.schedule.enabled && periodAt(zone.schedule.slots, now, offsetAt).slot;
-  if (!slot) return { on: false };
-  if (zone.targetC === null) return { on: true };
-  return { on: true, targetC: fitTarget(slot.targetC, zone.targetRange) };
+const continues = (slot, next) =>
+  next.weekday === (slot.weekday + 1) % 7 &&
+  slot.end === '24:00' &&
+  next.start === '00:00' &&
+  next.targetC === slot.targetC &&
+  (next.coolTargetC ?? next.targetC) === (slot.coolTargetC ?? slot.targetC);
+
+/**
+ * The slot in force at `now` (or null) and the instant of the next edge. `slots` are in order. Two
+ * that touch at midnight with the same targets count as one, unless that one would never end.
+ */
+export function periodAt(slots, now, offsetAt) {
+  const first = singlePeriodAt(slots, now, offsetAt);
+  let last = first;
+  for (let days = 0; days < 7; days++) {
+    const { slot, until } = last;
+    if (!slot || !slots.some((next) => continues(slot, next))) return { slot: first.slot, until };
+    last = singlePeriodAt(slots, until, offsetAt);
+    // The clocks may skip the whole of a short slot after midnight.
+    if (!last.slot) return { slot: first.slot, until };
+  }
+  return first;
 }
 
 /** The slots with one weekday's copied over each of `weekdays`. */

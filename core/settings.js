@@ -1,4 +1,4 @@
-import { FANCOIL_SPEEDS, MODES } from './limits.js';
+import { FANCOIL_SPEEDS, MODES, TARGET_RANGE } from './limits.js';
 import { choice, flag, outputPct, targetC } from './schemas/fields.js';
 import { zoneByIndex } from './system.js';
 import { formatTemperature } from './temperature.js';
@@ -88,3 +88,37 @@ export function holderOf(tree, { zone, outlet }) {
 }
 
 export const valueIn = (tree, setting) => holderOf(tree, setting)?.[setting.field];
+
+export const sameSetting = (a, b) =>
+  a.field === b.field && a.zone === b.zone && a.outlet === b.outlet;
+
+/** The `set` that holds these settings. */
+export function setOf(settings) {
+  const set = {};
+  function childOf(parent, list, index) {
+    parent[list] ??= [];
+    if (!parent[list].some((child) => child.index === index)) parent[list].push({ index });
+    return parent[list].find((child) => child.index === index);
+  }
+  for (const { zone, outlet, field, value } of settings) {
+    const holder = zone ? childOf(set, 'zones', zone) : set;
+    (outlet ? childOf(holder, 'outlets', outlet) : holder)[field] = value;
+  }
+  return set;
+}
+
+// Some devices round a target.
+const holdsTarget = ({ targetC, targetRange }, wantedC) =>
+  targetC !== null && Math.abs(targetC - wantedC) <= (targetRange ?? TARGET_RANGE).stepC / 2;
+
+/** Whether a reading of the equipment has a setting's value. */
+export function shows(reading, setting) {
+  const holder = holderOf(reading, setting);
+  if (!holder) return false;
+  const { field, value } = setting;
+  return field === 'targetC' ? holdsTarget(holder, value) : holder[field] === value;
+}
+
+/** Whether a zone has the switch and the target, where those are given. */
+export const zoneShows = (zone, { on = zone.on, targetC }) =>
+  zone.on === on && (targetC === undefined || holdsTarget(zone, targetC));

@@ -1,11 +1,14 @@
+import { BLANK_PLAN } from './plan/plan.js';
 import { found } from './refusal.js';
 
-export const blankSystem = ({ id, ownerId, serial, name, timeZone }, now) => ({
+/** @returns {import('./shapes.js').System} */
+export const blankSystem = ({ id, ownerId, serial, name, timeZone, frostGuard = null }, now) => ({
   id,
   ownerId,
   serial,
   name,
   timeZone,
+  frostGuard,
   revision: 0,
   link: {
     boot: null,
@@ -13,6 +16,10 @@ export const blankSystem = ({ id, ownerId, serial, name, timeZone }, now) => ({
     seq: 0,
     uptimeMs: 0,
     seenAt: now,
+    slowSince: null,
+    clockId: null,
+    clockStepMs: 0,
+    keeper: null,
     watchedMs: 0,
     sampledAt: null,
     timeouts: 0,
@@ -22,7 +29,12 @@ export const blankSystem = ({ id, ownerId, serial, name, timeZone }, now) => ({
   zones: [],
   presets: [],
   commands: [],
-  lapsed: [],
+  timedOut: [],
+  plan: BLANK_PLAN,
+  retries: [],
+  guard: null,
+  restartChanges: [],
+  activityCount: 0,
   alarms: [],
   lastAlarmAt: 0,
 });
@@ -40,3 +52,14 @@ export const outletById = (zone, outletId) =>
     zone.outlets.find((outlet) => outlet.id === outletId),
     'Outlet',
   );
+
+function isEqual(a, b) {
+  if (a === b) return true;
+  if (typeof a !== 'object' || typeof b !== 'object' || a === null || b === null) return false;
+  for (const key in a) if (!isEqual(a[key], b[key])) return false;
+  for (const key in b) if (a[key] === undefined && b[key] !== undefined) return false;
+  return true;
+}
+
+/** `next`, or `known` itself if they are equal: a host stores only the values that were replaced. */
+export const keptIfEqual = (known, next) => (isEqual(known, next) ? known : next);

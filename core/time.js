@@ -3,6 +3,19 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+/** The first of some instants, of which any may be missing. Null if all are. */
+export function earliest(instants) {
+  const known = instants.filter((instant) => instant != null);
+  return known.length ? Math.min(...known) : null;
+}
+
+/** A copy of `item` with the instants in its `fields` moved by `byMs`. */
+export function shifted(item, fields, byMs) {
+  const copy = { ...item };
+  for (const field of fields) if (copy[field] != null) copy[field] += byMs;
+  return copy;
+}
+
 const twoDigits = (number) => String(number).padStart(2, '0');
 
 export const minutesOfClock = (clock) => Number(clock.slice(0, 2)) * 60 + Number(clock.slice(3));

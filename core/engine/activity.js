@@ -8,12 +8,14 @@ const named = (system, setting) => ({
   value: setting.value,
 });
 
-/** `source` is app, schedule, timer, wall or unit. With a `reason` the entry is a failure. */
-export function logActivity(context, source, settings, reason = null) {
+/** `source` is a key of `SOURCE_NAMES`, and `by` a person's email. With a `reason` it is a failure. */
+export function logActivity(context, { source, by, reason = null, at = context.now }, settings) {
+  context.system.activityCount += 1;
   context.effects.activity.push({
     systemId: context.system.id,
-    at: context.now,
+    at,
     source,
+    ...(by && { by }),
     status: reason ? 'failed' : 'confirmed',
     reason,
     changes: settings.map((setting) => named(context.system, setting)),

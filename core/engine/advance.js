@@ -2,20 +2,30 @@ import { acknowledge, forgetCleared } from '../alarms/lifecycle.js';
 import { silenceWakeTime, watchSilence } from '../alarms/unit-link.js';
 import { isOffline } from '../connection.js';
 import { OFFLINE_AFTER } from '../limits.js';
+import { endAway, setAway } from '../plan/away.js';
+import { followPlan, planWakeTimes } from '../plan/follow.js';
+import { addCoolTargets, copySchedule, saveSchedule } from '../plan/schedules.js';
 import { blankSystem } from '../system.js';
-import { expireCommands } from './commands.js';
+import { earliest } from '../time.js';
+import { expireCommands } from './answers.js';
+import { followClock } from './clock.js';
 import { createContext } from './context.js';
-import { editSystem, renameOutlet, renameZone, saveSchedule } from './edits.js';
-import { passEdges, sendOwed } from './owed.js';
+import { editSystem, renameOutlet, renameZone } from './edits.js';
+import { updateUnitsPlan } from './plan-copy.js';
 import { deletePreset, editPreset, savePreset } from './preset-edits.js';
 import { takeReport } from './reports.js';
 import { takeRequest } from './requests.js';
+import { restartWakeTimes, watchRestartChanges } from './restarts.js';
 
 const HANDLERS = {
   tick: () => undefined,
   report: takeReport,
   command: takeRequest,
   schedule: saveSchedule,
+  copySchedule,
+  addCoolTargets,
+  setAway,
+  endAway,
   editSystem,
   renameZone,
   renameOutlet,
@@ -31,30 +41,30 @@ function nextWake(context) {
   const times = [
     online ? system.link.seenAt + OFFLINE_AFTER + 1 : silenceWakeTime(context),
     ...system.commands.map((command) => command.deadline),
+    ...planWakeTimes(system),
+    ...restartWakeTimes(system),
   ];
-  for (const zone of system.zones) {
-    times.push(zone.timerUntil, zone.overrideUntil, zone.edgeAt, online && zone.owed?.retryAt);
-  }
-  const ahead = times.filter((time) => time > now);
-  return ahead.length ? Math.min(...ahead) : null;
+  return earliest(times.filter((time) => time > now));
 }
 
 /**
  * The one entry to the rules: moves a system on by one event. `system` is not changed.
  *
- * The host gives `now`, `newId()`, `offsetAt(instant)` for the home's time zone, and `watchingSince`,
- * the instant since which it could have heard the unit without a break.
- *
  * Returns the next `system`; the `effects` to store and perform (`messages` for the unit, finished
  * `commands`, changed `alarms`, `activity` entries and `samples`); `wakeAt`, when it next needs a
  * `tick`, or null; and the event's `result`. Throws a Refusal for a request that it turns down.
+ *
+ * @param {import('../shapes.js').System} system
+ * @param {import('../shapes.js').Host} host
  */
 export function advance(system, event, host) {
   const context = createContext(system, host);
+  followClock(context);
   expireCommands(context);
-  passEdges(context);
   const result = HANDLERS[event.type](context, event);
-  sendOwed(context);
+  followPlan(context);
+  updateUnitsPlan(context);
+  watchRestartChanges(context);
   watchSilence(context);
   forgetCleared(context);
   return { system: context.system, effects: context.effects, wakeAt: nextWake(context), result };

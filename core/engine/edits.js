@@ -1,19 +1,30 @@
+import { revisePlan } from '../plan/plan.js';
+import { followTimeZone } from '../plan/schedules.js';
 import { Refusal, found } from '../refusal.js';
-import { bySlotOrder } from '../schedule.js';
-import { findNextEdge, oweSchedule } from './owed.js';
 import { outletById, zoneById } from '../system.js';
 
+function switchFrostGuard(context, frostGuard) {
+  const { system } = context;
+  if (!system.link.keeper) {
+    throw new Refusal(
+      'unsupported',
+      'This unit has no frost guard. Upgrade its program to get one',
+    );
+  }
+  if (frostGuard === system.frostGuard) return;
+  system.frostGuard = frostGuard;
+  // The switch travels with the unit's copy of the plan.
+  revisePlan(context, { ...system.plan });
+}
+
 /** With a new `timeZone`, the host's `offsetAt` must already be that zone's. */
-export function editSystem(context, { name, timeZone }) {
+export function editSystem(context, { name, timeZone, frostGuard }) {
   const { system } = context;
   system.name = name ?? system.name;
+  if (frostGuard !== undefined) switchFrostGuard(context, frostGuard);
   if (timeZone === undefined || timeZone === system.timeZone) return;
   system.timeZone = timeZone;
-  for (const zone of system.zones) {
-    findNextEdge(context, zone);
-    if (zone.overrideUntil !== null) zone.overrideUntil = zone.timerUntil ?? zone.edgeAt;
-    oweSchedule(context, zone);
-  }
+  followTimeZone(context);
 }
 
 export function renameZone({ system }, { zoneId, name }) {
@@ -26,28 +37,4 @@ export function renameOutlet({ system }, { outletId, name }) {
   const outlet = outletById(zone, outletId);
   zone.outletNames = { ...zone.outletNames, [outlet.index]: name };
   zone.outlets = zone.outlets.map((each) => (each === outlet ? { ...outlet, name } : each));
-}
-
-export function saveSchedule(context, { zoneId, enabled, slots, version }) {
-  const zone = zoneById(context.system, zoneId);
-  const before = zone.schedule;
-  if (version !== undefined && version !== before.version) {
-    throw new Refusal(
-      'stale_version',
-      'The schedule was changed elsewhere. Check it and save again',
-    );
-  }
-  const deletesLastSlot = before.enabled && slots.length === 0;
-  if (enabled && slots.length === 0 && !deletesLastSlot) {
-    throw new Refusal('invalid', 'Add a time slot first');
-  }
-  zone.schedule = {
-    enabled: enabled && !deletesLastSlot,
-    slots: [...slots].sort(bySlotOrder),
-    version: before.version + 1,
-  };
-  zone.overrideUntil = zone.schedule.enabled ? zone.timerUntil : null;
-  if (zone.owed?.source === 'schedule') zone.owed = null;
-  findNextEdge(context, zone);
-  oweSchedule(context, zone);
 }

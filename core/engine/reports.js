@@ -1,105 +1,49 @@
 import { watchRooms } from '../alarms/rooms.js';
 import { watchFaults } from '../alarms/unit-faults.js';
 import { noteReport } from '../alarms/unit-link.js';
+import { changesBetween } from '../changes.js';
 import { isOffline } from '../connection.js';
-import { logActivity } from './activity.js';
-import { forgetLapsed, takeResult, wasCommanded } from './commands.js';
-import { overrideZone } from './overrides.js';
-import { oweSchedule, retryOwedNow } from './owed.js';
+import { retrySoon, settlePlan } from '../plan/follow.js';
+import { forgetTimedOut, takeAnswer } from './answers.js';
+import { takeCommandedChanges, takeWallChanges } from './attribution.js';
+import { mergeEquipment } from './equipment.js';
+import { isOvertaken, moveLink } from './link.js';
+import { takeRestart } from './restarts.js';
 import { takeSample } from './samples.js';
-import { SYSTEM_SETTINGS, settingsIn, valueIn } from '../settings.js';
-import { zoneByIndex } from '../system.js';
-import { mergeZones } from './zones.js';
+import { takeUnitsLog } from './unit-log.js';
 
-const EQUIPMENT_FIELDS = [
-  'type',
-  'supportsModeControl',
-  'hasFancoil',
-  'modes',
-  ...SYSTEM_SETTINGS,
-  'resting',
-];
-
-// An old boot that passed for a new one would make the running one stale, and lock the unit out.
-const PAST_BOOTS = 8;
-
-const isStale = (link, report) =>
-  link.pastBoots.includes(report.boot) || (report.boot === link.boot && report.seq < link.seq);
-
-function changesIn(system, report) {
-  return settingsIn(report).filter((setting) => {
-    // A valve that cannot be set opens and closes with demand, which is nobody's choice.
-    if (setting.field === 'valveOpen' && report.type !== 'floor_gen2') return false;
-    const before = valueIn(system, setting);
-    return before != null && before !== setting.value;
-  });
-}
-
-/** Returns how much of the time since the last report counts towards alarms. */
-function moveLink({ system: { link }, now, watchingSince }, report) {
-  const since = Math.max(link.seenAt, watchingSince);
-  const elapsed = isOffline(link.seenAt, now) ? 0 : Math.max(0, now - since);
-  if (report.boot !== link.boot) link.pastBoots = [...link.pastBoots, link.boot].slice(-PAST_BOOTS);
-  link.boot = report.boot;
-  link.seq = report.seq;
-  link.uptimeMs = report.uptimeMs;
-  link.seenAt = now;
-  link.watchedMs += elapsed;
-  return elapsed;
-}
-
-function takeRestart(context, changes) {
-  logActivity(context, 'unit', [{ field: 'restarted', value: true }, ...changes]);
-  for (const zone of context.system.zones) {
-    const lost = (field) =>
-      changes.some((each) => each.zone === zone.index && each.field === field);
-    // What the owner chose is gone, so nothing is left to hold the schedule off.
-    if (lost('on') || lost('targetC')) zone.overrideUntil = zone.overrideUntil && zone.timerUntil;
-    oweSchedule(context, zone);
-  }
-}
-
-function takeUnanswered(context, changes) {
-  const { system } = context;
-  const unasked = changes.filter((setting) => !wasCommanded(system.commands, setting));
-  const late = unasked.filter((setting) => wasCommanded(system.lapsed, setting));
-  const atWall = unasked.filter((setting) => !late.includes(setting));
-  if (late.length) logActivity(context, 'unit', [{ field: 'late', value: true }, ...late]);
-  if (atWall.length) logActivity(context, 'wall', atWall);
-  // Many thermostats keep a target for each mode, so one that moves with the mode is nobody's choice.
-  const modeChanged = changes.some(({ field }) => field === 'mode' || field === 'power');
-  for (const { zone: index, field } of atWall) {
-    if (field === 'on' || (field === 'targetC' && !modeChanged)) {
-      overrideZone(zoneByIndex(system, index), { switched: field === 'on' });
-    }
-  }
-}
-
+/** Returns when the report was made. */
 function takeState(context, report) {
   const { system, now } = context;
-  const restarted = system.link.boot !== null && report.boot !== system.link.boot;
-  const returned = restarted || isOffline(system.link.seenAt, now);
-  const changes = changesIn(system, report);
+  const { boot, seenAt } = system.link;
+  const restarted = boot !== null && report.boot !== boot;
+  const wasOffline = isOffline(seenAt, now);
+  const returned = restarted || wasOffline;
+  const changes = changesBetween(system, report);
 
   noteReport(context, { restarted });
-  const elapsed = moveLink(context, report);
-  for (const field of EQUIPMENT_FIELDS) system[field] = report[field];
-  mergeZones(context, report.zones);
-  // However a zone came to be off, it has no time left to run.
-  for (const zone of system.zones) if (!zone.on) zone.timerUntil = null;
+  const { elapsed, madeAt } = moveLink(context, report);
+  mergeEquipment(context, report);
 
-  if (restarted) takeRestart(context, changes);
-  else if (changes.length) takeUnanswered(context, changes);
-  if (returned) retryOwedNow(context);
-  forgetLapsed(context);
+  const unlogged = takeUnitsLog(context, report, changes, { madeAt, returned });
+  const unexplained = takeCommandedChanges(context, unlogged, report);
+  if (restarted) takeRestart(context, unexplained);
+  // A change of unknown age counts from the start of the gap, so it overrides no later slot.
+  else if (unexplained.length) takeWallChanges(context, unexplained, wasOffline ? seenAt : madeAt);
+  if (returned) retrySoon(context);
 
   watchFaults(context, report.faults);
   watchRooms(context, elapsed);
   takeSample(context, elapsed);
+  return madeAt;
 }
 
 /** A report as `readReport` returns it. The unit is the truth: only this changes what is shown. */
 export function takeReport(context, { report }) {
-  if (!isStale(context.system.link, report)) takeState(context, report);
-  if (report.result) takeResult(context, report.result);
+  const isNewest = !isOvertaken(context.system.link, report, context.now);
+  const madeAt = isNewest && takeState(context, report);
+  if (report.result) takeAnswer(context, report.result);
+  if (!isNewest) return;
+  forgetTimedOut(context, madeAt);
+  settlePlan(context, madeAt);
 }

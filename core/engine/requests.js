@@ -1,7 +1,11 @@
 import { isOffline } from '../connection.js';
 import { RUN_FOR_MINUTES } from '../limits.js';
+import { withHandChange } from '../plan/holds.js';
+import { plannedMode } from '../plan/outlook.js';
+import { isAway } from '../plan/plan.js';
+import { scheduleOf } from '../plan/schedules.js';
+import { wantedAt } from '../plan/wanted.js';
 import { Refusal } from '../refusal.js';
-import { scheduledSettings } from '../schedule.js';
 import { startsTimer } from '../schemas/command.js';
 import { holdableTargets } from '../temperature.js';
 import { MINUTE } from '../time.js';
@@ -66,21 +70,34 @@ function zoneSet(system, zone, change) {
   return set;
 }
 
-const resumeIntent = (zone) => ({ zone: zone.index, field: 'resume', value: true });
-
-function zoneIntents(zone, change, now) {
-  if (!startsTimer(change)) {
-    return change.followSchedule && zone.schedule.enabled ? [resumeIntent(zone)] : [];
-  }
-  const until = change.runUntil && Date.parse(change.runUntil);
-  const minutes = change.runUntil ? Math.ceil((until - now) / MINUTE) : change.runForMinutes;
-  if (minutes <= 0 || minutes > RUN_FOR_MINUTES.max) {
+function timerEndOf(change, now) {
+  const until = change.runUntil ? Date.parse(change.runUntil) : now + change.runForMinutes * MINUTE;
+  if (until <= now || until > now + RUN_FOR_MINUTES.max * MINUTE) {
     throw new Refusal('invalid', `A timer must end within the next ${RUN_FOR_MINUTES.max} minutes`);
   }
-  return [{ zone: zone.index, field: 'runForMinutes', value: minutes, until }];
+  return until;
 }
 
-const PLANS = {
+const canResume = ({ system, now }, zone) =>
+  scheduleOf(system, zone).enabled || isAway(system.plan, now);
+
+/** What a zone's part of a command will mean for the plan. Outlets and valves mean nothing to it. */
+function handChangeOf(context, zone, change, { index, on, targetC }) {
+  if (startsTimer(change))
+    return [{ index, on, targetC, timerUntil: timerEndOf(change, context.now) }];
+  if (change.followSchedule && canResume(context, zone))
+    return [{ index, on, targetC, resume: true }];
+  return on === undefined && targetC === undefined ? [] : [{ index, on, targetC }];
+}
+
+function notesOn({ index: zone, timerUntil, resume }, now) {
+  if (resume) return [{ zone, field: 'resume', value: true }];
+  return timerUntil
+    ? [{ zone, field: 'runForMinutes', value: Math.ceil((timerUntil - now) / MINUTE) }]
+    : [];
+}
+
+const KINDS = {
   power: (_context, { power }) => ({ set: { power } }),
 
   mode({ system }, { mode }) {
@@ -94,27 +111,36 @@ const PLANS = {
     return { set: { fancoilSpeed } };
   },
 
-  zones({ system, now }, payload) {
-    const pairs = payload.zones.map((change) => [reportedZone(system, change.zoneId), change]);
+  zones(context, payload) {
+    const { system } = context;
+    const zones = payload.zones.map((change) => reportedZone(system, change.zoneId));
+    const sets = payload.zones.map((change, at) => zoneSet(system, zones[at], change));
     return {
-      set: { zones: pairs.map(([zone, change]) => zoneSet(system, zone, change)) },
-      intents: pairs.flatMap(([zone, change]) => zoneIntents(zone, change, now)),
+      set: { zones: sets },
+      byHand: payload.zones.flatMap((change, at) =>
+        handChangeOf(context, zones[at], change, sets[at]),
+      ),
     };
   },
 
-  resume({ system, now, offsetAt }, { zoneId }) {
+  resume(context, { zoneId }) {
+    const { system, now, offsetAt } = context;
     const zone = reportedZone(system, zoneId);
-    if (!zone.schedule.enabled) throw new Refusal('no_schedule', `${zone.name} has no schedule on`);
+    if (!canResume(context, zone))
+      throw new Refusal('no_schedule', `${zone.name} has no schedule on`);
+    const { index } = zone;
+    const resumed = withHandChange(system.plan, { index, resume: true }, { at: now });
+    const { settings } = wantedAt(resumed, zone, { mode: plannedMode(system), now, offsetAt });
     return {
-      set: { zones: [{ index: zone.index, ...scheduledSettings(zone, now, offsetAt) }] },
-      intents: [resumeIntent(zone)],
+      set: { zones: [{ index, ...settings }] },
+      byHand: [{ index, ...settings, resume: true }],
     };
   },
 };
 
 /** An owner's command, as `parseCommand` returns it. */
-export function takeRequest(context, { kind, payload, expiresAt }) {
-  const plan = PLANS[kind](context, payload);
+export function takeRequest(context, { kind, payload, expiresAt, by }) {
+  const { set, byHand = [] } = KINDS[kind](context, payload);
   if (isOffline(context.system.link.seenAt, context.now)) {
     throw new Refusal('unit_offline', 'The unit is offline');
   }
@@ -122,5 +148,15 @@ export function takeRequest(context, { kind, payload, expiresAt }) {
   if (expiry <= context.now) {
     throw new Refusal('expired', 'The command took too long to reach the server');
   }
-  return sendCommand(context, { kind, payload, source: 'app', ...plan, expiresAt: expiry });
+  const notes = byHand.flatMap((change) => notesOn(change, context.now));
+  return sendCommand(context, {
+    kind,
+    payload,
+    source: 'app',
+    by,
+    set,
+    byHand,
+    notes,
+    expiresAt: expiry,
+  });
 }

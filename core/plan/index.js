@@ -1,1 +1,3 @@
-export { awaySchema } from '../schemas/away.js';
+export * from '../schemas/away.js';
+export { scheduleView } from '../views/plan.js';
+export { isCoolingMode } from './wanted.js';

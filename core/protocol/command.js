@@ -1,10 +1,19 @@
+import { PLAN_TIMEOUT } from '../limits.js';
+
 export const reportTopic = (serial) => `units/${serial}/report`;
 
 export const commandTopic = (serial) => `units/${serial}/command`;
 
 export const reportRequest = (id) => ({ v: 1, id, set: {} });
 
-export const asksOnlyForReport = (command) => Object.keys(command.set).length === 0;
+export const asksOnlyForReport = (command) =>
+  Object.keys(command.set).length === 0 && !command.plan;
+
+/** The answer to a report of a unit that belongs to no system, if it still holds a plan; else null. */
+export function planRemoval({ plan, boot, uptimeMs }, id) {
+  if (!plan?.id) return null;
+  return { v: 1, id, boot, notAfterUptimeMs: uptimeMs + PLAN_TIMEOUT, set: {}, plan: { id: null } };
+}
 
 /** Why a unit must not carry out this command now, or null. */
 export function staleReason(command, { boot, uptimeMs }) {

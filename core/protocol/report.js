@@ -8,25 +8,12 @@ import {
   SYSTEM_TYPES,
   TARGET_RANGE,
 } from '../limits.js';
-import { Refusal } from '../refusal.js';
 import { isRecord } from '../schemas/fields.js';
 import { roundTo } from '../temperature.js';
-import { cleanText, cutTo } from '../text.js';
+import { readProgress } from './progress.js';
+import { between, insisting, oneOf, text } from './reading.js';
 
-// Read by hand rather than by a schema: a bad optional value must cost only itself, and a fleet
-// sends hundreds of reports a second.
-
-function insist(condition, problem) {
-  if (!condition) throw new Refusal('invalid', `Report refused: ${problem}`);
-}
-
-const between = (value, min, max) =>
-  typeof value === 'number' && value >= min && value <= max ? value : null;
-
-const oneOf = (value, choices) => (choices.includes(value) ? value : null);
-
-const text = (value, length) =>
-  (typeof value === 'string' && cutTo(cleanText(value.slice(0, 4 * length)), length)) || null;
+const insist = insisting('Report');
 
 function indexed(items, max, what, read) {
   insist(Array.isArray(items) && items.length <= max, `${what} must be a list of at most ${max}`);
@@ -76,6 +63,7 @@ function readZone(zone) {
     demand: zone.demand === undefined ? undefined : oneOf(zone.demand, ['heat', 'cool', 'air']),
     valveOpen: oneOf(zone.valveOpen, [true, false]),
     spill: zone.spill === true,
+    heldOpen: zone.heldOpen === true,
     outlets: indexed(zone.outlets ?? [], MAX_OUTLETS, 'outlets', readOutlet),
   };
 }
@@ -119,6 +107,7 @@ export function readReport(raw) {
     resting: raw.resting === true,
     zones: indexed(raw.zones, MAX_ZONES, 'zones', readZone),
     faults: faults.map(readFault),
+    plan: readProgress(raw.plan),
     result: readResult(raw.result),
   };
 }

@@ -1,8 +1,9 @@
+import { instantOfWallTime } from '../time.js';
 import { exactText, record, targetC } from './fields.js';
 
 const TIME = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(?::\d\d(?:\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/;
 
-export const hasOffset = (time) => Boolean(TIME.exec(time)[2]);
+const hasOffset = (time) => Boolean(TIME.exec(time)[2]);
 
 // `Date.parse` takes 31 February for a day in March.
 function isRealTime(time) {
@@ -12,7 +13,7 @@ function isRealTime(time) {
 }
 
 /** With no offset, it is a time on the home's own clock. */
-const time = (label) =>
+export const homeTime = (label) =>
   exactText(label)
     .nullable()
     .test(
@@ -21,9 +22,15 @@ const time = (label) =>
       (value) => value == null || isRealTime(value),
     );
 
+/** The instant of a `homeTime`, or null if none was given. */
+export function instantOfTime(time, offsetAt) {
+  if (time == null) return null;
+  return hasOffset(time) ? Date.parse(time) : instantOfWallTime(Date.parse(`${time}Z`), offsetAt);
+}
+
 export const awaySchema = record({
-  from: time('from'),
-  until: time('until'),
+  from: homeTime('from'),
+  until: homeTime('until'),
   heatC: targetC.nullable(),
   coolC: targetC.nullable(),
 }).default({});

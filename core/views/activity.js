@@ -16,6 +16,7 @@ export const SOURCE_NAMES = {
 const NOTES = {
   runForMinutes: ({ value }) => `for ${formatDuration(value)}`,
   resume: () => 'schedule resumed',
+  away: ({ value }) => (value ? 'away set' : 'away ended'),
   restarted: () => 'restarted',
   late: () => 'applied after the time limit',
 };

@@ -1,11 +1,11 @@
 import { isActive } from '../alarms/lifecycle.js';
 import { connectionOf } from '../connection.js';
 import { SYSTEM_SETTINGS, ZONE_SETTINGS, pick } from '../settings.js';
-import { zoneById } from '../system.js';
 import { isoLocal, isoUtc } from '../time.js';
 import { alarmFacts, newestFirst } from './alarm.js';
+import { systemPlanView, zonePlanView } from './plan.js';
 
-const zoneView = (system, zone, offsetAt) => ({
+const zoneView = (system, zone, host) => ({
   id: zone.id,
   systemId: system.id,
   index: zone.index,
@@ -16,15 +16,14 @@ const zoneView = (system, zone, offsetAt) => ({
   targetRange: zone.targetRange,
   demand: zone.demand,
   spill: zone.spill,
-  overrideUntil: isoLocal(zone.overrideUntil, offsetAt),
-  timerUntil: isoLocal(zone.timerUntil, offsetAt),
-  scheduleEnabled: zone.schedule.enabled,
-  scheduleVersion: zone.schedule.version,
+  heldOpen: zone.heldOpen,
+  ...zonePlanView(system, zone, host),
   outlets: zone.outlets.map((outlet) => ({ zoneId: zone.id, ...outlet })),
 });
 
 /** A system as the API shows it. */
-export function stateView(system, { now, offsetAt }) {
+export function stateView(system, host) {
+  const { now, offsetAt } = host;
   const alarms = system.alarms.filter(isActive).sort(newestFirst);
   return {
     id: system.id,
@@ -44,19 +43,13 @@ export function stateView(system, { now, offsetAt }) {
     activeAlarms: alarms.length,
     alarms: alarms.map((alarm) => alarmFacts(alarm, system, offsetAt)),
     lastAlarmAt: isoUtc(system.lastAlarmAt || null),
+    activityCount: system.activityCount,
+    ...systemPlanView(system, host),
     presets: system.presets,
     revision: system.revision,
     serverTime: isoUtc(now),
-    zones: system.zones
-      .filter((zone) => !zone.retired)
-      .map((zone) => zoneView(system, zone, offsetAt)),
+    zones: system.zones.filter((zone) => !zone.retired).map((zone) => zoneView(system, zone, host)),
   };
-}
-
-export function scheduleView(system, zoneId) {
-  const { enabled, slots, version } = zoneById(system, zoneId).schedule;
-  const slotId = (slot) => `${zoneId}_s${slot.weekday}${slot.start.replace(':', '')}`;
-  return { enabled, slots: slots.map((slot) => ({ id: slotId(slot), zoneId, ...slot })), version };
 }
 
 /** An open command from `system.commands`, or a finished one from `effects.commands`. */

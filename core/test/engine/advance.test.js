@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { DAY, MINUTE, SECOND, advance, readReport, scheduledSettings } from '../../index.js';
+import { DAY, MINUTE, SECOND, advance, readReport } from '../../index.js';
 import { forAll, has, unlessRefused } from '../support/checks.js';
 import { simulatedHome } from '../support/units.js';
 
@@ -43,7 +43,7 @@ test('after any taps, delays, drops and restarts, everything settles and nothing
       has(home.zone(index), { on, targetC, timerUntil: null });
     }
     if (home.zone(1).overrideUntil === null) {
-      has(home.zone(1), scheduledSettings(home.system.zones[0], home.now, home.offsetAt));
+      has(home.zone(1), { on: false });
     }
   };
   forAll(fc.array(STEPS, { maxLength: 25, size: 'max' }), settles, 50);

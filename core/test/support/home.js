@@ -142,7 +142,11 @@ export class Home {
 
   /** Every alarm that there has been, as a host would have stored it. */
   get history() {
-    return [...new Map(this.effects.alarms.map((alarm) => [alarm.id, alarm])).values()];
+    return [
+      ...new Map(
+        [...this.effects.alarms, ...this.system.alarms].map((alarm) => [alarm.id, alarm]),
+      ).values(),
+    ];
   }
 
   get notices() {

@@ -1,4 +1,5 @@
-import { nameSchema, scheduleSchema, scheduleView } from '#core';
+import { nameSchema } from '#core';
+import { PLAN_ROUTES } from './plan.js';
 import { stateAfter } from './state-after.js';
 
 export const ZONE_ROUTES = [
@@ -16,24 +17,5 @@ export const ZONE_ROUTES = [
     body: nameSchema,
     ...stateAfter(({ params, body }) => ({ type: 'renameOutlet', ...params, ...body })),
   },
-  {
-    method: 'GET',
-    url: '/zones/:zoneId/schedule',
-    summary: 'A zone’s weekly schedule',
-    answer: 'Schedule',
-    handle: async ({ systems }, { systemRef, params }) =>
-      scheduleView(await systems.read(systemRef), params.zoneId),
-  },
-  {
-    method: 'PUT',
-    url: '/zones/:zoneId/schedule',
-    summary: 'Replace a zone’s weekly schedule',
-    body: scheduleSchema,
-    answer: 'Schedule',
-    refusals: ['stale_version'],
-    async handle({ systems }, { systemRef, params: { zoneId }, body }) {
-      const { system } = await systems.request(systemRef, { type: 'schedule', zoneId, ...body });
-      return scheduleView(system, zoneId);
-    },
-  },
+  ...PLAN_ROUTES,
 ];

@@ -1,8 +1,8 @@
 import { plausibleReading } from '../alarms/readings.js';
 import { outletIdOf, zoneIdOf } from '../ids.js';
-import { ZONE_SETTINGS } from '../settings.js';
+import { SYSTEM_SETTINGS, ZONE_SETTINGS } from '../settings.js';
 import { DAY } from '../time.js';
-import { zoneByIndex } from '../system.js';
+import { keptIfEqual, zoneByIndex } from '../system.js';
 
 // A zone that the unit has left out for this long was removed. Its name and schedule are kept.
 const RETIRE_AFTER = DAY;
@@ -12,23 +12,31 @@ const newZone = (systemId, { index, name }) => ({
   index,
   name: name ?? `Zone ${index}`,
   outletNames: {},
-  schedule: { enabled: false, slots: [], version: 0 },
-  edgeAt: null,
-  overrideUntil: null,
-  timerUntil: null,
-  owed: null,
+  outlets: [],
+  wanted: null,
   watch: {},
 });
 
+const sameOutlets = (known, reported) =>
+  known.length === reported.length &&
+  reported.every((outlet, at) =>
+    Object.keys(outlet).every((key) => outlet[key] === known[at][key]),
+  );
+
 function takeZone(context, zone, reported) {
+  const targetRange = keptIfEqual(zone.targetRange, reported.targetRange);
+  const sameThermostat = (zone.targetC === null) === (reported.targetC === null);
+  if (targetRange !== zone.targetRange || !sameThermostat) zone.wanted = null;
   zone.reported = true;
   zone.retired = false;
   zone.reportedMs = context.system.link.watchedMs;
   for (const field of ZONE_SETTINGS) zone[field] = reported[field];
   zone.ambientC = plausibleReading(zone.watch, reported.ambientC, context.now);
-  zone.targetRange = reported.targetRange;
+  zone.targetRange = targetRange;
   zone.demand = reported.demand;
   zone.spill = reported.spill;
+  zone.heldOpen = reported.heldOpen;
+  if (sameOutlets(zone.outlets, reported.outlets)) return;
   zone.outlets = reported.outlets.map((outlet) => ({
     id: outletIdOf(zone.id, outlet.index),
     name: zone.outletNames[outlet.index] ?? `Outlet ${outlet.index}`,
@@ -44,7 +52,7 @@ function missZone(context, zone) {
   zone.spill = false;
 }
 
-export function mergeZones(context, reportedZones) {
+function mergeZones(context, reportedZones) {
   const { system } = context;
   for (const reported of reportedZones) {
     if (zoneByIndex(system, reported.index)) continue;
@@ -56,4 +64,17 @@ export function mergeZones(context, reportedZones) {
     if (reported) takeZone(context, zone, reported);
     else missZone(context, zone);
   }
+}
+
+/** Makes the system show what the report says of its equipment. */
+export function mergeEquipment(context, report) {
+  const { system } = context;
+  if (report.mode !== system.mode) for (const zone of system.zones) zone.wanted = null;
+  system.type = report.type;
+  system.supportsModeControl = report.supportsModeControl;
+  system.hasFancoil = report.hasFancoil;
+  system.modes = keptIfEqual(system.modes, report.modes);
+  system.resting = report.resting;
+  for (const field of SYSTEM_SETTINGS) system[field] = report[field];
+  mergeZones(context, report.zones);
 }
