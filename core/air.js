@@ -66,14 +66,19 @@ export function zoneStatus(system, zone) {
 }
 
 const WORKING = ['heating', 'cooling', 'air'];
+const WAITING = ['resting', 'idle'];
 
-/** What the whole system is doing, and for how many zones. */
+/** What the whole system is doing, how many zones it serves, and how many wait for it. */
 export function systemStatus(system) {
   // A zone that is held open for the ducts may be calling too.
   const statuses = system.zones.map((zone) => zoneStatus(system, { ...zone, spill: false }));
-  const calling = statuses.filter((status) => WORKING.includes(status)).length;
+  const countIn = (group) => statuses.filter((status) => group.includes(status)).length;
   const doing = [...WORKING, 'fault', 'resting'].find((status) => statuses.includes(status));
-  return { status: system.power ? (doing ?? 'idle') : 'off', calling };
+  return {
+    status: system.power ? (doing ?? 'idle') : 'off',
+    served: countIn(WORKING),
+    waiting: countIn(WAITING),
+  };
 }
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
@@ -84,12 +89,24 @@ function openPoints(zone) {
   return open ? sum(zone.outlets.map((outlet) => outlet.outputPct)) : 0;
 }
 
+/** Whole percentages that total 100: what rounding down leaves goes to the largest remainders. */
+function percentages(amounts) {
+  const total = sum(amounts);
+  if (!total) return amounts;
+  const parts = amounts.map((amount) => ({
+    percent: Math.floor((100 * amount) / total),
+    remainder: (100 * amount) % total,
+  }));
+  const left = 100 - sum(parts.map((part) => part.percent));
+  const largestFirst = [...parts].sort((a, b) => b.remainder - a.remainder);
+  for (const part of largestFirst.slice(0, left)) part.percent++;
+  return parts.map((part) => part.percent);
+}
+
 /** Each zone's share of the open outlets, in percent, by zone id. Duct sizes are not known. */
 export function airShares(zones) {
-  const total = sum(zones.map(openPoints));
-  return Object.fromEntries(
-    zones.map((zone) => [zone.id, total ? Math.round((100 * openPoints(zone)) / total) : 0]),
-  );
+  const shares = percentages(zones.map(openPoints));
+  return Object.fromEntries(zones.map((zone, position) => [zone.id, shares[position]]));
 }
 
 export const meanOutput = (outlets) =>

@@ -1,5 +1,5 @@
 import { MAX_PRESETS } from '../limits.js';
-import { captureZones } from '../presets.js';
+import { captureZones, holdsOutlets } from '../presets.js';
 import { Refusal, found } from '../refusal.js';
 
 const presetById = (system, presetId) =>
@@ -19,19 +19,24 @@ function store(system, preset) {
   return preset;
 }
 
-export function savePreset({ system, newId }, { name }) {
+export function savePreset({ system, newId }, { name, outlets = true }) {
   if (system.presets.length >= MAX_PRESETS) {
     throw new Refusal('preset_limit', `Limit of ${MAX_PRESETS} presets reached`);
   }
-  return store(system, { id: newId(), name, zones: captureZones(system.zones) });
+  const zones = captureZones(system.zones, { withOutlets: outlets });
+  return store(system, { id: newId(), name, zones });
 }
 
-export function editPreset({ system }, { presetId, name, overwrite }) {
+export function editPreset({ system }, { presetId, name, overwrite, outlets }) {
   const preset = presetById(system, presetId);
+  if (outlets !== undefined && !overwrite) {
+    throw new Refusal('invalid', 'Give outlets only with overwrite');
+  }
+  const withOutlets = outlets ?? holdsOutlets(preset);
   return store(system, {
     ...preset,
     name: name ?? preset.name,
-    zones: overwrite ? captureZones(system.zones) : preset.zones,
+    zones: overwrite ? captureZones(system.zones, { withOutlets }) : preset.zones,
   });
 }
 

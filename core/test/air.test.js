@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import fc from 'fast-check';
 import { MINUTE, airShares, meanOutput, systemStatus, zoneStatus } from '../index.js';
 import { scriptedHome, simulatedHome } from './support/units.js';
 
@@ -39,18 +40,18 @@ for (const [status, why, zone, system] of [
 
 test('a system tells what it does and for how many zones', () => {
   const home = simulatedHome();
-  assert.deepEqual(systemStatus(home.state), { status: 'heating', calling: 2 });
+  assert.deepEqual(systemStatus(home.state), { status: 'heating', served: 2, waiting: 0 });
   home.unit.fault('E03');
-  assert.deepEqual(systemStatus(home.state), { status: 'fault', calling: 0 });
+  assert.deepEqual(systemStatus(home.state), { status: 'fault', served: 0, waiting: 0 });
   home.command('power', { power: false });
-  assert.deepEqual(systemStatus(home.state), { status: 'off', calling: 0 });
+  assert.deepEqual(systemStatus(home.state), { status: 'off', served: 0, waiting: 0 });
 });
 
 test('a system whose only calling zone also spills is heating', () => {
   const home = simulatedHome('floor');
   home.unit.atWall({ zones: [{ index: 1, outlets: open(20) }] });
   assert.equal(zoneStatus(home.state, home.zone(1)), 'spill');
-  assert.deepEqual(systemStatus(home.state), { status: 'heating', calling: 1 });
+  assert.deepEqual(systemStatus(home.state), { status: 'heating', served: 1, waiting: 0 });
 });
 
 test('air is shared among the open outlets, a spilling zone’s included', () => {
@@ -67,6 +68,25 @@ test('air is shared among the open outlets, a spilling zone’s included', () =>
   assert.deepEqual(shares(), [60, 40, 0]);
   home.setZone(2, { on: false });
   assert.deepEqual(shares(), [0, 0, 0]);
+});
+
+test('the shares total 100, each within 1 of its exact value', () => {
+  const outputs = fc.array(fc.integer({ min: 1, max: 100 }), { minLength: 1, maxLength: 8 });
+  const total = (numbers) => numbers.reduce((a, b) => a + b);
+  const check = (percents) => {
+    const zones = percents.map((pct, id) => ({ id, on: true, reported: true, outlets: open(pct) }));
+    const shares = Object.values(airShares(zones));
+    assert.equal(total(shares), 100);
+    for (const [at, share] of shares.entries()) {
+      assert.ok(Math.abs(share - (100 * percents[at]) / total(percents)) < 1);
+    }
+  };
+  fc.assert(fc.property(outputs, check), { seed: 2027 });
+});
+
+test('a room that wants heat while the compressor rests is counted as waiting', () => {
+  const home = scriptedHome({ ambientC: 19, demand: null }, { resting: true });
+  assert.deepEqual(systemStatus(home.state), { status: 'resting', served: 0, waiting: 1 });
 });
 
 test('the mean output of no outlets is null', () => {

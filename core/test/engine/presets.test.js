@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { presetChanges, presetMatches } from '../../index.js';
+import { holdsOutlets, presetChanges, presetMatches } from '../../index.js';
 import { has, refuses } from '../support/checks.js';
 import { quirkFirstZone, simulatedHome } from '../support/units.js';
 
@@ -54,4 +54,24 @@ test('a system holds eight presets with distinct names', () => {
   refuses(() => save(home, 'A'), 'name_taken');
   save(home, 'h');
   refuses(() => save(home, 'i'), 'preset_limit');
+});
+
+test('a preset saved without outlets leaves the balance alone, and matches whatever it is', () => {
+  const home = simulatedHome();
+  const preset = home.send({ type: 'savePreset', name: 'Evening', outlets: false });
+  setFirstOutlet(home, 20);
+  assert.equal(presetMatches(preset, home.state.zones), true);
+  home.command('zones', { zones: changesOf(home, preset) });
+  assert.equal(home.zone(1).outlets[0].outputPct, 20);
+});
+
+test('an overwritten preset holds outlets if it did before, unless told otherwise', () => {
+  const home = simulatedHome();
+  const { id: presetId } = save(home, 'Evening');
+  const edit = (changes) => holdsOutlets(home.send({ type: 'editPreset', presetId, ...changes }));
+  const held = [undefined, false, undefined, true].map((outlets) =>
+    edit({ overwrite: true, outlets }),
+  );
+  assert.deepEqual(held, [true, false, false, true]);
+  refuses(() => edit({ outlets: false }), 'invalid');
 });

@@ -1,4 +1,4 @@
-import { nameSchema, presetEditSchema } from '#core';
+import { newPresetSchema, presetEditSchema } from '#core';
 import { stateAfter } from './state-after.js';
 
 export const PRESET_ROUTES = [
@@ -12,8 +12,9 @@ export const PRESET_ROUTES = [
   {
     method: 'POST',
     url: '/systems/:systemId/presets',
-    summary: 'Save the zones as they are now as a preset',
-    body: nameSchema,
+    summary:
+      'Save the zones as they are now as a preset, with their outlets unless `outlets` is false',
+    body: newPresetSchema,
     status: 201,
     refusals: ['preset_limit', 'name_taken'],
     ...stateAfter(({ body }) => ({ type: 'savePreset', ...body })),
