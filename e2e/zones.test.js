@@ -185,7 +185,7 @@ browserTest('with the power off only the zone switch works', async (world) => {
 browserTest('mode and fan coil are offered only where the system has them', async (world) => {
   const { page, unit } = await homeOnPhone(world);
   await picker(page, 'Mode').selectOption('cool');
-  await picker(page, 'Fan coil').selectOption('high');
+  await picker(page, 'Fan speed').selectOption('high');
   await until(() => unit.equipment().mode === 'cool' && unit.equipment().fancoilSpeed === 'high');
 
   const floor = await homeOnPhone(world, { type: 'floor' });
@@ -209,7 +209,7 @@ browserTest(
     await toggle(home.page, 'Bedroom').click();
     await until(() => switchesOf(home.unit)[2]);
     await takeOffline(world.server, home);
-    await sees(home.page, 'schedules and frost alerts are paused');
+    await sees(home.page, 'The unit is offline');
     assert.ok(await toggle(home.page, 'Bedroom').isDisabled());
   },
 );

@@ -26,7 +26,14 @@ export const typeScale = StyleSheet.create({
 
 export const radius = { card: 24, button: 32, inset: 16, field: 10 };
 export const space = { padding: 16, gap: 12, tight: 8 };
-export const size = { touch: 44, tabBar: 60, tablet: 840, column: 680 };
+export const size = {
+  touch: 44,
+  tabBar: 60,
+  footMessage: 84,
+  tablet: 840,
+  tabletShortSide: 600,
+  column: 680,
+};
 export const opacity = { pressed: 0.6, disabled: 0.45 };
 
 // Fills and the dusk picture are the same in both themes.

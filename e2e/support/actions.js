@@ -75,7 +75,8 @@ export async function addSystem(page, { serial, pairingCode }, name) {
 
 export async function addSlot(page, start, end, target) {
   await tap(page, 'Add slot');
-  await fill(page, { Start: start, End: end, 'Target (°C)': target });
+  await fill(page, { Start: start, End: end });
+  await page.getByLabel(/^(Target|Heat to) \(/).fill(target);
   await tap(page, 'Save');
 }
 

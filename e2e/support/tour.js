@@ -36,7 +36,7 @@ async function tourDemo(page, stop) {
   await sees(page, 'Nothing needs attention');
   await stop('demo-systems');
   await open(page, 'Home');
-  await sees(page, 'zones calling');
+  await sees(page, 'All off');
   await stop('demo-system');
   await open(page, 'Living room');
   await tap(page, 'Raise target');
@@ -125,7 +125,7 @@ async function tourCrowdedAccount(page, stop, { unit }) {
   await stop('rename');
   await tap(page, 'Cancel');
   await tap(page, 'Schedule');
-  await addSlot(page, '10:00', '09:00', '40');
+  await addSlot(page, '10:00', '10:00', '40');
   await sees(page, 'must be earlier');
   await stop('slot-errors');
   await tap(page, 'Cancel');

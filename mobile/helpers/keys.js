@@ -1,8 +1,10 @@
 const STEPS = { ArrowRight: 1, ArrowUp: 1, ArrowLeft: -1, ArrowDown: -1 };
 const ACTIONS = { increment: 1, decrement: -1 };
 
-/** Props that let arrow keys and screen readers move a value: `onStep` gets 1 or -1. */
+/** Props of a slider that arrow keys and screen readers can move: `onStep` gets 1 or -1. */
 export const steppable = ({ disabled, onStep }) => ({
+  // Not `role="slider"`, which React Native gives no trait on an iPhone, and which outranks this.
+  accessibilityRole: 'adjustable',
   tabIndex: disabled ? -1 : 0,
   onKeyDown(event) {
     if (disabled || !STEPS[event.key]) return;

@@ -2,13 +2,28 @@ import { capitalised, countOf } from '@hvac-zone-control/core';
 
 const look = (label, icon, tone = 'caption', detail = null) => ({ label, icon, tone, detail });
 
-/** Why a zone is or is not getting air, for each of core's `zoneStatus` values. */
+/** Why a zone is or is not getting air: core's `zoneStatus` values, and those of `zoneLook`. */
 export const ZONE_STATUS = {
   heating: look('Heating', 'fire', 'accent'),
   cooling: look('Cooling', 'snowflake', 'cooling'),
   air: look('Getting air', 'weather-windy', 'cooling'),
   atTarget: look('At target', 'check'),
   off: look('Off', null),
+  offByHand: look('Switched off', null),
+  offBySchedule: look('Off by schedule', null),
+  offWhileAway: look('Off while away', null),
+  frostHeating: look(
+    'Frost guard heating',
+    'fire',
+    'accent',
+    'The room got close to freezing. It stops by itself once the room is safe.',
+  ),
+  frostHeld: look(
+    'Off for the frost guard',
+    'shield-outline',
+    'caption',
+    'The system is on only to keep another room from freezing.',
+  ),
   waitingForPower: look('Waiting for power', 'power'),
   outletsClosed: look('Outlets closed', 'cancel', 'caption', 'Open an outlet to give it air.'),
   valveClosed: look('Valve closed', 'valve-closed', 'caption', 'Open the valve to serve it.'),
@@ -27,10 +42,10 @@ export const ZONE_STATUS = {
     'Too few outlets are open, so the unit lets spare air out here.',
   ),
   resting: look(
-    'Compressor resting',
+    'Starts in minutes',
     'timer-sand',
     'caption',
-    'The unit rests a few minutes between runs, then starts by itself.',
+    'The equipment rests a few minutes between runs, then starts by itself.',
   ),
   idle: look('Waiting for the unit', 'timer-sand'),
   unreported: look('Not reported by the unit', 'help'),

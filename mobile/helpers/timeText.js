@@ -23,7 +23,10 @@ export function dayAndClock(isoTime, now, timeZone) {
   return timeZone && isElsewhere(isoTime) ? `${words} ${zoneLabel(timeZone)}` : words;
 }
 
-export const clockOrDay = (...time) => dayAndClock(...time).replace(/^today /, '');
+export const clockOrDay = (...time) =>
+  dayAndClock(...time)
+    .replace(/^today /, '')
+    .replace(/^tomorrow 00:00/, 'midnight');
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0].map((weekday) => ({
   value: weekday,

@@ -12,11 +12,15 @@ import {
 // A component names what it shows, so it is drawn again only when that changes, not at each report.
 
 const viewOf = weakMapMemoize((state, systemId) => {
+  const system = selectSystem(state, systemId);
   const connection = selectConnection(state, systemId);
+  const canControl = allowsControl(connection);
   return {
-    system: selectSystem(state, systemId),
+    system,
     connection,
-    canControl: allowsControl(connection),
+    canControl,
+    // The server takes targets, outlets and valves only once the unit has confirmed the power.
+    canAdjust: canControl && system.power && !system.pending?.power,
     now: Math.ceil(selectServerNow(state) / SECOND) * SECOND,
     tempUnit: selectTempUnit(state),
   };
@@ -34,7 +38,7 @@ function picking(systemId, pick) {
   };
 }
 
-/** `pick({system, connection, canControl, now, tempUnit})`, or undefined if there is no such system. */
+/** What `pick` takes from the view above, or undefined if there is no such system. */
 export const useSystem = (systemId, pick) => useSelector(picking(systemId, pick), shallowEqual);
 
 /** As `useSystem`, with the `zone` too. */

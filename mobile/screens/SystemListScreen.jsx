@@ -1,23 +1,27 @@
-import { MAX_SYSTEMS, SYSTEM_LIMIT_MESSAGE, countOf } from '@hvac-zone-control/core';
+import { MAX_SYSTEMS, SYSTEM_LIMIT_MESSAGE, allows, countOf } from '@hvac-zone-control/core';
 import { useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { NeedingAttention } from '../components/system/NeedingAttention';
 import { SystemCard } from '../components/system/SystemCard';
-import { MainButton } from '../components/ui/buttons';
+import { SystemRow } from '../components/system/SystemRow';
+import { MainButton, TextButton } from '../components/ui/buttons';
 import { Grid } from '../components/ui/Grid';
+import { Row } from '../components/ui/layout';
 import { Screen, Title } from '../components/ui/Screen';
 import { Empty, Loading } from '../components/ui/states';
 import { AppText } from '../components/ui/AppText';
 import { useIsTablet } from '../hooks/useIsTablet';
 import {
   selectActiveAlarms,
+  selectConfirmedSystems,
   selectConnection,
   selectIsDemo,
   selectReach,
   selectReadOnly,
   selectSystemIds,
 } from '../store/selectors';
+import { space } from '../theme';
 
 const FIT_ON_A_SCREEN = 4;
 
@@ -33,7 +37,11 @@ function selectSummary(state) {
   return selectReadOnly(state) ? 'Last known state' : 'Nothing needs attention';
 }
 
-function AddButton({ count, onPress }) {
+const selectOwnedCount = (state) =>
+  selectConfirmedSystems(state).filter((system) => allows(system, 'removeSystem')).length;
+
+function AddButtons({ onAdd, onJoin }) {
+  const count = useSelector(selectOwnedCount);
   const { isDemo, readOnly } = useSelector(
     (state) => ({ isDemo: selectIsDemo(state), readOnly: selectReadOnly(state) }),
     shallowEqual,
@@ -48,9 +56,18 @@ function AddButton({ count, onPress }) {
           {obstacle}
         </AppText>
       ) : null}
-      <MainButton disabled={Boolean(obstacle) || readOnly} onPress={onPress}>
-        Add system
-      </MainButton>
+      <Row wrap style={styles.buttons}>
+        <View style={styles.add}>
+          <MainButton disabled={Boolean(obstacle) || readOnly} onPress={onAdd}>
+            Add system
+          </MainButton>
+        </View>
+        {isDemo ? null : (
+          <TextButton disabled={readOnly} onPress={onJoin}>
+            Enter an invitation
+          </TextButton>
+        )}
+      </Row>
     </>
   );
 }
@@ -85,19 +102,27 @@ export function SystemListScreen({ navigation }) {
   const isTablet = useIsTablet();
   const ids = useSelector(selectSystemIds);
   const open = useCallback((systemId) => navigation.navigate('System', { systemId }), [navigation]);
+  const many = ids.length > FIT_ON_A_SCREEN;
+  const Item = many ? SystemRow : SystemCard;
   return (
     <Screen
       wide={isTablet}
-      footer={<AddButton count={ids.length} onPress={() => navigation.navigate('AddSystem')} />}
+      footer={
+        <AddButtons
+          onAdd={() => navigation.navigate('AddSystem')}
+          onJoin={() => navigation.navigate('Join')}
+        />
+      }
     >
       <ListTitle />
-      {ids.length > FIT_ON_A_SCREEN ? <NeedingAttention onOpen={open} /> : null}
+      {many ? <NeedingAttention onOpen={open} /> : null}
       {ids.length ? (
         <Grid
           ids={ids}
-          firstRows={FIT_ON_A_SCREEN + 1}
+          firstRows={12}
+          gap={many ? 4 : space.gap}
           columns={isTablet ? 3 : 1}
-          renderItem={(systemId) => <SystemCard systemId={systemId} onOpen={open} />}
+          renderItem={(systemId) => <Item systemId={systemId} onOpen={open} />}
         />
       ) : (
         <NoSystems />
@@ -106,4 +131,8 @@ export function SystemListScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ obstacle: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  obstacle: { textAlign: 'center' },
+  buttons: { justifyContent: 'center' },
+  add: { flexGrow: 1 },
+});

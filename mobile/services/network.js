@@ -13,9 +13,11 @@ export const network = {
 
   /** Calls back with whether the app is in front, each time that changes. */
   watchForeground(listener) {
-    const subscription = AppState.addEventListener('change', (state) =>
-      listener(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      // An iPhone tells an app in the background of no change of network.
+      if (state === 'active') NetInfo.refresh();
+      listener(state === 'active');
+    });
     return () => subscription?.remove();
   },
 };

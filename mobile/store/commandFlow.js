@@ -75,7 +75,7 @@ export function createCommandFlow({ client, dispatch, getState, refresh }) {
       tap.after(REST, resolve);
     });
 
-  function conclude(tap, { status, revision, reason, error }) {
+  function conclude(tap, subject, { status, revision, reason, error }) {
     const { systemId, tapId } = tap;
     open.delete(tap);
     if (status === 'replaced' || (error && isMoot(error))) return;
@@ -84,24 +84,38 @@ export function createCommandFlow({ client, dispatch, getState, refresh }) {
       if (getState().systems.byId[systemId]?.revision < revision) refresh();
       return;
     }
-    if (stillShown(tap)) dispatch(messageShown({ text: reason }));
+    if (stillShown(tap)) dispatch(messageShown({ text: `${subject}: ${reason}` }));
     dispatch(tapFailed({ systemId, tapId }));
     if (!error?.retryAfterMs || isServerAway(error)) refresh();
   }
 
+  const openIn = (systemId) => [...open].filter((tap) => tap.systemId === systemId);
+
   return {
-    /** Shows `values` at once and sends `request`; with `rest`, only when no tap follows soon. */
-    send(systemId, { request, values, rest = false }) {
+    /**
+     * Shows `values` at once and sends `request`; with `rest`, only when no tap follows soon. A
+     * failure is told with its `subject`. Resolves to whether the unit confirmed it.
+     */
+    send(systemId, { request, values, subject, rest = false }) {
       const tap = createTap(++lastTapId, systemId);
       const expiresAt = isoUtc(Date.now() + getState().link.clockOffset + COMMAND_TIMEOUT);
       dispatch(tapped({ systemId, tapId: tap.tapId, values }));
-      for (const earlier of open) if (earlier.systemId === systemId) earlier.wake?.();
+      for (const earlier of openIn(systemId)) earlier.wake?.();
       open.add(tap);
       tap.after(LAST_POLL, () => poll(tap).catch(() => undefined));
       const ready = Promise.all([lanes.get(systemId), rest && rested(tap)]);
       const posted = ready.then(() => post(tap, { ...request, expiresAt }));
       lanes.set(systemId, Promise.race([posted, tap.outcome]));
-      tap.outcome.then((outcome) => conclude(tap, outcome));
+      return tap.outcome.then((outcome) => {
+        conclude(tap, subject, outcome);
+        return outcome.status === 'confirmed';
+      });
+    },
+
+    /** Waits for a system's taps that are under way, and resolves to whether none failed. */
+    async allTaken(systemId) {
+      const outcomes = await Promise.all(openIn(systemId).map((tap) => tap.outcome));
+      return outcomes.every(({ status }) => status !== 'failed');
     },
 
     /** A command event from the live socket. */

@@ -1,4 +1,5 @@
 import { SECOND } from '@hvac-zone-control/core';
+import { watchForSlowCalls } from '../api/slowCalls';
 import { createLocalPushChannel } from '../services/pushChannel';
 import { createCommandFlow } from './commandFlow';
 import { noticeArrived } from './messagesSlice';
@@ -72,10 +73,14 @@ export function openConnection({ client, services, isDemo, dispatch, getState })
     }
   }
 
-  const store = { client, dispatch, getState };
-  const commands = createCommandFlow({ ...store, refresh: () => sync.refresh() });
+  const refresh = () => sync.refresh();
+  // A connection that hangs gives no error, so a slow call has the server checked on.
+  const watchedClient = watchForSlowCalls(client, refresh);
+  const commands = createCommandFlow({ client: watchedClient, dispatch, getState, refresh });
   const sync = startSync({
-    ...store,
+    client,
+    dispatch,
+    getState,
     network: isDemo ? null : network,
     onCommand: commands.hear,
     onNews,
@@ -93,12 +98,12 @@ export function openConnection({ client, services, isDemo, dispatch, getState })
   readPermission().catch(ignore);
 
   return {
-    client,
+    client: watchedClient,
     commands,
     push,
     register,
     onNews,
-    refresh: sync.refresh,
+    refresh,
     close() {
       clearTimeout(saveTimer);
       stopNotices();

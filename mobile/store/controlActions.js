@@ -1,25 +1,8 @@
-import { MINUTE, isoUtc, presetChanges, systemIdOf } from '@hvac-zone-control/core';
+import { MINUTE, allows, isoUtc, presetChanges, systemIdOf } from '@hvac-zone-control/core';
 import { messageShown } from './messagesSlice';
 import { selectCanControl, selectServerNow, selectSystem } from './selectors';
 
 // What each control sends, and which values it shows until the unit has answered.
-
-const send =
-  (systemId, tap) =>
-  (dispatch, getState, { connection }) => {
-    const allowed = selectCanControl(getState(), systemId);
-    if (allowed) connection.commands.send(systemId, tap);
-    else dispatch(messageShown({ text: 'Not sent: the system cannot be reached' }));
-    return allowed;
-  };
-
-const KIND_OF_FIELD = { power: 'power', mode: 'mode', fancoilSpeed: 'fancoil' };
-
-export const setSystem = (systemId, field, value) =>
-  send(systemId, {
-    request: { kind: KIND_OF_FIELD[field], payload: { [field]: value } },
-    values: [{ id: systemId, field, value }],
-  });
 
 const valuesOf = (id, fields) =>
   Object.entries(fields)
@@ -37,52 +20,97 @@ function shownFor(change, now) {
   ];
 }
 
-const changeZones = (systemId, changes, options) => (dispatch, getState) =>
-  dispatch(
-    send(systemId, {
-      request: { kind: 'zones', payload: { zones: changes } },
-      values: changes.flatMap((change) => shownFor(change, selectServerNow(getState()))),
-      ...options,
-    }),
-  );
+function shownValues(systemId, { kind, payload }, now) {
+  if (kind === 'zones') return payload.zones.flatMap((change) => shownFor(change, now));
+  if (kind === 'resume') return valuesOf(payload.zoneId, { resuming: true });
+  return valuesOf(systemId, payload);
+}
+
+/** Such as "Home, Kitchen": a failure may be told long after its screen was left. */
+function subjectOf(system, { payload }) {
+  const { zoneId } = payload.zones?.length === 1 ? payload.zones[0] : payload;
+  const zone = system.zones.find(({ id }) => id === zoneId);
+  return zone ? `${system.name}, ${zone.name}` : system.name;
+}
+
+/**
+ * Sends `{kind, payload}`, and resolves to whether the unit confirmed it. `message` is shown as it
+ * leaves. With `rest` it leaves only when no other tap follows soon.
+ */
+export const sendAndWait =
+  (systemId, request, { rest, message } = {}) =>
+  async (dispatch, getState, { connection }) => {
+    const state = getState();
+    if (!selectCanControl(state, systemId)) {
+      dispatch(messageShown({ text: 'Not sent: the system cannot be reached' }));
+      return false;
+    }
+    if (message) dispatch(messageShown(message));
+    return connection.commands.send(systemId, {
+      request,
+      values: shownValues(systemId, request, selectServerNow(state)),
+      subject: subjectOf(selectSystem(state, systemId), request),
+      rest,
+    });
+  };
+
+const KIND_OF_FIELD = { power: 'power', mode: 'mode', fancoilSpeed: 'fancoil' };
+
+export const setSystem = (systemId, field, value) =>
+  sendAndWait(systemId, { kind: KIND_OF_FIELD[field], payload: { [field]: value } });
+
+const changeZones = (systemId, zones, options) =>
+  zones.length
+    ? sendAndWait(systemId, { kind: 'zones', payload: { zones } }, options)
+    : messageShown({ text: 'Nothing to change' });
 
 export const changeZone = (zoneId, change, options) =>
   changeZones(systemIdOf(zoneId), [{ zoneId, ...change }], options);
 
 export const resumeSchedule = (zoneId) =>
-  send(systemIdOf(zoneId), {
-    request: { kind: 'resume', payload: { zoneId } },
-    values: valuesOf(zoneId, { resuming: true }),
-  });
+  sendAndWait(systemIdOf(zoneId), { kind: 'resume', payload: { zoneId } });
 
 const withScheduleNote = (text, zones) =>
   zones.some((zone) => zone.scheduleEnabled)
     ? `${text}. Schedules resume at their next change`
     : text;
 
-const wayBackFor = (zone) =>
-  zone.timerUntil
-    ? { zoneId: zone.id, runUntil: zone.timerUntil }
-    : { zoneId: zone.id, on: zone.on, followSchedule: zone.scheduleEnabled && !zone.overrideUntil };
+function wayBackFor(system, zone) {
+  if (zone.timerUntil) return { zoneId: zone.id, runUntil: zone.timerUntil };
+  const onPlan = (zone.scheduleEnabled || zone.controlledBy === 'away') && !zone.overrideUntil;
+  return {
+    zoneId: zone.id,
+    on: zone.on,
+    followSchedule: onPlan && allows(system, 'controlSystem'),
+  };
+}
 
-export const switchAll = (systemId, on) => (dispatch, getState) => {
-  const zones = selectSystem(getState(), systemId).zones.filter((zone) => zone.reported);
-  const changes = zones.map((zone) => ({ zoneId: zone.id, on }));
-  if (!dispatch(changeZones(systemId, changes))) return;
-  const text = withScheduleNote(`Switching all zones ${on ? 'on' : 'off'}`, zones);
-  dispatch(messageShown({ text, undo: putBack(systemId, zones.map(wayBackFor)) }));
+const putBack = (system, zones) => (dispatch, getState) => {
+  const ranOut = (zone) => Date.parse(zone.timerUntil) <= selectServerNow(getState());
+  const changes = zones
+    .map((zone) =>
+      ranOut(zone) ? { ...zone, on: false, timerUntil: null, overrideUntil: null } : zone,
+    )
+    .map((zone) => wayBackFor(system, zone));
+  dispatch(changeZones(system.id, changes));
 };
 
-const putBack = (systemId, changes) => (dispatch, getState) => {
-  const ranOut = ({ runUntil }) => Date.parse(runUntil) <= selectServerNow(getState());
-  const restored = changes.map((change) =>
-    ranOut(change) ? { zoneId: change.zoneId, on: false, followSchedule: true } : change,
+export const switchAll = (systemId, on) => (dispatch, getState) => {
+  const system = selectSystem(getState(), systemId);
+  // Switching on a zone that runs by a timer would end the timer.
+  const zones = system.zones.filter((zone) => zone.reported && !(on && zone.timerUntil));
+  const about = `${systemId} all ${on}`;
+  // A second tap must not replace the first one's Undo with one that restores nothing.
+  if (getState().messages.foot?.about === about && zones.every((zone) => zone.on === on)) return;
+  const text = withScheduleNote(`Switching all zones ${on ? 'on' : 'off'}`, zones);
+  const changes = zones.map((zone) => ({ zoneId: zone.id, on }));
+  dispatch(
+    changeZones(systemId, changes, { message: { text, about, undo: putBack(system, zones) } }),
   );
-  dispatch(changeZones(systemId, restored));
 };
 
 export const applyPreset = (systemId, preset) => (dispatch, getState) => {
   const { zones } = selectSystem(getState(), systemId);
-  if (!dispatch(changeZones(systemId, presetChanges(preset, zones)))) return;
-  dispatch(messageShown({ text: withScheduleNote(`Applying ${preset.name}`, zones) }));
+  const message = { text: withScheduleNote(`Applying ${preset.name}`, zones) };
+  dispatch(changeZones(systemId, presetChanges(preset, zones), { message }));
 };

@@ -4,14 +4,18 @@ import { isMoot } from '../api/apiError';
 /** The message at the foot, and alarm notices, which take turns at the top, faults first. */
 export const messagesSlice = createSlice({
   name: 'messages',
-  initialState: { count: 0, foot: null, notices: [] },
+  initialState: { count: 0, foot: null, footerHeight: 0, notices: [] },
   reducers: {
-    /** `{text, undo?}`, where `undo` is the action that would put things back. */
+    /** `{text, undo?, about?}`: `undo` is the action that puts back what `about` names. */
     messageShown(state, { payload }) {
       state.foot = { id: ++state.count, ...payload };
     },
     messageDismissed(state, { payload: id }) {
       if (state.foot?.id === id) state.foot = null;
+    },
+    /** The height of the open screen's pinned footer, which the message stays above. */
+    footerMeasured(state, { payload }) {
+      state.footerHeight = payload;
     },
     noticeArrived(state, { payload }) {
       state.notices.push({ id: ++state.count, ...payload });
@@ -23,7 +27,7 @@ export const messagesSlice = createSlice({
   },
 });
 
-export const { messageShown, messageDismissed, noticeArrived, noticeDismissed } =
+export const { messageShown, messageDismissed, footerMeasured, noticeArrived, noticeDismissed } =
   messagesSlice.actions;
 
 /** Dispatches `action`, shows a failure at the foot, and resolves to whether it worked. */

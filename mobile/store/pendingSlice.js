@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { listReceived } from './systemsSlice';
 
 /**
  * Values on their way to a unit, by system: `{id, field, value, tapId, revision?}`, where `id` is the
@@ -24,6 +25,15 @@ export const pendingSlice = createSlice({
       state[systemId] &&= state[systemId].filter((value) => value.tapId !== tapId);
     },
   },
+  // A value whose state has arrived must not show again if a backup takes the revision back.
+  extraReducers: (builder) =>
+    builder.addCase(listReceived, (state, { payload: { known } }) => {
+      for (const [systemId, values] of Object.entries(state)) {
+        state[systemId] = values.filter(
+          ({ revision }) => !(revision <= known?.revisions[systemId]),
+        );
+      }
+    }),
 });
 
 export const { tapped, tapConfirmed, tapFailed } = pendingSlice.actions;

@@ -13,14 +13,21 @@ export const selectServerNow = ({ link }) => link.phoneNow + link.clockOffset;
 
 /** 'up', 'connecting', 'away' or 'phoneOffline'. Anything but 'up' makes the app read-only. */
 export function selectReach({ link }) {
-  if (!link.phoneOnline) return 'phoneOffline';
   const stale = link.server === 'up' && link.phoneNow - link.heardAt > STALE_AFTER;
-  return stale ? 'connecting' : link.server;
+  const server = stale ? 'connecting' : link.server;
+  // A phone can miss the news that it is back online, so a server that answers has the last word.
+  return server === 'up' || link.phoneOnline ? server : 'phoneOffline';
 }
 
 export const selectReadOnly = (state) => selectReach(state) !== 'up';
 
 export const selectSystemIds = (state) => state.systems.ids;
+
+/** The systems' revisions by id, and the ids of those just removed. */
+export const selectKnownSystems = ({ systems: { ids, byId, removed } }) => ({
+  revisions: Object.fromEntries(ids.map((id) => [id, byId[id].revision])),
+  removed,
+});
 
 export const selectConfirmedSystems = createSelector(
   [selectSystemIds, (state) => state.systems.byId],

@@ -1,9 +1,10 @@
 import { MINUTE, SECOND } from '@hvac-zone-control/core';
 import { isMoot, isServerAway } from '../api/apiError';
 import { networkChanged, serverHeard, serverStatusChanged, ticked } from './linkSlice';
-import { selectReach, selectSystemIds } from './selectors';
+import { selectKnownSystems, selectReach } from './selectors';
 import { userReceived } from './sessionSlice';
-import { listReceived, stateReceived, systemRemoved } from './systemsSlice';
+import { forgetSystem } from './systemActions';
+import { listReceived, stateReceived } from './systemsSlice';
 
 const POLL_WITHOUT_SOCKET = 3 * SECOND;
 const POLL_WITH_SOCKET = MINUTE;
@@ -26,11 +27,14 @@ export function startSync({ client, network, dispatch, getState, onCommand, onNe
   async function poll() {
     const slow = setTimeout(() => setStatus('away'), SLOW_AFTER);
     try {
-      const knownIds = selectSystemIds(getState());
+      const known = selectKnownSystems(getState());
       const systems = await client.listSystems();
       if (stopped) return 0;
       heard(systems[0]?.serverTime);
-      dispatch(listReceived({ systems, knownIds }));
+      dispatch(listReceived({ systems, known }));
+      for (const knownId of Object.keys(known.revisions)) {
+        if (!systems.some(({ id }) => id === knownId)) dispatch(forgetSystem(knownId));
+      }
       setStatus('up');
       failures = 0;
       onNews();
@@ -57,7 +61,7 @@ export function startSync({ client, network, dispatch, getState, onCommand, onNe
     if (!stopped) pollTimer = setTimeout(refresh, again ? 0 : wait);
   }
 
-  // Another phone of the household may have changed the temperature unit.
+  // Another phone may have changed the temperature unit.
   const refreshUser = () =>
     client.getUser().then(
       (user) => stopped || dispatch(userReceived(user)),
@@ -75,10 +79,8 @@ export function startSync({ client, network, dispatch, getState, onCommand, onNe
       onNews();
     },
     command: ({ command }) => onCommand(command),
-    removed({ systemId }) {
-      dispatch(systemRemoved(systemId));
-      onNews();
-    },
+    removed: ({ systemId }) => dispatch(forgetSystem(systemId)),
+    user: ({ user }) => dispatch(userReceived(user)),
   };
 
   const socket = client.listen({
@@ -110,7 +112,8 @@ export function startSync({ client, network, dispatch, getState, onCommand, onNe
       lastNetwork && (now.online !== lastNetwork.online || now.kind !== lastNetwork.kind);
     lastNetwork = now;
     dispatch(networkChanged(now.online));
-    if (changed && now.online) catchUp();
+    if (!now.online) refresh();
+    else if (changed) catchUp();
   }
 
   const ticker = setInterval(tick, SECOND);

@@ -1,5 +1,6 @@
-import { systemIdOf } from '@hvac-zone-control/core';
+import { allows, systemIdOf } from '@hvac-zone-control/core';
 import { sendOrFindOut } from '../api/lostReply';
+import { messageShown } from './messagesSlice';
 import { records } from './records';
 import { stateReceived, systemRemoved } from './systemsSlice';
 
@@ -58,16 +59,28 @@ export const renameOutlet = (outletId, name) =>
     isDone: ({ zones }) => zones.some((zone) => hasName(zone.outlets, outletId, name)),
   });
 
+/** Drops a system that the account no longer has, and says so. */
+export const forgetSystem =
+  (systemId) =>
+  (dispatch, getState, { connection }) => {
+    const system = getState().systems.byId[systemId];
+    dispatch(systemRemoved(systemId));
+    connection.onNews();
+    connection.refresh();
+    if (!system) return;
+    const why = allows(system, 'removeSystem') ? 'was removed' : 'is no longer shared with you';
+    dispatch(messageShown({ text: `${system.name} ${why}` }));
+  };
+
 export const removeSystem =
   (systemId) =>
-  async (dispatch, _getState, { connection: { client, onNews } }) => {
+  async (dispatch, _getState, { connection: { client } }) => {
     await sendOrFindOut({
       send: () => client.removeSystem(systemId),
       findOut: async () => (await client.listSystems()).every(({ id }) => id !== systemId),
       repeatCodes: ['not_found'],
     });
-    dispatch(systemRemoved(systemId));
-    onNews();
+    dispatch(forgetSystem(systemId));
   };
 
 export const saveSchedule =

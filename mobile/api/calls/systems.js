@@ -10,7 +10,7 @@ export const systemCalls = ({ get, post, patch, remove }) => ({
   sendCommand: (id, command, signal) => post(`/systems/${id}/commands`, command, { signal }),
   getCommand: (id, commandId) => get(`/systems/${id}/commands/${commandId}`),
 
-  savePreset: (id, name) => post(`/systems/${id}/presets`, { name }),
+  savePreset: (id, name, outlets) => post(`/systems/${id}/presets`, { name, outlets }),
   editPreset: (id, presetId, changes) => patch(`/systems/${id}/presets/${presetId}`, changes),
   deletePreset: (id, presetId) => remove(`/systems/${id}/presets/${presetId}`),
 });

@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { messageDismissed, reportingFailure } from '../../store/messagesSlice';
-import { radius, size, space } from '../../theme';
+import { radius, size } from '../../theme';
 import { Icon } from '../ui/Icon';
 
 const SHOWN_FOR = 8000;
@@ -12,6 +13,8 @@ const CloseIcon = () => <Icon name="close" />;
 export function FootMessage() {
   const dispatch = useDispatch();
   const message = useSelector((state) => state.messages.foot);
+  const footerHeight = useSelector((state) => state.messages.footerHeight);
+  useAnnouncement(message?.text);
   if (!message) return null;
   const dismiss = () => dispatch(messageDismissed(message.id));
   return (
@@ -30,7 +33,7 @@ export function FootMessage() {
           onPress: () => dispatch(reportingFailure(message.undo)),
         }
       }
-      wrapperStyle={styles.container}
+      wrapperStyle={[styles.container, { bottom: size.tabBar + footerHeight }]}
       style={styles.bar}
     >
       {message.text}
@@ -39,7 +42,7 @@ export function FootMessage() {
 }
 
 const styles = StyleSheet.create({
-  container: { bottom: size.tabBar + space.tight, maxWidth: size.column, alignSelf: 'center' },
+  container: { maxWidth: size.column, alignSelf: 'center' },
   bar: { borderRadius: radius.inset },
   undo: { minHeight: size.touch },
 });

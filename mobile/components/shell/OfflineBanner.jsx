@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../hooks/usePalette';
 import { selectReach } from '../../store/selectors';
 import { retryNow } from '../../store/systemActions';
@@ -15,6 +16,7 @@ export function OfflineBanner() {
   const dispatch = useDispatch();
   const palette = usePalette();
   const reach = useSelector(selectReach);
+  useAnnouncement(CAUSES[reach]);
   if (!CAUSES[reach]) return null;
   return (
     <Row role="alert" style={[styles.banner, { backgroundColor: palette.raised }]}>

@@ -1,86 +1,69 @@
-import { countOf, systemStatus } from '@hvac-zone-control/core';
+import { formatDegrees } from '@hvac-zone-control/core';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { SEVERITY_LOOKS, worstOf } from '../../helpers/alarmText';
-import { CONNECTION, MODE_LOOKS, SYSTEM_STATUS, modeLine } from '../../helpers/statusText';
-import { age } from '../../helpers/spanText';
-import { usePalette } from '../../hooks/usePalette';
+import { MODE_LOOKS, modeLine } from '../../helpers/statusText';
+import { systemSummary } from '../../helpers/systemText';
 import { useSystem } from '../../hooks/useSystem';
-import { radius, space } from '../../theme';
+import { size, space } from '../../theme';
+import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Card, Fill, Row, Rule } from '../ui/layout';
 import { Touchable } from '../ui/Touchable';
-import { AppText } from '../ui/AppText';
+import { AlarmBadge } from './AlarmBadge';
 import { ConnectionLine } from './ConnectionLine';
 import { PowerToggle } from './PowerToggle';
 
-function detailOf({ system, connection, now }) {
-  if (connection === 'online') return SYSTEM_STATUS[systemStatus(system).status].toLowerCase();
-  if (connection === 'fault') return worstOf(system.faults).code;
-  return `${connection === 'offline' ? 'last seen ' : ''}${age(system.lastSeenAt, now)}`;
-}
+const namedRooms = (rooms, tempUnit) =>
+  rooms.map(({ name, ambientC }) => `${name} ${formatDegrees(ambientC, tempUnit)}`).join(' · ');
 
-function summaryOf(view) {
+function cardOf(view) {
   const { system, connection, canControl } = view;
   const mode = (system.power && MODE_LOOKS[system.mode]) || { icon: 'power', tone: 'caption' };
   return {
-    name: system.name,
-    connection,
-    detail: detailOf(view),
-    alarms: system.activeAlarms,
-    severity: worstOf(system.alarms)?.severity,
+    ...systemSummary(view, namedRooms),
     line: modeLine(system),
     lit: canControl && system.power,
-    ...mode,
+    modeIcon: mode.icon,
+    modeTone: connection === 'online' ? mode.tone : 'caption',
   };
 }
 
 export const SystemCard = memo(function SystemCard({ systemId, onOpen }) {
-  const palette = usePalette();
-  const card = useSystem(systemId, summaryOf);
+  const card = useSystem(systemId, cardOf);
   if (!card) return null;
-  const { name, connection, detail, alarms, severity, lit } = card;
-  const spoken = [
-    name,
-    CONNECTION[connection].label,
-    detail,
-    alarms && countOf(alarms, 'active alarm'),
-  ];
+  const roomsTone = card.roomsTone ?? 'caption';
   return (
     <Card style={styles.card}>
-      <Touchable
-        label={spoken.filter(Boolean).join(', ')}
-        onPress={() => onOpen(systemId)}
-        style={styles.top}
-      >
-        <Row>
-          <Fill style={styles.words}>
-            <AppText kind="heading">{name}</AppText>
-            <ConnectionLine connection={connection} detail={detail} />
+      <Touchable label={card.spoken} onPress={() => onOpen(systemId)} style={styles.top}>
+        <Row style={styles.name}>
+          <Fill>
+            <AppText kind="heading">{card.name}</AppText>
           </Fill>
-          {alarms ? (
-            <Row
-              style={[styles.badge, { backgroundColor: palette[SEVERITY_LOOKS[severity].fill] }]}
-            >
-              <Icon
-                name={severity === 'fault' ? 'alert-octagon' : 'bell'}
-                tone="onFill"
-                size={14}
-              />
-              <AppText kind="tag" tone="onFill">
-                {alarms}
-              </AppText>
-            </Row>
-          ) : null}
+          <AlarmBadge count={card.alarms} severity={card.severity} />
         </Row>
+        <ConnectionLine connection={card.connection} detail={card.detail} />
+        {card.rooms ? (
+          <Row style={styles.rooms}>
+            <Icon
+              name={card.roomsTone ? 'thermometer-alert' : 'thermometer'}
+              tone={roomsTone}
+              size={16}
+            />
+            <Fill>
+              <AppText kind="note" tone={roomsTone}>
+                {card.rooms}
+              </AppText>
+            </Fill>
+          </Row>
+        ) : null}
       </Touchable>
       <Rule />
-      <Row>
-        <Icon name={card.icon} tone={lit && connection === 'online' ? card.tone : 'caption'} />
+      <Row style={styles.foot}>
+        <Icon name={card.modeIcon} tone={card.modeTone} />
         <Fill>
-          <AppText tone={lit ? 'text' : 'caption'}>{card.line}</AppText>
+          <AppText tone={card.lit ? 'text' : 'caption'}>{card.line}</AppText>
         </Fill>
-        <PowerToggle systemId={systemId} label={`${name} power`} />
+        {card.switchable ? <PowerToggle systemId={systemId} label={`${card.name} power`} /> : null}
       </Row>
     </Card>
   );
@@ -90,16 +73,12 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   top: {
     flexGrow: 1,
+    gap: 4,
     paddingTop: space.tight,
     paddingBottom: 6,
     justifyContent: 'flex-start',
   },
-  words: { gap: 4 },
-  badge: {
-    alignSelf: 'flex-start',
-    columnGap: 3,
-    paddingHorizontal: 9,
-    paddingVertical: 3,
-    borderRadius: radius.button,
-  },
+  name: { alignItems: 'flex-start' },
+  rooms: { columnGap: 4, marginLeft: -4 },
+  foot: { minHeight: size.touch },
 });

@@ -51,7 +51,7 @@ export function SystemControls({ systemId }) {
           <SystemChoice
             systemId={systemId}
             field="fancoilSpeed"
-            label="Fan coil"
+            label="Fan speed"
             values={FANCOIL_SPEEDS}
           />
         ) : null}

@@ -1,7 +1,8 @@
-import { countOf, systemStatus, zoneStatus } from '@hvac-zone-control/core';
+import { systemStatus, zoneStatus } from '@hvac-zone-control/core';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SYSTEM_STATUS } from '../../helpers/statusText';
 import { age } from '../../helpers/spanText';
+import { doingText } from '../../helpers/systemText';
 import { useSystem } from '../../hooks/useSystem';
 import { Fill, Row } from '../ui/layout';
 import { AppText } from '../ui/AppText';
@@ -16,13 +17,10 @@ function windowOf(system, zone, live) {
 }
 
 function sceneOf({ system, connection, canControl }) {
-  const { status, calling } = systemStatus(system);
   const offline = connection === 'offline';
-  const doing = `${calling} of ${countOf(system.zones.length, 'zone')} calling`;
-  const note = { fault: 'By a fault', off: 'No zone gets air' }[status] ?? doing;
   return {
-    title: offline ? 'Offline' : SYSTEM_STATUS[status],
-    note: offline ? 'Last known state' : note,
+    title: offline ? 'Offline' : SYSTEM_STATUS[systemStatus(system).status],
+    note: offline ? 'Last known state' : doingText(system),
     windows: system.zones.map((zone) => windowOf(system, zone, canControl)).join(' '),
   };
 }

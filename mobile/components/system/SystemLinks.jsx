@@ -1,37 +1,38 @@
+import { allows } from '@hvac-zone-control/core';
 import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { useSelector } from 'react-redux';
 import { useSystem } from '../../hooks/useSystem';
-import { records } from '../../store/records';
+import { selectIsDemo } from '../../store/selectors';
 import { Card, Rule } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
+
+const link = (screen, icon, title, note) => ({ screen, row: { icon, title, note } });
+
+const AIR = link('Air', 'weather-windy', 'Air balance', 'Every outlet in one place');
+const ACTIVITY = link('Activity', 'history', 'Activity', 'What changed, and from where');
+const PEOPLE = link('People', 'account-multiple-outline', 'People', 'Who has this system');
+const STAY = link('People', 'account-multiple-outline', 'People', 'Your stay, and leaving');
 
 /** The ways to a system's other screens. */
 export function SystemLinks({ systemId }) {
   const navigation = useNavigation();
-  const hasOutlets = useSystem(systemId, ({ system }) =>
-    system.zones.some((zone) => zone.outlets.length > 0),
+  const isDemo = useSelector(selectIsDemo);
+  const links = useSystem(systemId, ({ system }) =>
+    [
+      system.zones.some((zone) => zone.outlets.length > 0) && AIR,
+      allows(system, 'seeHistory') && ACTIVITY,
+      !isDemo && (allows(system, 'seePeople') ? PEOPLE : STAY),
+    ].filter(Boolean),
   );
-  // Fetched ahead, so that the activity opens at once.
-  records.endpoints.activity.useInfiniteQuerySubscription(systemId);
-  const open = (screen) => () => navigation.navigate(screen, { systemId });
   return (
     <Card>
-      {hasOutlets ? (
-        <>
-          <ListRow
-            icon="weather-windy"
-            title="Air balance"
-            note="Every outlet in one place"
-            onPress={open('Air')}
-          />
-          <Rule />
-        </>
-      ) : null}
-      <ListRow
-        icon="history"
-        title="Activity"
-        note="What changed, and from where"
-        onPress={open('Activity')}
-      />
+      {links?.map(({ screen, row }, position) => (
+        <Fragment key={screen}>
+          {position ? <Rule /> : null}
+          <ListRow {...row} onPress={() => navigation.navigate(screen, { systemId })} />
+        </Fragment>
+      ))}
     </Card>
   );
 }

@@ -1,9 +1,10 @@
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
+import { useAllows } from '../../hooks/useAllows';
 import { useSystem } from '../../hooks/useSystem';
 import { switchAll } from '../../store/controlActions';
-import { radius, space } from '../../theme';
+import { radius, size, space } from '../../theme';
 import { AlarmBanner } from '../alarms/AlarmBanner';
 import { TextButton } from '../ui/buttons';
 import { Grid } from '../ui/Grid';
@@ -51,6 +52,8 @@ export function SystemPanel({ systemId, beside, chosenZoneId, onOpenZone }) {
   const { width, fontScale } = useWindowDimensions();
   const zoneIds = useSystem(systemId, ({ system }) => system.zones.map((zone) => zone.id));
   const name = useSystem(systemId, ({ system }) => system.name);
+  const controlsSystem = useAllows(systemId, 'controlSystem');
+  const seesPresets = useAllows(systemId, 'seePresets');
   if (!zoneIds) return null;
   const room = (beside ? 0.55 : 1) * width - 2 * space.padding;
   const columns = Math.max(
@@ -66,12 +69,12 @@ export function SystemPanel({ systemId, beside, chosenZoneId, onOpenZone }) {
         <SystemHero systemId={systemId} />
       </Dusk>
       <View style={[styles.cards, beside && styles.flush]}>
-        <SystemControls systemId={systemId} />
+        {controlsSystem ? <SystemControls systemId={systemId} /> : null}
         <OfflineNote systemId={systemId} />
         <AlarmBanner systemId={systemId} />
         <View style={styles.zonesTop}>
           <ZonesHeader systemId={systemId} />
-          <Presets systemId={systemId} />
+          {seesPresets ? <Presets systemId={systemId} /> : null}
         </View>
         {zoneIds.length ? null : (
           <Empty
@@ -101,7 +104,7 @@ const styles = StyleSheet.create({
     gap: space.gap,
     marginTop: -24,
     paddingHorizontal: space.padding,
-    paddingBottom: space.padding,
+    paddingBottom: size.footMessage,
   },
   flush: { paddingHorizontal: 2 },
   zonesTop: { marginVertical: -6 },

@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 import { AppText } from './AppText';
 
 /** An item is `{label, icon, disabled?}` with `onPress`, or a `dialog(onClose)` that it opens. */
-export function ActionSheet({ title, note, items, onClose }) {
+export function ActionSheet({ title, note, items, onClose, children }) {
   const [opened, setOpened] = useState(null);
   const dialog = items.find((item) => (item.key ?? item.label) === opened)?.dialog;
 
@@ -22,6 +22,7 @@ export function ActionSheet({ title, note, items, onClose }) {
   const menu = (
     <Sheet title={title} closeLabel="Close" onClose={onClose}>
       {note ? <AppText tone="caption">{note}</AppText> : null}
+      {children}
       <View>
         {items.map((item) => (
           <Touchable

@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
   list: { minHeight: size.touch, justifyContent: 'center' },
   underline: { borderBottomWidth: 2 },
   disabled: { opacity: opacity.disabled },
-  unseen: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // Android hides a view of no opacity at all from screen readers.
+  unseen: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
   value: { columnGap: 2 },
 });

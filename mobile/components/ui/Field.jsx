@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { radius, size } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './buttons';
 
 export function Problem({ children }) {
+  useAnnouncement(children);
   return children ? (
     <AppText tone="fault" role="alert">
       {children}

@@ -3,12 +3,13 @@ import { useFirstFew } from '../../hooks/useAfterFirstPaint';
 import { space } from '../../theme';
 
 /** Cards in rows of equal height, one for each of `ids`. The `firstRows` are painted first. */
-export function Grid({ ids, columns, firstRows, renderItem }) {
+export function Grid({ ids, columns, firstRows, gap = space.gap, renderItem }) {
   const shown = useFirstFew(ids, firstRows * columns);
+  const cell = { padding: gap / 2, width: `${Math.floor(1e4 / columns) / 100}%` };
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, { margin: -gap / 2 }]}>
       {shown.map((id) => (
-        <View key={id} style={[styles.cell, { width: `${Math.floor(1e4 / columns) / 100}%` }]}>
+        <View key={id} style={cell}>
           {renderItem(id)}
         </View>
       ))}
@@ -17,6 +18,5 @@ export function Grid({ ids, columns, firstRows, renderItem }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.gap / 2 },
-  cell: { padding: space.gap / 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
 });

@@ -1,9 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { footerMeasured } from '../../store/messagesSlice';
 import { size, space } from '../../theme';
 import { IconButton } from './buttons';
 import { Fill, Row } from './layout';
 import { AppText } from './AppText';
+
+// A longer title is set smaller, and wraps: names may differ only at their ends.
+const LONG_TITLE = 22;
 
 /** A tab's large title. */
 export function Title({ children, note }) {
@@ -35,12 +41,31 @@ export function TopBar({ title, tone, back = true, children }) {
         />
       ) : null}
       <Fill>
-        <AppText kind="heading" tone={tone} role="heading" numberOfLines={1}>
+        <AppText kind={title.length > LONG_TITLE ? 'label' : 'heading'} tone={tone} role="heading">
           {title}
         </AppText>
       </Fill>
       {children}
     </Row>
+  );
+}
+
+function Footer({ children }) {
+  const dispatch = useDispatch();
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(footerMeasured(height));
+      return () => dispatch(footerMeasured(0));
+    }, [dispatch, height]),
+  );
+  return (
+    <View
+      style={[columnStyle, styles.footer]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      {children}
+    </View>
   );
 }
 
@@ -56,7 +81,7 @@ export function Screen({ header, footer, wide, children }) {
       >
         {children}
       </ScrollView>
-      {footer ? <View style={[columnStyle, styles.footer]}>{footer}</View> : null}
+      {footer ? <Footer>{footer}</Footer> : null}
     </View>
   );
 }
@@ -70,7 +95,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.padding,
   },
   wide: { maxWidth: 1400, paddingHorizontal: 24 },
-  content: { flexGrow: 1, gap: space.gap, paddingTop: 4, paddingBottom: space.padding },
+  // The last control scrolls clear of the foot message.
+  content: { flexGrow: 1, gap: space.gap, paddingTop: 4, paddingBottom: size.footMessage },
   footer: { gap: space.tight, paddingVertical: space.tight },
   title: { paddingTop: 24, paddingBottom: 4 },
   bar: { minHeight: 56, columnGap: 4 },

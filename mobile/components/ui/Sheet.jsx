@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { Dialog, ThemeProvider, useTheme } from 'react-native-paper';
 import { radius, space } from '../../theme';
 import { TextButton } from './buttons';
+import { Problem } from './Field';
 import { Row } from './layout';
 import { AppText } from './AppText';
 
@@ -47,7 +48,16 @@ function OverlayLock() {
  * A Paper dialog, shown while it is mounted. With `holds`, a stray tap outside does not close it.
  * While `busy` with a request, which cannot be called back, nothing closes it.
  */
-export function Sheet({ title, holds, busy, closeLabel = 'Cancel', onClose, action, children }) {
+export function Sheet({
+  title,
+  holds,
+  busy,
+  problem,
+  closeLabel = 'Cancel',
+  onClose,
+  action,
+  children,
+}) {
   const theme = useTheme();
   // A field's label is drawn on the theme's background, which here is the dialog's own.
   const inner = { ...theme, colors: { ...theme.colors, background: theme.palette.card } };
@@ -60,6 +70,11 @@ export function Sheet({ title, holds, busy, closeLabel = 'Cancel', onClose, acti
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <ThemeProvider theme={inner}>{children}</ThemeProvider>
         </ScrollView>
+        {problem ? (
+          <View style={styles.problem}>
+            <Problem>{problem}</Problem>
+          </View>
+        ) : null}
         <Row wrap style={styles.actions}>
           {busy ? <OverlayLock /> : <TextButton onPress={onClose}>{closeLabel}</TextButton>}
           {action}
@@ -81,6 +96,7 @@ const styles = StyleSheet.create({
   },
   title: { paddingHorizontal: 20, paddingTop: 0 },
   content: { gap: space.gap, paddingHorizontal: 20, paddingVertical: space.gap },
+  problem: { paddingHorizontal: 20, paddingVertical: 4 },
   actions: {
     justifyContent: 'flex-end',
     columnGap: space.padding,

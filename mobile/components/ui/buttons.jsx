@@ -55,7 +55,7 @@ export function Chip({ children, icon, iconTone, chosen, ...props }) {
     <Touchable label={children} {...props} style={[styles.chipPlace, props.style]}>
       <Row style={[styles.chip, look]}>
         {icon ? <Icon name={icon} tone={iconTone ?? tone} size={16} /> : null}
-        <AppText kind="note" tone={tone} style={styles.chipText} numberOfLines={1}>
+        <AppText kind="note" tone={tone} style={styles.chipText}>
           {children}
         </AppText>
       </Row>

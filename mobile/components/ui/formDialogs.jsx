@@ -1,7 +1,7 @@
 import { nameSchema, record } from '@hvac-zone-control/core';
 import { useForm } from '../../hooks/useForm';
 import { MainButton } from './buttons';
-import { Field, Problem } from './Field';
+import { Field } from './Field';
 import { Sheet } from './Sheet';
 import { AppText } from './AppText';
 
@@ -34,11 +34,11 @@ export function FormDialog({
       title={title}
       holds={form.dirty}
       busy={form.isSubmitting}
+      problem={form.status}
       onClose={onClose}
       action={submit}
     >
       {children(form)}
-      <Problem>{form.status}</Problem>
     </Sheet>
   );
 }

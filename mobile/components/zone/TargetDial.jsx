@@ -20,12 +20,12 @@ import { Spinner } from '../ui/Spinner';
 import { AppText } from '../ui/AppText';
 import { DialFace } from './DialFace';
 
-const dialOf = ({ system, zone, canControl, tempUnit }) => ({
+const dialOf = ({ zone, canAdjust, tempUnit }) => ({
   targetC: zone.targetC,
   ambientC: zone.ambientC,
   range: zone.targetRange,
   pending: Boolean(zone.pending?.targetC),
-  disabled: !canControl || !system.power || !zone.reported,
+  disabled: !canAdjust || !zone.reported,
   tempUnit,
 });
 
@@ -102,7 +102,6 @@ export function TargetDial({ zoneId }) {
     <View style={styles.block}>
       <View
         accessible
-        role="slider"
         aria-label="Target"
         aria-valuemin={lowest * 10}
         aria-valuemax={highest * 10}

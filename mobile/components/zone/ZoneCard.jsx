@@ -1,16 +1,16 @@
-import { formatDegrees, meanOutput, zoneStatus } from '@hvac-zone-control/core';
+import { formatDegrees, meanOutput } from '@hvac-zone-control/core';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { SEVERITY_LOOKS, worstOf } from '../../helpers/alarmText';
-import { ZONE_STATUS } from '../../helpers/statusText';
 import { timeLeft } from '../../helpers/spanText';
+import { failureText, nextText, zoneLook } from '../../helpers/zoneText';
 import { usePalette } from '../../hooks/usePalette';
 import { useZone } from '../../hooks/useSystem';
 import { changeZone } from '../../store/controlActions';
 import { space } from '../../theme';
 import { Icon } from '../ui/Icon';
-import { Card, Fill, Row, Rule } from '../ui/layout';
+import { Card, Row, Rule } from '../ui/layout';
 import { Toggle } from '../ui/Toggle';
 import { Touchable } from '../ui/Touchable';
 import { AppText } from '../ui/AppText';
@@ -24,13 +24,12 @@ function markOf({ system, zone, canControl }, status) {
 
 function planOf(zone, now) {
   if (zone.timerUntil) return timeLeft(zone.timerUntil, now);
-  if (zone.overrideUntil) return 'override';
-  return zone.scheduleEnabled ? 'schedule' : null;
+  return zone.overrideUntil ? 'override' : null;
 }
 
 function summaryOf(view) {
   const { system, zone, canControl, now, tempUnit } = view;
-  const status = ZONE_STATUS[zoneStatus(system, zone)];
+  const status = zoneLook(system, zone);
   const { icon, tone, alarm } = markOf(view, status);
   const target =
     zone.targetC === null ? 'No thermostat' : `Target ${formatDegrees(zone.targetC, tempUnit)}`;
@@ -45,6 +44,8 @@ function summaryOf(view) {
     // What a zone is doing is known only while its unit is heard.
     status: canControl ? status.label : `Was ${zone.on ? 'on' : 'off'}`,
     statusTone: canControl ? status.tone : 'caption',
+    next: failureText(view) ?? nextText(view),
+    nextTone: zone.planFailure ? 'warning' : 'text',
     output: meanOutput(zone.outlets),
     icon,
     tone,
@@ -58,7 +59,7 @@ export const ZoneCard = memo(function ZoneCard({ zoneId, chosen, onOpen }) {
   const roomy = useWindowDimensions().width >= 360;
   const card = useZone(zoneId, summaryOf);
   if (!card) return null;
-  const spoken = [card.name, card.ambient, card.status, card.target, card.alarm];
+  const spoken = [card.name, card.ambient, card.status, card.target, card.next, card.alarm];
   return (
     <Card style={[styles.card, { borderColor: chosen ? palette.accent : palette.clear }]}>
       <Touchable
@@ -67,11 +68,9 @@ export const ZoneCard = memo(function ZoneCard({ zoneId, chosen, onOpen }) {
         style={styles.top}
       >
         <Row style={styles.name}>
-          <Fill>
-            <AppText kind="label" numberOfLines={2}>
-              {card.name}
-            </AppText>
-          </Fill>
+          <AppText kind="label" style={styles.nameText}>
+            {card.name}
+          </AppText>
           {card.icon ? <Icon name={card.icon} tone={card.tone} /> : null}
         </Row>
         <AppText kind="value" tone={card.lit ? 'text' : 'caption'}>
@@ -83,6 +82,11 @@ export const ZoneCard = memo(function ZoneCard({ zoneId, chosen, onOpen }) {
         <AppText kind="caption" tone="caption">
           {card.target}
         </AppText>
+        {card.next ? (
+          <AppText kind="caption" tone={card.nextTone}>
+            {card.next}
+          </AppText>
+        ) : null}
       </Touchable>
       <Rule />
       <Row style={styles.foot}>
@@ -118,6 +122,7 @@ const styles = StyleSheet.create({
   },
   top: { flexGrow: 1, justifyContent: 'flex-start', paddingTop: space.tight, paddingBottom: 4 },
   name: { alignItems: 'flex-start', columnGap: 4 },
+  nameText: { flex: 1 },
   foot: { columnGap: 0, justifyContent: 'space-between' },
   output: { columnGap: 2, flexShrink: 1 },
 });

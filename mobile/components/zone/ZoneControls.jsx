@@ -1,43 +1,48 @@
-import { formatDegrees, formatDuration, zoneStatus } from '@hvac-zone-control/core';
+import { allows, formatDegrees, formatDuration } from '@hvac-zone-control/core';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { ZONE_STATUS } from '../../helpers/statusText';
 import { timeLeft } from '../../helpers/spanText';
-import { clockOrDay } from '../../helpers/timeText';
+import { nextText, zoneLook } from '../../helpers/zoneText';
 import { useZone } from '../../hooks/useSystem';
-import { changeZone, resumeSchedule } from '../../store/controlActions';
+import { changeZone } from '../../store/controlActions';
 import { space } from '../../theme';
-import { Chip, TextButton } from '../ui/buttons';
+import { Chip } from '../ui/buttons';
 import { Card, Row, Rule } from '../ui/layout';
 import { Spinner } from '../ui/Spinner';
-import { Callout } from '../ui/states';
 import { ToggleRow } from '../ui/Toggle';
 import { AppText } from '../ui/AppText';
 import { TargetDial } from './TargetDial';
+import { ZoneNotes } from './ZoneNotes';
 
 const RUN_MINUTES = [30, 60, 120, 240];
 
-function statusNote({ system, zone, canControl }) {
+function statusNote(view) {
+  const { system, zone, canControl } = view;
   if (!canControl) return 'Last known state';
   if (!system.power) return 'Applies when power is on';
-  const { label, detail } = ZONE_STATUS[zoneStatus(system, zone)];
-  return detail ? `${label}. ${detail}` : label;
+  const { label, detail } = zoneLook(system, zone);
+  const next = nextText(view);
+  const lines = [
+    detail ? `${label}. ${detail}` : label,
+    zone.heldOpen && 'The equipment keeps this zone open while it runs',
+    next && `Next: ${next}`,
+  ];
+  return lines.filter(Boolean).join('\n');
 }
 
 function controlsOf(view) {
-  const { system, zone, canControl, now, tempUnit } = view;
+  const { system, zone, canControl, canAdjust, now, tempUnit } = view;
   return {
     on: zone.on,
     note: statusNote(view),
     reading: zone.targetC === null && formatDegrees(zone.ambientC, tempUnit),
-    override: zone.overrideUntil && clockOrDay(zone.overrideUntil, now, system.timeZone),
     timer: zone.timerUntil && timeLeft(zone.timerUntil, now),
-    valveOpen: system.type === 'floor_gen2' ? zone.valveOpen : null,
+    valveOpen:
+      system.type === 'floor_gen2' && allows(system, 'controlSystem') ? zone.valveOpen : null,
     usable: canControl && zone.reported,
-    power: system.power,
+    canAdjust,
     switching: zone.pending?.on,
     timing: Boolean(zone.timerUntil && zone.pending?.timerUntil),
-    resuming: Boolean(zone.pending?.resuming),
     turningValve: zone.pending?.valveOpen,
   };
 }
@@ -59,20 +64,7 @@ export function ZoneControls({ zoneId }) {
       ) : (
         <TargetDial zoneId={zoneId} />
       )}
-      {zone.override ? (
-        <View style={styles.override}>
-          <Callout
-            icon="hand-back-right-outline"
-            busy={zone.resuming}
-            tone="accent"
-            text={`Override until ${zone.override}`}
-          >
-            <TextButton disabled={!zone.usable} onPress={() => dispatch(resumeSchedule(zoneId))}>
-              Resume schedule
-            </TextButton>
-          </Callout>
-        </View>
-      ) : null}
+      <ZoneNotes zoneId={zoneId} />
       <Rule />
       <ToggleRow
         title="Zone on"
@@ -87,7 +79,7 @@ export function ZoneControls({ zoneId }) {
           title="Valve open"
           value={zone.valveOpen}
           pending={zone.turningValve}
-          disabled={!zone.usable || !zone.power}
+          disabled={!zone.usable || !zone.canAdjust}
           onChange={(valveOpen) => change({ valveOpen })}
         />
       )}
@@ -116,7 +108,6 @@ export function ZoneControls({ zoneId }) {
 
 const styles = StyleSheet.create({
   reading: { alignItems: 'center', paddingVertical: space.padding },
-  override: { marginBottom: space.tight },
   runFor: { marginTop: 4 },
   run: { flexGrow: 1 },
 });

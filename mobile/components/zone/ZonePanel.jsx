@@ -2,6 +2,7 @@ import { systemIdOf } from '@hvac-zone-control/core';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
+import { useAllows } from '../../hooks/useAllows';
 import { useZone } from '../../hooks/useSystem';
 import { records } from '../../store/records';
 import { selectReadOnly } from '../../store/selectors';
@@ -47,14 +48,20 @@ export function ZonePanel({ zoneId, beside }) {
   const navigation = useNavigation();
   const painted = useAfterFirstPaint();
   const name = useZone(zoneId, ({ zone }) => zone.name);
-  // Fetched ahead, so that the schedule opens at once.
-  records.endpoints.schedule.useQuerySubscription(zoneId, { skip: !painted });
-  if (name === undefined) return <Missing what="Zone" />;
   const systemId = systemIdOf(zoneId);
+  const seesPlan = useAllows(systemId, 'seePlan');
+  const renames = useAllows(systemId, 'rename');
+  // Fetched ahead, so that the schedule opens at once.
+  records.endpoints.schedule.useQuerySubscription(zoneId, { skip: !painted || !seesPlan });
+  if (name === undefined) return <Missing what="Zone" />;
   const header = (
     <TopBar title={name} back={!beside}>
-      <TextButton onPress={() => navigation.navigate('Schedule', { zoneId })}>Schedule</TextButton>
-      <ZoneMenu zoneId={zoneId} name={name} />
+      {seesPlan ? (
+        <TextButton onPress={() => navigation.navigate('Schedule', { zoneId })}>
+          Schedule
+        </TextButton>
+      ) : null}
+      {renames ? <ZoneMenu zoneId={zoneId} name={name} /> : null}
     </TopBar>
   );
   return (

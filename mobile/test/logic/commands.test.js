@@ -6,7 +6,7 @@ import { selectConnection } from '../../store/selectors';
 import { openPhone, pass } from '../support/phone';
 import { createServer } from '../support/server';
 
-const NO_ANSWER = 'Unit did not respond';
+const NO_ANSWER = 'Home, Bedroom: Unit did not respond';
 const forPosts = (value, otherwise) => (method) => (method === 'sendCommand' ? value : otherwise);
 
 describe.each([
@@ -146,7 +146,7 @@ describe.each([
     await pass(500);
     expect([phone.zone(1).targetC, phone.message()]).toEqual([
       21,
-      'Turn the system on to change this',
+      'Home, Living room: Turn the system on to change this',
     ]);
   });
 

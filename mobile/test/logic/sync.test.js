@@ -76,6 +76,7 @@ test('a system removed on another phone leaves the cache', async () => {
   await openPhone(server);
   server.silent = true;
   await pass(2000);
+  server.api.listSystems = async () => [];
   server.broadcast({ type: 'removed', systemId: 'home' });
   await pass(2000);
   expect((await cache.snapshot.read()).systems).toEqual([]);

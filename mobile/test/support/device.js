@@ -7,6 +7,7 @@ export const resetDevice = () =>
     keychain: new Map(),
     permission: { status: 'undetermined', granted: false, canAskAgain: true },
     answer: { status: 'granted', granted: true, canAskAgain: true },
+    network: { isConnected: true, type: 'wifi' },
     shown: [],
     channels: [],
     tasks: new Set(),
@@ -31,8 +32,9 @@ export const secureStore = {
 
 export const netInfo = {
   configure: () => undefined,
+  refresh: async () => emit('network', device.network),
   addEventListener(listener) {
-    listener({ isConnected: true, type: 'wifi' });
+    listener(device.network);
     return subscribe('network', listener).remove;
   },
 };

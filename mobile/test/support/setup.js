@@ -24,7 +24,10 @@ jest.mock(
   '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker',
   () => require('./device').timeDialog,
 );
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker',
+  () => require('./device').timeDialog,
+);
 jest.mock(
   '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
   () => ({}),

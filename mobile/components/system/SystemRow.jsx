@@ -1,0 +1,68 @@
+import { inTempUnit } from '@hvac-zone-control/core';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { systemSummary } from '../../helpers/systemText';
+import { useSystem } from '../../hooks/useSystem';
+import { radius, space } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Card, Row } from '../ui/layout';
+import { Touchable } from '../ui/Touchable';
+import { AlarmBadge } from './AlarmBadge';
+import { ConnectionLine } from './ConnectionLine';
+import { PowerToggle } from './PowerToggle';
+
+function degreeRange(rooms, tempUnit) {
+  const ends = rooms.map(({ ambientC }) => `${Math.round(inTempUnit(ambientC, tempUnit))}°`);
+  return [...new Set(ends)].join(' to ');
+}
+
+const rowOf = (view) => ({
+  ...systemSummary(view, degreeRange),
+  mode: [!view.system.power && 'off', view.system.mode].filter(Boolean).join(', ') || 'on',
+  live: view.canControl,
+});
+
+/** A system in a list too long for cards. */
+export const SystemRow = memo(function SystemRow({ systemId, onOpen }) {
+  const row = useSystem(systemId, rowOf);
+  if (!row) return null;
+  return (
+    <Card style={styles.row}>
+      <Touchable label={row.spoken} onPress={() => onOpen(systemId)} style={styles.words}>
+        <Row>
+          <AppText kind="label" style={styles.name}>
+            {row.name}
+          </AppText>
+          <AlarmBadge count={row.alarms} severity={row.severity} />
+        </Row>
+        <Row wrap style={styles.facts}>
+          <ConnectionLine connection={row.connection} detail={row.mode} />
+          <Row style={styles.rooms}>
+            {row.roomsTone ? (
+              <Icon name="thermometer-alert" tone={row.roomsTone} size={16} />
+            ) : null}
+            <AppText kind="note" tone={row.roomsTone ?? (row.live ? 'text' : 'caption')}>
+              {row.rooms}
+            </AppText>
+          </Row>
+        </Row>
+      </Touchable>
+      {row.switchable ? <PowerToggle systemId={systemId} label={`${row.name} power`} /> : null}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    borderRadius: radius.inset,
+    paddingHorizontal: space.gap,
+    paddingVertical: 3,
+  },
+  words: { flex: 1 },
+  name: { flexShrink: 1 },
+  rooms: { columnGap: 2 },
+  facts: { justifyContent: 'space-between' },
+});
