@@ -1,29 +1,33 @@
-import { clockOfMinutes, minutesOfClock } from '@hvac-zone-control/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import moment from 'moment';
 import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { Chip } from '../ui/buttons';
 
-// The day is one on which no clocks change, so that every time of day can be picked.
-const dateOf = (clock) => new Date(2001, 0, 15, 0, minutesOfClock(clock) % (24 * 60));
+const MODES = {
+  time: { stored: 'HH:mm', shown: 'HH:mm', icon: 'clock-outline' },
+  date: { stored: 'YYYY-MM-DD', shown: 'ddd D MMM', icon: 'calendar-outline' },
+};
 
-const clockOf = (date) => clockOfMinutes(date.getHours() * 60 + date.getMinutes());
-
-/** The phone's own time picker, for a "HH:mm" value. */
-export function TimeInput({ label, value, onChange }) {
+/** The phone's own picker, for a "HH:mm" value or, with `mode="date"`, a "YYYY-MM-DD" one. */
+export function TimeInput({ label, mode = 'time', value, onChange }) {
   const { dark } = useTheme();
+  const { stored, shown, icon } = MODES[mode];
+  // The value is on the home's clock, so the phone's time zone and its changes are kept out of it.
+  const time = moment.utc(value, stored);
   const picker = {
-    mode: 'time',
-    value: dateOf(value),
-    onValueChange: (_event, date) => onChange(clockOf(date)),
+    mode,
+    timeZoneName: 'GMT',
+    value: time.toDate(),
+    onValueChange: (_event, date) => onChange(moment.utc(date).format(stored)),
   };
   return Platform.OS === 'android' ? (
     <Chip
-      label={`${label}, ${value}`}
-      icon="clock-outline"
+      label={`${label}, ${time.format(shown)}`}
+      icon={icon}
       onPress={() => DateTimePickerAndroid.open({ ...picker, is24Hour: true })}
     >
-      {value}
+      {time.format(shown)}
     </Chip>
   ) : (
     <DateTimePicker

@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { Chip } from '../ui/buttons';
+import { Problem, errorOf } from '../ui/Field';
+import { Row } from '../ui/layout';
+
+/** A form's list of values, as pills to tick. A choice is `{label, values}`, so it may be a group. */
+export function CheckChips({ form, name, choices }) {
+  const chosen = form.values[name];
+  return (
+    <View>
+      <Row wrap>
+        {choices.map(({ label, values }) => {
+          const checked = values.every((value) => chosen.includes(value));
+          const others = chosen.filter((value) => !values.includes(value));
+          return (
+            <Chip
+              key={`${label} ${values}`}
+              role="checkbox"
+              aria-checked={checked}
+              chosen={checked}
+              onPress={() => form.setFieldValue(name, checked ? others : [...others, ...values])}
+            >
+              {label}
+            </Chip>
+          );
+        })}
+      </Row>
+      <Problem>{errorOf(form, name)}</Problem>
+    </View>
+  );
+}

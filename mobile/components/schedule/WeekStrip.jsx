@@ -1,0 +1,100 @@
+import { formatDegrees, minutesOfClock } from '@hvac-zone-control/core';
+import { StyleSheet, View } from 'react-native';
+import { WEEKDAYS } from '../../helpers/timeText';
+import { usePalette } from '../../hooks/usePalette';
+import { radius, space } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/layout';
+import { Touchable } from '../ui/Touchable';
+
+const HOUR_HEIGHT = 6;
+const TEXT_HEIGHT = 14;
+const MARKED_HOURS = ['06:00', '12:00', '18:00'];
+
+const topOf = (clock) => (minutesOfClock(clock) / 60) * HOUR_HEIGHT;
+
+function SmallText({ style, ...props }) {
+  return <AppText kind="tag" allowFontScaling={false} style={[styles.small, style]} {...props} />;
+}
+
+function SlotBar({ slot, enabled, cooling, tempUnit }) {
+  const palette = usePalette();
+  const top = topOf(slot.start);
+  // A hairline parts two slots that touch.
+  const height = Math.max(2, topOf(slot.end) - top - 1);
+  const fill = cooling ? palette.coolingFill : palette.accentFill;
+  const targetC = (cooling && slot.coolTargetC) || slot.targetC;
+  return (
+    <View style={[styles.bar, { top, height, backgroundColor: enabled ? fill : palette.caption }]}>
+      {height >= TEXT_HEIGHT ? (
+        <SmallText tone={enabled ? 'onFill' : 'card'}>
+          {formatDegrees(targetC, tempUnit).replace('.0', '')}
+        </SmallText>
+      ) : null}
+    </View>
+  );
+}
+
+/** The whole week, a day to a column from midnight down to midnight. Each is also that day's tab. */
+export function WeekStrip({ schedule, weekday, onChoose, ...look }) {
+  const palette = usePalette();
+  return (
+    <Card style={styles.card}>
+      <View aria-hidden style={styles.hours}>
+        {MARKED_HOURS.map((clock) => (
+          <SmallText key={clock} tone="caption" style={[styles.hour, { top: topOf(clock) }]}>
+            {clock.slice(0, 2)}
+          </SmallText>
+        ))}
+      </View>
+      <View role="tablist" aria-label="Weekday" style={styles.days}>
+        {WEEKDAYS.map((day) => {
+          const chosen = day.value === weekday;
+          return (
+            <Touchable
+              key={day.value}
+              role="tab"
+              label={day.label}
+              aria-selected={chosen}
+              onPress={() => onChoose(day.value)}
+              style={styles.day}
+            >
+              <View style={[styles.name, { borderColor: chosen ? palette.text : palette.clear }]}>
+                <AppText kind="note" tone={chosen ? 'text' : 'caption'} maxFontSizeMultiplier={1.2}>
+                  {day.label}
+                </AppText>
+              </View>
+              <View
+                aria-hidden
+                style={[styles.track, { backgroundColor: chosen ? palette.track : palette.raised }]}
+              >
+                {schedule.slots
+                  .filter((slot) => slot.weekday === day.value)
+                  .map((slot) => (
+                    <SlotBar key={slot.id} slot={slot} enabled={schedule.enabled} {...look} />
+                  ))}
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingHorizontal: space.gap,
+    paddingVertical: space.gap,
+  },
+  hours: { width: 16, height: 24 * HOUR_HEIGHT },
+  hour: { position: 'absolute', marginTop: -TEXT_HEIGHT / 2 },
+  small: { fontSize: 10, lineHeight: TEXT_HEIGHT },
+  days: { flex: 1, flexDirection: 'row' },
+  day: { flex: 1, minWidth: 0, gap: space.tight, paddingHorizontal: 2 },
+  name: { alignSelf: 'center', borderBottomWidth: 2, paddingBottom: 2 },
+  track: { height: 24 * HOUR_HEIGHT, borderRadius: radius.field, overflow: 'hidden' },
+  bar: { position: 'absolute', left: 0, right: 0, alignItems: 'center', justifyContent: 'center' },
+});
