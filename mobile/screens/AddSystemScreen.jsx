@@ -1,23 +1,51 @@
 import { newSystemSchema } from '@hvac-zone-control/core';
+import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { MainButton } from '../components/ui/buttons';
-import { Field, Problem } from '../components/ui/Field';
-import { Screen, TopBar } from '../components/ui/Screen';
+import { TimeZoneDialog } from '../components/settings/TimeZoneDialog';
 import { AppText } from '../components/ui/AppText';
+import { MainButton } from '../components/ui/buttons';
+import { Field, Problem, errorOf } from '../components/ui/Field';
+import { Card, Rule } from '../components/ui/layout';
+import { ListRow } from '../components/ui/ListRow';
+import { Screen, TopBar } from '../components/ui/Screen';
+import { ToggleRow } from '../components/ui/Toggle';
+import { frostGuardText } from '../helpers/frostGuard';
+import { zoneLabel } from '../helpers/timeText';
 import { useForm } from '../hooks/useForm';
 import { phoneTimeZone } from '../services/timeZone';
-import { selectReadOnly } from '../store/selectors';
+import { messageShown } from '../store/messagesSlice';
+import { selectReadOnly, selectSystemIds, selectTempUnit } from '../store/selectors';
 import { addSystem } from '../store/systemActions';
 
-export function AddSystemScreen({ navigation }) {
+/** What the owner would not expect of the system that opens, or null. */
+function surpriseIn(system, pairing, knownIds) {
+  if (knownIds.includes(system.id)) return `You already have this unit, as ${system.name}`;
+  const lacksGuard = pairing.frostGuard && !system.planOnUnit;
+  return lacksGuard ? 'This unit has no frost guard. It needs a newer unit program' : null;
+}
+
+/** A link, such as the unit's QR code, may bring the `serial` and the `pairingCode`. */
+export function AddSystemScreen({ navigation, route }) {
+  const { serial = '', pairingCode = '' } = route.params ?? {};
   const dispatch = useDispatch();
   const readOnly = useSelector(selectReadOnly);
+  const tempUnit = useSelector(selectTempUnit);
+  const knownIds = useSelector(selectSystemIds);
+  const [choosingTimeZone, setChoosingTimeZone] = useState(false);
   const form = useForm({
     schema: newSystemSchema,
-    initialValues: { serial: '', pairingCode: '', name: '', timeZone: phoneTimeZone() },
+    initialValues: {
+      serial: String(serial),
+      pairingCode: String(pairingCode),
+      name: serial && !knownIds.length ? 'Home' : '',
+      timeZone: phoneTimeZone(),
+      frostGuard: true,
+    },
     fieldOfCode: { wrong_code: 'pairingCode', already_linked: 'serial' },
     async onSubmit(pairing) {
       const system = await dispatch(addSystem(pairing));
+      const text = surpriseIn(system, pairing, knownIds);
+      if (text) dispatch(messageShown({ text }));
       if (navigation.isFocused()) navigation.replace('System', { systemId: system.id });
     },
   });
@@ -44,17 +72,32 @@ export function AddSystemScreen({ navigation }) {
         autoComplete="off"
       />
       <Field form={form} name="name" label="Name" hint="Such as Home or Shop" />
-      <Field
-        form={form}
-        name="timeZone"
-        label="Time zone"
-        hint="Where the system is. Its schedules run on this clock."
-        autoCapitalize="none"
-      />
-      <Problem>{form.status}</Problem>
+      <Card>
+        <ListRow
+          title="Time zone"
+          note={`Schedules run on ${zoneLabel(form.values.timeZone)}`}
+          onPress={() => setChoosingTimeZone(true)}
+        />
+        <Rule />
+        <ToggleRow
+          title="Frost guard"
+          note={frostGuardText(tempUnit)}
+          value={form.values.frostGuard}
+          onChange={(on) => form.setFieldValue('frostGuard', on)}
+        />
+      </Card>
+      <Problem>{form.status ?? errorOf(form, 'timeZone')}</Problem>
       <MainButton busy={form.isSubmitting} disabled={readOnly} onPress={form.submitForm}>
         Add
       </MainButton>
+      {choosingTimeZone ? (
+        <TimeZoneDialog
+          title="Where is the system?"
+          timeZone={form.values.timeZone}
+          onChoose={(timeZone) => form.setFieldValue('timeZone', timeZone)}
+          onClose={() => setChoosingTimeZone(false)}
+        />
+      ) : null}
     </Screen>
   );
 }

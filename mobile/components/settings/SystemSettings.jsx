@@ -1,42 +1,31 @@
-import { systemEditSchema } from '@hvac-zone-control/core';
+import { allows } from '@hvac-zone-control/core';
 import { useDispatch, useSelector } from 'react-redux';
 import { useSystem } from '../../hooks/useSystem';
 import { selectIsDemo } from '../../store/selectors';
 import { editSystem, removeSystem } from '../../store/systemActions';
 import { ActionSheet } from '../ui/ActionSheet';
-import { ConfirmDialog, FormDialog } from '../ui/formDialogs';
-import { Field } from '../ui/Field';
+import { ConfirmDialog } from '../ui/formDialogs';
+import { FrostGuardSwitch } from './FrostGuardSwitch';
+import { TimeZoneDialog } from './TimeZoneDialog';
 
 export function SystemSettings({ systemId, onClose }) {
   const dispatch = useDispatch();
   const isDemo = useSelector(selectIsDemo);
-  const system = useSystem(systemId, ({ system: { name, serial, timeZone } }) => ({
+  const system = useSystem(systemId, ({ system: { name, serial, timeZone, role } }) => ({
     name,
     serial,
     timeZone,
+    role,
   }));
   if (!system) return null;
 
   const timeZone = (
-    <FormDialog
-      title={`Time zone of ${system.name}`}
-      schema={systemEditSchema}
-      initialValues={{ timeZone: system.timeZone }}
-      fieldOfCode={{ invalid: 'timeZone' }}
-      onSubmit={(changes) => dispatch(editSystem(systemId, changes))}
+    <TimeZoneDialog
+      title={`Where is ${system.name}?`}
+      timeZone={system.timeZone}
+      onChoose={(chosen) => dispatch(editSystem(systemId, { timeZone: chosen }))}
       onClose={onClose}
-    >
-      {(form) => (
-        <Field
-          form={form}
-          name="timeZone"
-          label="Time zone"
-          hint="Such as Europe/Rome. Schedules run on this clock."
-          autoCapitalize="none"
-          autoFocus
-        />
-      )}
-    </FormDialog>
+    />
   );
   const removal = (
     <ConfirmDialog
@@ -48,9 +37,25 @@ export function SystemSettings({ systemId, onClose }) {
     />
   );
   const items = [
-    { label: 'Change time zone', icon: 'earth', disabled: isDemo, dialog: () => timeZone },
-    { label: 'Remove system', icon: 'delete-outline', disabled: isDemo, dialog: () => removal },
-  ];
-  const note = isDemo ? 'These cannot be changed in the demo.' : `Serial ${system.serial}`;
-  return <ActionSheet title={system.name} note={note} items={items} onClose={onClose} />;
+    { needs: 'configure', label: 'Change time zone', icon: 'earth', dialog: () => timeZone },
+    {
+      needs: 'removeSystem',
+      label: 'Remove system',
+      icon: 'delete-outline',
+      dialog: () => removal,
+    },
+  ]
+    .filter(({ needs }) => allows(system, needs))
+    .map((item) => ({ ...item, disabled: isDemo }));
+  const serial = system.serial && `Serial ${system.serial}`;
+  return (
+    <ActionSheet
+      title={system.name}
+      note={isDemo ? 'In the demo, only the frost guard can be changed.' : serial}
+      items={items}
+      onClose={onClose}
+    >
+      {allows(system, 'configure') ? <FrostGuardSwitch systemId={systemId} /> : null}
+    </ActionSheet>
+  );
 }
