@@ -1,12 +1,15 @@
-import { clockOfMinutes, formatTemperature, minutesOfClock } from '@hvac-zone-control/core';
+import {
+  clockOfMinutes,
+  formatTemperature,
+  isCoolingMode,
+  minutesOfClock,
+} from '@hvac-zone-control/core';
 
 export const WORKDAYS = [1, 2, 3, 4, 5];
 export const WEEKEND = [6, 0];
 export const EVERY_DAY = [...WORKDAYS, ...WEEKEND];
 
 export const USUAL_TARGETS = { targetC: 21, coolTargetC: 25 };
-
-export const isCoolingMode = (mode) => mode === 'cool' || mode === 'dry';
 
 /** Also where the app cannot set the mode: it may still be changed at the wall. */
 export const canCool = ({ mode, modes }) => mode !== null && [mode, ...modes].some(isCoolingMode);

@@ -1,9 +1,10 @@
+import { isCoolingMode } from '@hvac-zone-control/core';
 import { useSelector } from 'react-redux';
 import { ScheduleEditor } from '../components/schedule/ScheduleEditor';
 import { Missing } from '../components/system/Missing';
 import { Screen, TopBar } from '../components/ui/Screen';
 import { Callout, Outdated, Unloaded } from '../components/ui/states';
-import { canCool, isCoolingMode } from '../helpers/schedules';
+import { canCool } from '../helpers/schedules';
 import { atHome, isElsewhere, zoneLabel } from '../helpers/timeText';
 import { useRefetchOn } from '../hooks/useRefetchOn';
 import { useZone } from '../hooks/useSystem';

@@ -2,9 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { dateAfter, usualReturn } from '../../helpers/awayForm';
 import { space } from '../../theme';
 import { TargetFields } from '../schedule/TargetFields';
-import { TimeInput } from '../schedule/TimeInput';
 import { AppText } from '../ui/AppText';
-import { Problem, errorOf } from '../ui/Field';
+import { DateAndTime } from '../ui/DateAndTime';
 import { Fill, Row } from '../ui/layout';
 import { ChipChoice } from '../ui/Tabs';
 import { ToggleRow } from '../ui/Toggle';
@@ -14,27 +13,6 @@ const LEAVING = [
   { value: 'now', label: 'Now' },
   { value: 'later', label: 'Later' },
 ];
-
-function DateAndTime({ form, name, label }) {
-  const parts = form.values[name];
-  if (!parts) return null;
-  return (
-    <>
-      <Row wrap style={styles.pickers}>
-        {['date', 'time'].map((mode) => (
-          <TimeInput
-            key={mode}
-            mode={mode}
-            label={`${label} ${mode}`}
-            value={parts[mode]}
-            onChange={(value) => form.setFieldValue(name, { ...parts, [mode]: value })}
-          />
-        ))}
-      </Row>
-      <Problem>{errorOf(form, name)}</Problem>
-    </>
-  );
-}
 
 export function AwayFields({ form, wallNow, cools, tempUnit }) {
   const { from, until, holds } = form.values;
@@ -83,7 +61,4 @@ export function AwayFields({ form, wallNow, cools, tempUnit }) {
   );
 }
 
-const styles = StyleSheet.create({
-  group: { gap: space.tight },
-  pickers: { rowGap: space.tight },
-});
+const styles = StyleSheet.create({ group: { gap: space.tight } });

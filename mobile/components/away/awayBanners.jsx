@@ -1,7 +1,6 @@
-import { formatDegrees } from '@hvac-zone-control/core';
+import { formatDegrees, isCoolingMode } from '@hvac-zone-control/core';
 import { shallowEqual, useSelector } from 'react-redux';
 import { isAwayUpcoming } from '../../helpers/awayForm';
-import { isCoolingMode } from '../../helpers/schedules';
 import { clockOrDay } from '../../helpers/timeText';
 import { useAction } from '../../hooks/useAction';
 import { useSystem } from '../../hooks/useSystem';

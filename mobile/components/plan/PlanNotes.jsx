@@ -1,6 +1,5 @@
-import { allows } from '@hvac-zone-control/core';
+import { allows, isCoolingMode } from '@hvac-zone-control/core';
 import { useState } from 'react';
-import { isCoolingMode } from '../../helpers/schedules';
 import { useSystem } from '../../hooks/useSystem';
 import { AwayBanner } from '../away/awayBanners';
 import { Icon } from '../ui/Icon';
@@ -13,7 +12,7 @@ const QUESTIONS = [
   {
     text: 'Add cooling targets to the schedules?',
     icon: 'snowflake',
-    Dialog: CoolTargetsDialog,
+    dialog: (props) => <CoolTargetsDialog {...props} />,
     applies: (system) =>
       allows(system, 'editPlan') &&
       isCoolingMode(system.mode) &&
@@ -22,7 +21,7 @@ const QUESTIONS = [
   {
     text: 'Turn on the frost guard?',
     icon: 'snowflake-alert',
-    Dialog: FrostGuardDialog,
+    dialog: (props) => <FrostGuardDialog {...props} />,
     applies: (system) =>
       allows(system, 'configure') && system.planOnUnit && !system.frostGuardChosen,
   },
@@ -45,7 +44,7 @@ export function PlanNotes({ systemId }) {
           </Callout>
         </Touchable>
       ) : null}
-      {opened ? <opened.Dialog systemId={systemId} onClose={() => setOpened(null)} /> : null}
+      {opened?.dialog({ systemId, onClose: () => setOpened(null) })}
     </>
   );
 }

@@ -15,8 +15,8 @@ import { FormDialog } from '../ui/formDialogs';
 import { Fill, Row } from '../ui/layout';
 import { Callout } from '../ui/states';
 import { ChipChoice } from '../ui/Tabs';
+import { TimeInput } from '../ui/TimeInput';
 import { TargetFields } from './TargetFields';
-import { TimeInput } from './TimeInput';
 
 const ONE_TARGET = { target: 'Target' };
 const BOTH_TARGETS = { target: 'Heat to', coolTarget: 'Cool to' };

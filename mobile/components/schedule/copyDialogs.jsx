@@ -7,8 +7,8 @@ import { useSystem } from '../../hooks/useSystem';
 import { messageShown } from '../../store/messagesSlice';
 import { copySchedule, saveSchedule } from '../../store/scheduleActions';
 import { AppText } from '../ui/AppText';
+import { CheckChips } from '../ui/CheckChips';
 import { FormDialog } from '../ui/formDialogs';
-import { CheckChips } from './CheckChips';
 
 function CopyDialog({ what, choices, noteOn, onCopy, ...dialog }) {
   return (

@@ -30,7 +30,7 @@ export function SystemSettings({ systemId, onClose }) {
   const removal = (
     <ConfirmDialog
       title={`Remove ${system.name}?`}
-      text="Its names, schedules, presets, history and alarms are deleted, and its unit can be paired again. The equipment keeps running as it is set now."
+      text="Its names, schedules, presets, history and alarms are deleted, and members and guests lose it too. The equipment keeps running as it is set now, with no schedules or frost guard. Its unit can be paired again."
       submitLabel="Remove"
       onSubmit={() => dispatch(removeSystem(systemId))}
       onClose={onClose}

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import moment from 'moment';
 import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { Chip } from '../ui/buttons';
+import { Chip } from './buttons';
 
 const MODES = {
   time: { stored: 'HH:mm', shown: 'HH:mm', icon: 'clock-outline' },

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Chip } from '../ui/buttons';
-import { Problem, errorOf } from '../ui/Field';
-import { Row } from '../ui/layout';
+import { Chip } from './buttons';
+import { Problem, errorOf } from './Field';
+import { Row } from './layout';
 
 /** A form's list of values, as pills to tick. A choice is `{label, values}`, so it may be a group. */
 export function CheckChips({ form, name, choices }) {
