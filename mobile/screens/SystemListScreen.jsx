@@ -2,6 +2,7 @@ import { MAX_SYSTEMS, SYSTEM_LIMIT_MESSAGE, allows, countOf } from '@hvac-zone-c
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
+import { ClosedAppHint } from '../components/alerts/ClosedAppHint';
 import { NeedingAttention } from '../components/system/NeedingAttention';
 import { SystemCard } from '../components/system/SystemCard';
 import { SystemRow } from '../components/system/SystemRow';
@@ -127,6 +128,7 @@ export function SystemListScreen({ navigation }) {
       ) : (
         <NoSystems />
       )}
+      <ClosedAppHint />
     </Screen>
   );
 }

@@ -30,6 +30,7 @@ export function openConnection({ client, services, isDemo, dispatch, getState })
     announced: isDemo ? inMemory() : cache.announced,
     settings: () => ({
       tempUnit: selectTempUnit(getState()),
+      feedId: getState().preferences.feedId,
       enabled: getState().preferences.alerts,
     }),
   });
