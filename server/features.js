@@ -1,5 +1,7 @@
 import { alerts } from './alerts/alerts.js';
 import { announceChanges } from './systems/announce-changes.js';
+import { boundRecords } from './systems/bound-records.js';
+import { wakeSystems } from './systems/waking.js';
 import { upkeep } from './upkeep.js';
 
 /**
@@ -7,4 +9,4 @@ import { upkeep } from './upkeep.js';
  * may listen with `events.on`, add a job to `jobs`, add to commits with `systems.addWrites`, and
  * put a service of its own on `services` for its routes.
  */
-export const FEATURES = [announceChanges, alerts, upkeep];
+export const FEATURES = [wakeSystems, announceChanges, alerts, boundRecords, upkeep];

@@ -1,15 +1,14 @@
 import { reasonOf } from './errors.js';
 
-/** Which of the server's dependencies are down, and since when it has had them all. */
-export function createHealth({ now, log }) {
+/** Which of the server's dependencies are down, and for how long it has had them all. */
+export function createHealth({ clock, log }) {
   const down = new Set();
-  let upSince = now();
+  let upSince = clock.steady();
   return {
     isDown: (dependency) => down.has(dependency),
     isUp: () => down.size === 0,
 
-    /** Time in which units could not be heard must not count against them. */
-    watchingSince: () => (down.size ? now() : upSince),
+    upForMs: () => (down.size ? 0 : Math.floor(clock.steady() - upSince)),
 
     noteDown(dependency, cause) {
       if (!down.has(dependency))
@@ -19,7 +18,7 @@ export function createHealth({ now, log }) {
 
     noteUp(dependency) {
       if (!down.delete(dependency)) return;
-      upSince = now();
+      upSince = clock.steady();
       log.info({ dependency }, `The ${dependency} is back`);
     },
   };

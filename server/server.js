@@ -1,7 +1,7 @@
 import { SECOND } from '#core';
 import { createAccounts } from './accounts/accounts.js';
 import { createAttempts } from './accounts/attempts.js';
-import { createClock, forwardsOnly } from './clock.js';
+import { createClock, timeSourceOf } from './clock.js';
 import { createEvents } from './events.js';
 import { FEATURES } from './features.js';
 import { logFailure, startJobs } from './jobs.js';
@@ -14,6 +14,7 @@ import { createLive } from './live/live.js';
 import { createLog } from './log.js';
 import { openDatabase } from './storage/database.js';
 import { followAnnouncements } from './storage/announcements.js';
+import { lastSavedAt } from './storage/systems.js';
 import { createSystems } from './systems/systems.js';
 import { createUnitLinks } from './systems/unit-links.js';
 
@@ -71,15 +72,15 @@ async function closeApp(app) {
 
 /**
  * Starts the API, the web app and the relay. Resolves to their `url` and `relayUrl`, and `stop()`.
- * Tests and benchmarks may give their own `limits`, log and time, `now()`. One that sets its clock
- * also gives `steady()`, the milliseconds that really pass.
+ * Tests and benchmarks may give their own `limits`, log and time: `now`, and more as in clock.js.
  */
 export async function startServer(settings, options = {}) {
-  const { now = () => Date.now(), webRoot = WEB_BUILD } = options;
-  const { steady = options.now ? forwardsOnly(now) : () => performance.now() } = options;
+  const { webRoot = WEB_BUILD } = options;
   const log = createLog(settings.logLevel, options.logDestination);
-  const clock = createClock({ now, steady, log });
-  const health = createHealth({ now, log });
+  const timeSource = timeSourceOf(options);
+  const { now } = timeSource;
+  const clock = createClock(timeSource, log);
+  const health = createHealth({ clock, log });
   const events = createEvents(log);
   const limits = { ...LIMITS, ...options.limits };
   const services = { settings, limits, log, now, clock, health, events, jobs: [] };
@@ -93,6 +94,7 @@ export async function startServer(settings, options = {}) {
     const onOutage = (cause) => health.noteDown('database', cause);
     services.db = await openDatabase(settings, { onOutage });
     closers.push(services.db.close);
+    clock.compareWith((await lastSavedAt(services.db)) ?? now());
 
     services.relay = await relayFor(services);
     addServices(services);

@@ -1,10 +1,10 @@
 import { MINUTE, SECOND } from '#core';
 import { probeWriting } from './storage/announcements.js';
-import { pruneBatch } from './storage/prune.js';
+import { keepSessionAges, pruneBatch } from './storage/prune.js';
 import { purgeRemovedBatch } from './storage/removal.js';
 
 /** The jobs that keep a server well without an operator. */
-export function upkeep({ db, now, limits, health, systems, unitLinks, jobs }) {
+export function upkeep({ db, now, clock, limits, health, unitLinks, jobs }) {
   async function recover() {
     if (health.isDown('database')) {
       await probeWriting(db, now());
@@ -13,10 +13,20 @@ export function upkeep({ db, now, limits, health, systems, unitLinks, jobs }) {
     if (health.isUp()) await unitLinks.askForMissed();
   }
 
+  let followedMs = 0;
+  async function followClock() {
+    const {
+      now: time,
+      clock: { stepMs },
+    } = clock.read();
+    if (stepMs !== followedMs) await keepSessionAges(db, stepMs - followedMs, time);
+    followedMs = stepMs;
+  }
+
   jobs.push(
-    { what: 'wake systems', every: 100, run: systems.wakeDue },
     { what: 'recover from an outage', every: 500, run: recover },
     { what: 'delete removed systems’ records', every: SECOND, run: () => purgeRemovedBatch(db) },
-    { what: 'delete old records', every: MINUTE, run: () => pruneBatch(db, now(), limits) },
+    { what: 'delete old records', every: MINUTE, run: () => pruneBatch(db, clock, limits) },
+    { what: 'follow the clock', every: SECOND, run: followClock },
   );
 }

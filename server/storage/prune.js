@@ -7,7 +7,9 @@ const BATCH = 500;
 const oldest = (table, time) => batchDelete(table, `${time} < ? ORDER BY ${time}`, BATCH);
 
 /** Deletes a few of the rows that have had their time. True if there are more. */
-export async function pruneBatch(db, now, { sessionIdle, noticesKept }) {
+export async function pruneBatch(db, clock, { sessionIdle, noticesKept }) {
+  const { now } = clock.read();
+  if (!clock.mayExpire()) return false;
   const ages = [
     [oldest('commands', 'at'), KEPT.commands],
     [oldest('alarms', 'cleared_at'), KEPT.alarms],
@@ -27,3 +29,10 @@ export async function pruneBatch(db, now, { sessionIdle, noticesKept }) {
   }
   return false;
 }
+
+/** After a step of the clock: a session from a boot in 1970 is not old, and none lies ahead. */
+export const keepSessionAges = (db, stepMs, now) =>
+  db.runAll([
+    ['UPDATE sessions SET used_at = used_at + ?', [Math.max(0, stepMs)]],
+    ['UPDATE sessions SET used_at = ? WHERE used_at > ?', [now, now]],
+  ]);

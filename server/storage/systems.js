@@ -9,14 +9,9 @@ const BY_ID = `${WHOLE} WHERE id = ?`;
 const BY_OWNER = `${WHOLE} WHERE owner_id = ? ORDER BY created_at, id`;
 const BY_IDS = `${WHOLE} WHERE id IN (SELECT value FROM json_each(?)) ORDER BY created_at, id`;
 const BY_SERIALS = `${WHOLE} WHERE serial IN (SELECT value FROM json_each(?))`;
+const REF_BY_SERIAL = 'SELECT id, owner_id AS "ownerId", serial FROM systems WHERE serial = ?';
 
-/** A system's `systemRef` is `{id, ownerId, serial}`, none of which ever changes. */
-const REF = 'id, owner_id AS "ownerId", serial';
-const REF_BY_ID = `SELECT ${REF} FROM systems WHERE id = ?`;
-const REF_BY_SERIAL = `SELECT ${REF} FROM systems WHERE serial = ?`;
-
-export const systemRefById = (db, id) => db.one(REF_BY_ID, [id]);
-
+/** A `systemRef` is `{id, ownerId, serial}`. */
 export const systemRefBySerial = (db, serial) => db.one(REF_BY_SERIAL, [serial]);
 
 export async function systemById(db, id) {
@@ -41,6 +36,10 @@ export const rowsBySerials = (db, serials) => db.all(BY_SERIALS, [JSON.stringify
 
 export const allSerials = async (db) =>
   (await db.all('SELECT serial FROM systems')).map((row) => row.serial);
+
+/** When any system was last saved, or null. It reads every row, so it is for a server's start. */
+export const lastSavedAt = async (db) =>
+  (await db.one('SELECT MAX(saved_at) AS at FROM systems')).at;
 
 export async function serialsDue(db, now, limit) {
   const sql = 'SELECT serial FROM systems WHERE wake_at <= ? ORDER BY wake_at LIMIT ?';

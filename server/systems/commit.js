@@ -4,12 +4,12 @@ import { newId } from '../secrets.js';
 import { createSystemStore } from '../storage/system-store.js';
 
 /** What the rules need from their host. */
-export const hostOf = ({ now, health }, timeZone) => ({
-  now: now(),
-  newId,
-  offsetAt: calendarOf(timeZone),
-  watchingSince: health.watchingSince(),
-});
+export function hostOf(services, timeZone) {
+  const { now, clock, jumpedTo } = services.clock.read();
+  // Time in which units could not be heard, or that never passed, must not count against them.
+  const watchingSince = Math.max(now - services.health.upForMs(), jumpedTo);
+  return { now, newId, offsetAt: calendarOf(timeZone), watchingSince, clock };
+}
 
 /**
  * Runs one system's tasks in order. A task's `eventFor({system, wakeAt})` gives its event, or null if

@@ -1,7 +1,7 @@
 import { Unavailable } from '../errors.js';
 
 // A command waits out a batch at each of its steps, so a batch must take only a few milliseconds.
-const BATCH_SYSTEMS = 16;
+export const BATCH_SYSTEMS = 16;
 // However busy owners are, a command that the unit has answered must not time out here.
 const KEPT_FOR_ANSWERS = BATCH_SYSTEMS / 2;
 // Routine work shares one commit per pause, which leaves the disk free for owners' commands.

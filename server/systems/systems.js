@@ -1,11 +1,11 @@
 import { found, isOwnersCommand } from '#core';
 import { recordWrites } from '../storage/records.js';
 import { removeSystem } from '../storage/removal.js';
-import { serialsDue, systemById } from '../storage/systems.js';
+import { systemById } from '../storage/systems.js';
 import { committing } from './commit.js';
 import { PRIORITY, createQueue } from './queue.js';
 
-const WAKES_AT_ONCE = 64;
+const TICK = { type: 'tick' };
 
 function priorityOf({ result }) {
   if (!result) return PRIORITY.routine;
@@ -14,15 +14,15 @@ function priorityOf({ result }) {
 
 /** Hosts the rules: every event for a system goes through here. */
 export function createSystems(services) {
-  const { db, now, announce, events } = services;
+  const { db, now, clock, announce, events } = services;
   const writers = [({ effects }) => recordWrites(effects)];
 
   const writesFor = (outcome) => writers.flatMap((writer) => writer(outcome));
   const perform = (outcome) => events.emit('advanced', outcome);
   const queue = createQueue(committing(services, { writesFor, perform }));
 
-  // Another process, or an event just ahead in the queue, may have done the waking already.
-  const tickIfDue = ({ wakeAt }) => (wakeAt !== null && wakeAt <= now() ? { type: 'tick' } : null);
+  const routinely = (serial, eventFor) =>
+    queue.add(serial, { eventFor, priority: PRIORITY.routine });
 
   return {
     perform,
@@ -50,22 +50,20 @@ export function createSystems(services) {
     },
 
     takeReport(serial, report) {
-      const receivedAt = now();
+      const receivedAt = clock.steady();
       // Commands' deadlines are worked out from this uptime, so it must allow for the wait here.
       const eventFor = () => ({
         type: 'report',
-        report: { ...report, uptimeMs: report.uptimeMs + Math.max(0, now() - receivedAt) },
+        report: { ...report, uptimeMs: report.uptimeMs + Math.round(clock.steady() - receivedAt) },
       });
       return queue.add(serial, { eventFor, priority: priorityOf(report) });
     },
 
-    /** Wakes some of the systems whose time has come. True if there may be more. */
-    async wakeDue() {
-      const serials = await serialsDue(db, now(), WAKES_AT_ONCE);
-      const task = { eventFor: tickIfDue, priority: PRIORITY.routine };
-      await Promise.all(serials.map((serial) => queue.add(serial, task)));
-      return serials.length === WAKES_AT_ONCE;
-    },
+    tick: (serial) => routinely(serial, () => TICK),
+
+    /** Another process, or an event just ahead in the queue, may have done the waking already. */
+    tickIfDue: (serial) =>
+      routinely(serial, ({ wakeAt }) => (wakeAt !== null && wakeAt <= now() ? TICK : null)),
 
     async remove({ id, ownerId }) {
       found(await db.transaction((tx) => removeSystem(tx, id)), 'System');

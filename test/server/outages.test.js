@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import Database from 'better-sqlite3';
+import { HOUR } from '#core';
+import { sqliteFile } from '../../server/storage/sqlite.js';
 import { onSharedBackends } from '../support/backends.js';
 import { assertRefused } from '../support/client.js';
 import { serverFor } from '../support/scoped.js';
@@ -63,4 +66,29 @@ it('syncs every SQLite commit, and answers 503 while the disk is full', async (t
   await db.one('PRAGMA max_page_count = 1000000');
   await healthy(server);
   await owner.post(`/systems/${system.id}/presets`, { name: 'After' });
+});
+
+it('goes on reading while another process holds SQLite’s write lock, and refuses writes', async (t) => {
+  const server = await serverFor(t);
+  const { owner, unit, system } = await server.home({ raw: true });
+  const rename = (name) => owner.call('PATCH', `/systems/${system.id}`, { name });
+  const other = new Database(sqliteFile(server.env.HVAC_DATA_DIR));
+  t.after(() => other.close());
+  other.exec('BEGIN IMMEDIATE');
+  // Long enough that the session's use is due to be noted.
+  server.clock.skip(2 * HOUR);
+
+  const refused = rename('Locked out');
+  const reads = Promise.all([owner.state(system), server.anonymous.call('GET', '/health')]);
+  assert.equal((await Promise.race([reads, refused]))[0]?.name, 'Home');
+  unit.equipment.power = false;
+  await unit.report();
+  assertRefused(await refused, 503, 'unavailable');
+  assertRefused(await server.anonymous.call('GET', '/health'), 503, 'unavailable');
+
+  const waiting = rename('Let in');
+  other.exec('ROLLBACK');
+  assert.equal((await waiting).status, 200);
+  await healthy(server);
+  await owner.stateWhen(system, ({ power }) => !power);
 });

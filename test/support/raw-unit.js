@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import mqtt from 'mqtt';
 import { commandTopic, createEquipment, readEquipment, reportTopic, setEquipment } from '#core';
 import { createEnvelope } from '../../unit/envelope.js';
@@ -22,6 +23,7 @@ export async function connectAs(relayUrl, { serial, secret }, options) {
 export async function startRawUnit(relayUrl, credentials, { type = 'ducted', ...options } = {}) {
   const { serial } = credentials;
   const client = await connectAs(relayUrl, credentials, options.mqtt);
+  const subscribe = () => client.subscribeAsync(commandTopic(serial), { qos: 1 });
   const envelope = createEnvelope();
   const { items: commands, next: nextCommand } = createInbox();
 
@@ -45,6 +47,12 @@ export async function startRawUnit(relayUrl, credentials, { type = 'ducted', ...
       unit.equipment = setEquipment(unit.equipment, command.set);
       return unit.report({ result: { id: command.id, ok: true } });
     },
+    /** After the server's restart. It is the same boot of the unit. */
+    async reconnect() {
+      await client.endAsync(true);
+      await once(client.reconnect(), 'connect');
+      await subscribe();
+    },
     stop: () => client.endAsync(true),
   };
 
@@ -54,6 +62,6 @@ export async function startRawUnit(relayUrl, credentials, { type = 'ducted', ...
     if (!asksForReport) commands.push(command);
     if (asksForReport || unit.autoAnswer) unit.answer(command);
   });
-  await client.subscribeAsync(commandTopic(serial), { qos: 1 });
+  await subscribe();
   return unit;
 }

@@ -10,20 +10,30 @@ import { launchCli, makeTempDir, removeDir } from './processes.js';
 import { startRawUnit } from './raw-unit.js';
 import { freePort } from './wait.js';
 
-/** The real time plus whatever has been skipped. */
+/** The real time, moved. What is skipped has really passed; a `step` only sets the clock. */
 export function createClock() {
+  let moved = 0;
   let skipped = 0;
-  const now = () => Date.now() + skipped;
-  return {
-    now,
-    skip: (ms) => (skipped += ms),
-    skipTo: (time) => (skipped += new Date(time) - now()),
+  const clock = {
+    now: () => Date.now() + moved,
+    steady: () => performance.now() + skipped,
+    skip(ms) {
+      skipped += Math.max(0, ms);
+      return (moved += ms);
+    },
+    skipTo: (time) => clock.skip(new Date(time) - clock.now()),
+    step(ms) {
+      // From here on, a server that starts is as wary of this clock as of a real one.
+      clock.mayStartWrong = true;
+      moved += ms;
+    },
   };
+  return clock;
 }
 
 async function runHere(env, { clock, limits, webRoot }, logLines) {
   const logDestination = { write: (line) => logLines.push(line) };
-  return startServer(readSettings(env), { now: clock.now, limits, webRoot, logDestination });
+  return startServer(readSettings(env), { ...clock, limits, webRoot, logDestination });
 }
 
 async function runAsProcess(env, { launch = launchCli }, logLines) {
