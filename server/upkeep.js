@@ -13,6 +13,9 @@ export function upkeep({ db, now, clock, limits, health, unitLinks, jobs }) {
     if (health.isUp()) await unitLinks.askForMissed();
   }
 
+  // The unit's report is answered by taking the plan off it.
+  const purge = () => purgeRemovedBatch(db, unitLinks.askForReport);
+
   let followedMs = 0;
   async function followClock() {
     const {
@@ -25,7 +28,7 @@ export function upkeep({ db, now, clock, limits, health, unitLinks, jobs }) {
 
   jobs.push(
     { what: 'recover from an outage', every: 500, run: recover },
-    { what: 'delete removed systems’ records', every: SECOND, run: () => purgeRemovedBatch(db) },
+    { what: 'delete removed systems’ records', every: SECOND, run: purge },
     { what: 'delete old records', every: MINUTE, run: () => pruneBatch(db, clock, limits) },
     { what: 'follow the clock', every: SECOND, run: followClock },
   );

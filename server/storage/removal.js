@@ -16,7 +16,7 @@ const TABLES = [
 ];
 const DELETES = TABLES.map((table) => batchDelete(table, 'system_id = ?', BATCH));
 
-const ANY_REMOVED = 'SELECT id FROM removed_systems LIMIT 1';
+const ANY_REMOVED = 'SELECT id, serial FROM removed_systems LIMIT 1';
 
 /** Deletes a few of a removed system's records, and forgets it once none are left. */
 async function deleteRecords(tx, id) {
@@ -26,7 +26,8 @@ async function deleteRecords(tx, id) {
 
 const removeWhere = (column) => async (tx, value) => {
   await tx.run(
-    `INSERT INTO removed_systems (id) SELECT id FROM systems WHERE ${column} = ? ON CONFLICT DO NOTHING`,
+    `INSERT INTO removed_systems (id, serial) SELECT id, serial FROM systems
+     WHERE ${column} = ? ON CONFLICT DO NOTHING`,
     [value],
   );
   return tx.run(`DELETE FROM systems WHERE ${column} = ?`, [value]);
@@ -36,9 +37,17 @@ const removeWhere = (column) => async (tx, value) => {
 export const removeSystem = removeWhere('id');
 export const removeSystemsOf = removeWhere('owner_id');
 
-/** One step of clearing up after removed systems. True if there may be more. */
-export async function purgeRemovedBatch(db) {
+/**
+ * One step of clearing up after removed systems, whoever removed them. A system's first step calls
+ * `tellUnit(serial)`. True if there may be more.
+ */
+export async function purgeRemovedBatch(db, tellUnit) {
   const removed = await db.one(ANY_REMOVED);
-  if (removed) await db.transaction((tx) => deleteRecords(tx, removed.id));
-  return Boolean(removed);
+  if (!removed) return false;
+  if (removed.serial) {
+    tellUnit(removed.serial);
+    await db.run('UPDATE removed_systems SET serial = NULL WHERE id = ?', [removed.id]);
+  }
+  await db.transaction((tx) => deleteRecords(tx, removed.id));
+  return true;
 }

@@ -57,8 +57,7 @@ export function partWrites(system, before) {
   const writes = [];
   if (!before || !sameSettings(system, before))
     writes.push(partWrite('system_settings', system, settingsOf(system)));
-  if (!before || system.plan !== before.plan)
-    writes.push(partWrite('plans', system, system.plan ?? null));
+  if (!before || system.plan !== before.plan) writes.push(partWrite('plans', system, system.plan));
   return writes;
 }
 

@@ -91,7 +91,7 @@ export function createQueue(commit) {
       const tasks = waiting.get(serial);
       if (tasks.length >= MAX_WAITING_PER_SYSTEM) throw new Unavailable();
       // Settled tasks linger until a full collection, and a fleet's results would fill the heap.
-      const settle = task.needsResult ? resolve : () => resolve();
+      const settle = task.needsResult ? resolve : (result) => resolve(Boolean(result));
       tasks.push({ eventFor: task.eventFor, priority: task.priority, resolve: settle, reject });
       lines[task.priority].add(serial);
       schedule();

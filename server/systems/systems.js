@@ -49,6 +49,7 @@ export function createSystems(services) {
       return outcome;
     },
 
+    /** Resolves to false if the unit has no system. */
     takeReport(serial, report) {
       const receivedAt = clock.steady();
       // Commands' deadlines are worked out from this uptime, so it must allow for the wait here.

@@ -1,4 +1,4 @@
-import { MINUTE, Refusal, readReport, reportRequest } from '#core';
+import { MINUTE, Refusal, planRemoval, readReport, reportRequest } from '#core';
 import { logFailure } from '../jobs.js';
 import { Unavailable } from '../errors.js';
 import { createRateLimit } from '../limits.js';
@@ -55,7 +55,9 @@ export function createUnitLinks({ db, relay, events, clock, limits, log }) {
       try {
         const report = reportIn(payload);
         for (const listener of listeners.get(serial) ?? []) listener(report);
-        await takeReport(serial, report);
+        const isPaired = await takeReport(serial, report);
+        const removal = isPaired ? null : planRemoval(report, newId());
+        if (removal) send(serial, removal);
       } catch (error) {
         if (error instanceof Unavailable) missed.add(serial);
         else if (!(error instanceof Refusal)) logFailure(log, `take a report of ${serial}`, error);

@@ -1,4 +1,5 @@
 import { readingsOf, settingsOf } from '../system-parts.js';
+import { withPlan } from './with-plan.js';
 
 // Splits each system's document, and its slots, into the parts that system-parts.js describes.
 
@@ -19,7 +20,7 @@ function wholeSystem(row) {
 async function saveParts(knex, system) {
   const rowOf = (part) => ({ system_id: system.id, document: JSON.stringify(part) });
   await knex('system_settings').insert(rowOf(settingsOf(system)));
-  await knex('plans').insert(rowOf(system.plan ?? null));
+  await knex('plans').insert(rowOf(system.plan));
   await knex('systems')
     .where({ id: system.id })
     .update({ document: JSON.stringify(readingsOf(system)), saved_at: system.link.seenAt });
@@ -41,7 +42,7 @@ export async function up(knex) {
 
   let rows = await pageAfter(knex, '');
   while (rows.length) {
-    for (const row of rows) await saveParts(knex, wholeSystem(row));
+    for (const row of rows) await saveParts(knex, withPlan(wholeSystem(row)));
     rows = await pageAfter(knex, rows.at(-1).id);
   }
   await knex.raw('ALTER TABLE systems RENAME COLUMN document TO readings');
