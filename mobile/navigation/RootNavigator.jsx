@@ -5,7 +5,7 @@ import { useTheme } from 'react-native-paper';
 import { enableScreens } from 'react-native-screens';
 import { useSelector } from 'react-redux';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
-import { fetchLazyScreens } from './lazyScreen';
+import { fetchLazyScreens, lazyScreen } from './lazyScreen';
 import { linkingFor } from './linking';
 import { MainTabs } from './MainTabs';
 import { stackOptions } from './stackOptions';
@@ -42,6 +42,9 @@ export function RootNavigator() {
         ) : (
           <Stack.Screen name="Main" component={MainTabs} />
         )}
+        <Stack.Screen name="ConfirmEmail" getComponent={lazyScreen('ConfirmEmailScreen')} />
+        <Stack.Screen name="StopEmail" getComponent={lazyScreen('StopEmailScreen')} />
+        <Stack.Screen name="ResetPassword" getComponent={lazyScreen('ResetPasswordScreen')} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,6 +2,11 @@ import { ActivityScreen } from '../screens/ActivityScreen';
 import { AddSystemScreen } from '../screens/AddSystemScreen';
 import { AirScreen } from '../screens/AirScreen';
 import { AlarmsScreen } from '../screens/AlarmsScreen';
+import {
+  ConfirmEmailScreen,
+  ResetPasswordScreen,
+  StopEmailScreen,
+} from '../screens/mailLinkScreens';
 import { ScheduleScreen } from '../screens/ScheduleScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SystemScreen } from '../screens/SystemScreen';
@@ -13,8 +18,11 @@ export const SCREENS = {
   AddSystemScreen,
   AirScreen,
   AlarmsScreen,
+  ConfirmEmailScreen,
+  ResetPasswordScreen,
   ScheduleScreen,
   SettingsScreen,
+  StopEmailScreen,
   SystemScreen,
   ZoneScreen,
 };

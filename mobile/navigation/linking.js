@@ -4,6 +4,9 @@ const config = {
   path: 'app',
   screens: {
     Welcome: 'welcome',
+    ConfirmEmail: 'confirm-email',
+    StopEmail: 'stop-email',
+    ResetPassword: 'reset-password',
     Main: {
       screens: {
         Systems: {
