@@ -6,7 +6,9 @@ export const atHome = (isoTime) => moment.parseZone(isoTime);
 
 export const isElsewhere = (isoTime) => atHome(isoTime).utcOffset() !== moment(isoTime).utcOffset();
 
-export const zoneLabel = (timeZone) => `${timeZone.split('/').pop().replace(/_/g, ' ')} time`;
+export const cityOf = (timeZone) => timeZone.split('/').pop().replace(/_/g, ' ');
+
+export const zoneLabel = (timeZone) => `${cityOf(timeZone)} time`;
 
 const DAY_NAMES = {
   sameDay: '[today] HH:mm',

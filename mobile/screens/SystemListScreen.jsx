@@ -3,12 +3,14 @@ import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { ClosedAppHint } from '../components/alerts/ClosedAppHint';
+import { AwayAllBanner } from '../components/away/awayBanners';
+import { AwayAllButton } from '../components/away/awayButtons';
 import { NeedingAttention } from '../components/system/NeedingAttention';
 import { SystemCard } from '../components/system/SystemCard';
 import { SystemRow } from '../components/system/SystemRow';
 import { MainButton, TextButton } from '../components/ui/buttons';
 import { Grid } from '../components/ui/Grid';
-import { Row } from '../components/ui/layout';
+import { Fill, Row } from '../components/ui/layout';
 import { Screen, Title } from '../components/ui/Screen';
 import { Empty, Loading } from '../components/ui/states';
 import { AppText } from '../components/ui/AppText';
@@ -96,7 +98,14 @@ function NoSystems() {
 }
 
 function ListTitle() {
-  return <Title note={useSelector(selectSummary)}>Systems</Title>;
+  return (
+    <Row>
+      <Fill>
+        <Title note={useSelector(selectSummary)}>Systems</Title>
+      </Fill>
+      <AwayAllButton />
+    </Row>
+  );
 }
 
 export function SystemListScreen({ navigation }) {
@@ -116,6 +125,7 @@ export function SystemListScreen({ navigation }) {
       }
     >
       <ListTitle />
+      <AwayAllBanner />
       {many ? <NeedingAttention onOpen={open} /> : null}
       {ids.length ? (
         <Grid

@@ -83,19 +83,6 @@ export const removeSystem =
     dispatch(forgetSystem(systemId));
   };
 
-export const saveSchedule =
-  (zoneId, schedule) =>
-  async (dispatch, _getState, { connection }) => {
-    try {
-      const saved = await connection.client.saveSchedule(zoneId, schedule);
-      await dispatch(records.util.upsertQueryData('schedule', zoneId, saved));
-      connection.refresh();
-    } catch (error) {
-      if (error.code === 'stale_version') dispatch(records.util.invalidateTags(['schedule']));
-      throw error;
-    }
-  };
-
 export const acknowledge =
   (alarm) =>
   async (dispatch, _getState, { connection }) => {

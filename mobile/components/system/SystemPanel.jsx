@@ -6,6 +6,8 @@ import { useSystem } from '../../hooks/useSystem';
 import { switchAll } from '../../store/controlActions';
 import { radius, size, space } from '../../theme';
 import { AlarmBanner } from '../alarms/AlarmBanner';
+import { AwayButton } from '../away/awayButtons';
+import { PlanNotes } from '../plan/PlanNotes';
 import { TextButton } from '../ui/buttons';
 import { Grid } from '../ui/Grid';
 import { Fill, Row } from '../ui/layout';
@@ -64,6 +66,7 @@ export function SystemPanel({ systemId, beside, chosenZoneId, onOpenZone }) {
     <ScrollView keyboardShouldPersistTaps="handled">
       <Dusk style={[styles.sky, beside && styles.framed]}>
         <TopBar title={name} tone="onSky">
+          <AwayButton systemId={systemId} />
           <SystemMenu systemId={systemId} name={name} />
         </TopBar>
         <SystemHero systemId={systemId} />
@@ -72,6 +75,7 @@ export function SystemPanel({ systemId, beside, chosenZoneId, onOpenZone }) {
         {controlsSystem ? <SystemControls systemId={systemId} /> : null}
         <OfflineNote systemId={systemId} />
         <AlarmBanner systemId={systemId} />
+        <PlanNotes systemId={systemId} />
         <View style={styles.zonesTop}>
           <ZonesHeader systemId={systemId} />
           {seesPresets ? <Presets systemId={systemId} /> : null}
