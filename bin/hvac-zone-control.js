@@ -22,6 +22,10 @@ Settings, from the environment:
   HVAC_LOG_LEVEL     debug, info, warn, error or silent (info)
   HVAC_UNIT_SECRET   the secret of the unit that "unit" runs`;
 
+const SQLITE_MISSING =
+  'SQLite was not built for this Node. Install again, with --allow-scripts=better-sqlite3 on ' +
+  'npm 12: see “Install” in docs/home.md';
+
 const { version, description } = JSON.parse(
   readFileSync(new URL('../package.json', import.meta.url), 'utf8'),
 );
@@ -37,6 +41,14 @@ function count(typed) {
   throw new InvalidArgumentError(`Give a whole number from 1 to ${MAX_COUNT}.`);
 }
 
+const withDriverOptions = (command) =>
+  command
+    .requiredOption('--driver <name>', 'the kind of equipment: stand-in, airzone or advantage-air')
+    .option('--controller <url>', 'the zone controller, such as http://192.168.1.40:3000')
+    .option('--system <id>', 'which of the controller’s systems, if not the first')
+    .option('--zones <list>', 'which of its zones, up to 8, such as 1-6,9,10')
+    .option('--type <type>', 'what the stand-in simulates: ducted, floor or floor_gen2');
+
 program
   .name('hvac-zone-control')
   .description(description)
@@ -48,6 +60,12 @@ program
   .description('run the server, the web app and three stand-in units')
   .addHelpText('after', SETTINGS)
   .action(from('try', 'tryOut'));
+
+withDriverOptions(program.command('home'))
+  .description('run the server, the web app and one unit; sign-up is by invitation')
+  .option('--serial <serial>', 'take over a unit that was run with "unit"; needed only once')
+  .addHelpText('after', SETTINGS)
+  .action(from('home', 'home'));
 
 program
   .command('serve')
@@ -62,16 +80,10 @@ program
   .option('--serial <serial>', 'use this serial; a known one gets a new code and secret')
   .action(from('operator', 'provision'));
 
-program
-  .command('unit')
+withDriverOptions(program.command('unit'))
   .description('run a communication unit, with its secret in HVAC_UNIT_SECRET')
-  .requiredOption('--driver <name>', 'the kind of equipment: stand-in, airzone or advantage-air')
   .option('--relay <url>', 'the relay, such as mqtts://relay.example.com:8883')
   .option('--serial <serial>', 'the serial that "provision" printed')
-  .option('--controller <url>', 'the zone controller, such as http://192.168.1.40:3000')
-  .option('--system <id>', 'which of the controller’s systems, if not the first')
-  .option('--zones <list>', 'which of its zones, up to 8, such as 1-6,9,10')
-  .option('--type <type>', 'what the stand-in simulates: ducted, floor or floor_gen2')
   .option('--check', 'read the equipment once and print it; needs no relay')
   .option('--json', 'with --check, print a report instead of a table')
   .action(from('unit', 'unit'));
@@ -83,13 +95,25 @@ program
 
 program
   .command('unlink <serial>')
-  .description('remove a unit’s system from its account, with all its history')
+  .description(
+    'remove a unit’s system from its account, with all its history, and print a new code',
+  )
   .action(from('operator', 'unlink'));
+
+program
+  .command('unblock <serial>')
+  .description('let a unit be paired again after too many wrong codes')
+  .action(from('operator', 'unblock'));
 
 program
   .command('backup <file>')
   .description('copy the database to a new file, also while the server runs')
   .action(from('operator', 'backup'));
+
+program
+  .command('restore <file>')
+  .description('put a backup in place while the server is stopped, and sign everyone out')
+  .action(from('operator', 'restore'));
 
 // A full disk or a closed pipe costs the line, never the process that runs the heating.
 for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
@@ -101,5 +125,6 @@ try {
   if (error.name !== 'Refusal' && !error.syscall) throw error;
   const line = [error.message, error.cause?.message].filter(Boolean).join(': ');
   console.error(line.replace(/\s+/g, ' ').trim());
+  if (/bindings file|NODE_MODULE_VERSION/.test(line)) console.error(SQLITE_MISSING);
   process.exitCode = 1;
 }

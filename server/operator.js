@@ -1,20 +1,25 @@
-import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
-import { dirname, resolve } from 'node:path';
 import { hash } from '@node-rs/argon2';
 import { emailField, parse, serialField } from '#core';
-import { reasonOf, setupProblem } from './errors.js';
+import { setPassword } from './accounts/set-password.js';
+import { setupProblem } from './errors.js';
 import { newPassword, newUnitCredentials } from './secrets.js';
 import { forgiveAttempts } from './storage/attempts.js';
 import { openDatabase } from './storage/database.js';
 import { leaveAnnouncement } from './storage/announcements.js';
 import { removeSystem } from './storage/removal.js';
 import { systemRefBySerial } from './storage/systems.js';
-import { hasSecret, saveUnit, unitBySerial } from './storage/units.js';
-import { replacePassword, userByEmail } from './storage/users.js';
+import {
+  hasPairingCode,
+  hasSecret,
+  replacePairingCode,
+  saveUnit,
+  unitBySerial,
+} from './storage/units.js';
+import { userByEmail } from './storage/users.js';
 
 // The operator's tools. Each works whether or not a server is running.
 
-async function withDatabase(settings, options, work) {
+export async function withDatabase(settings, options, work) {
   const db = await openDatabase(settings, options);
   try {
     return await work(db);
@@ -22,6 +27,10 @@ async function withDatabase(settings, options, work) {
     await db.close();
   }
 }
+
+/** New credentials, with a new serial too unless one was typed. */
+export const credentialsFor = (typedSerial) =>
+  newUnitCredentials(typedSerial === undefined ? undefined : parse(serialField, typedSerial));
 
 async function saveCredentials(tx, unit) {
   const known = await unitBySerial(tx, unit.serial);
@@ -42,11 +51,26 @@ export async function registerUnits({ db, settings }, units) {
   });
 }
 
+/**
+ * Registers the units that this process runs itself. One whose pairing code the operator has
+ * replaced is given a new `pairingCode`, so that a restart does not bring the old one back.
+ */
+export async function registerOwnUnits(services, units) {
+  for (const unit of units) {
+    const known = await unitBySerial(services.db, unit.serial);
+    if (known && !hasPairingCode(known, unit.pairingCode)) {
+      unit.pairingCode = newUnitCredentials().pairingCode;
+    }
+  }
+  await registerUnits(services, units);
+}
+
+export const awaitsPairing = async (db, serial, pairingCode) =>
+  !(await systemRefBySerial(db, serial)) &&
+  hasPairingCode(await unitBySerial(db, serial), pairingCode);
+
 export async function provision(settings, { count = 1, serial } = {}) {
-  const units =
-    serial === undefined
-      ? Array.from({ length: count }, () => newUnitCredentials())
-      : [newUnitCredentials(parse(serialField, serial))];
+  const units = Array.from({ length: count }, () => credentialsFor(serial));
   await withDatabase(settings, {}, (db) => registerUnits({ db, settings }, units));
   return units;
 }
@@ -59,53 +83,35 @@ export async function resetPassword(settings, typedEmail) {
     db.transaction(async (tx) => {
       const user = await userByEmail(tx, email);
       if (!user) throw setupProblem(`There is no account with the email ${email}`);
-      await replacePassword(tx, user.id, passwordHash);
-      await forgiveAttempts(tx, 'passwords', email);
+      await setPassword(tx, user, passwordHash, Date.now());
       await leaveAnnouncement(tx, { type: 'account', ownerId: user.id }, Date.now());
     }),
   );
   return password;
 }
 
+/** The former owner knows the pairing code, so the unit gets a new one. */
 export async function unlink(settings, typedSerial) {
-  const serial = parse(serialField, typedSerial);
+  const { serial, pairingCode } = credentialsFor(typedSerial);
   await withDatabase(settings, { mustExist: true }, (db) =>
     db.transaction(async (tx) => {
       const systemRef = await systemRefBySerial(tx, serial);
       if (!systemRef) throw setupProblem(`No account has a unit with the serial ${serial}`);
       await removeSystem(tx, systemRef.id);
+      await replacePairingCode(tx, serial, pairingCode);
+      await forgiveAttempts(tx, 'codesPerSerial', serial);
       const announcement = { type: 'removed', ownerId: systemRef.ownerId, systemId: systemRef.id };
       await leaveAnnouncement(tx, announcement, Date.now());
     }),
   );
+  return { serial, pairingCode };
+}
+
+export async function unblock(settings, typedSerial) {
+  const serial = parse(serialField, typedSerial);
+  await withDatabase(settings, { mustExist: true }, async (db) => {
+    if (!(await unitBySerial(db, serial))) throw setupProblem(`No unit has the serial ${serial}`);
+    await forgiveAttempts(db, 'codesPerSerial', serial);
+  });
   return serial;
-}
-
-// Written under another name first, so that a file with the name asked for is always whole.
-async function writeBackup(db, file) {
-  const partial = `${file}.${process.pid}.partial`;
-  await mkdir(dirname(file), { recursive: true, mode: 0o700 });
-  const handle = await open(partial, 'wx', 0o600);
-  try {
-    await db.backUp(partial);
-    await handle.sync();
-    await rename(partial, file);
-  } finally {
-    await handle.close();
-    await rm(partial, { force: true });
-  }
-}
-
-export async function backup(settings, path) {
-  const file = resolve(path);
-  if (await stat(file).catch(() => null)) {
-    throw setupProblem(`${file} exists already. Name a new file for the backup`);
-  }
-  // As it is, so that a backup taken before an upgrade can be opened by the version before.
-  await withDatabase(settings, { mustExist: true, asItIs: true }, (db) =>
-    writeBackup(db, file).catch((error) => {
-      throw setupProblem(`The backup failed: ${error.stderr || reasonOf(error.cause ?? error)}`);
-    }),
-  );
-  return file;
 }

@@ -1,25 +1,14 @@
-import { networkInterfaces } from 'node:os';
 import { createInterface } from 'node:readline';
-import { registerUnits } from '../../server/operator.js';
+import { registerOwnUnits } from '../../server/operator.js';
 import { newUnitCredentials } from '../../server/secrets.js';
-import { startServer } from '../../server/server.js';
 import { readSettings } from '../../server/settings.js';
 import { obey } from '../../unit/stand-in/console.js';
 import { loadFleet } from '../../unit/stand-in/fleet.js';
-import { stopRequested } from './signals.js';
-
-function networkUrls({ host }, url) {
-  if (host !== '0.0.0.0' && host !== '::') return [];
-  const { protocol, port } = new URL(url);
-  return Object.values(networkInterfaces())
-    .flat()
-    .filter(({ family, internal }) => family === 'IPv4' && !internal)
-    .map(({ address }) => `${protocol}//${address}:${port}`);
-}
+import { addressLines } from './addresses.js';
+import { withOwnServer } from './own-server.js';
 
 const welcome = (settings, { url }, members) => [
-  `Hvac Zone Control is running at ${url}`,
-  ...networkUrls(settings, url).map((each) => `On your network it is at ${each}`),
+  ...addressLines(settings, url),
   '',
   'Open it, create an account, and add these stand-in units:',
   ...members.map(
@@ -40,26 +29,18 @@ function openConsole(units) {
   };
 }
 
-export async function tryOut() {
-  const stopping = stopRequested();
+export function tryOut() {
   const settings = readSettings(process.env, { HVAC_LOG_LEVEL: 'warn' });
-  const server = await startServer(settings, { logDestination: process.stderr });
-  const closers = [server.stop];
-  try {
+  return withOwnServer(settings, async ({ server, relay, atStop, stopping }) => {
     const fleet = loadFleet(settings.dataDir, newUnitCredentials, console.error);
-    await registerUnits(server.services, fleet.members);
-    // The embedded relay is this very process, reached by an address that its certificate lacks.
-    const tls = { rejectUnauthorized: Boolean(settings.brokerUrl) };
-    const { units, stop } = fleet.start({ relayUrl: server.relayUrl, tls });
-    closers.push(stop);
+    await registerOwnUnits(server.services, fleet.members);
+    const { units, stop } = fleet.start(relay);
+    atStop(stop);
     for (const { link } of units) {
       link.on('status', (status, line) => status === 'connected' || console.error(line));
     }
     await Promise.race([Promise.all(units.map((unit) => unit.connected())), stopping]);
     console.log(welcome(settings, server, fleet.members).join('\n'));
-    closers.push(openConsole(units));
-    await stopping;
-  } finally {
-    for (const close of closers.reverse()) await close();
-  }
+    atStop(openConsole(units));
+  });
 }

@@ -17,6 +17,12 @@ export function saveUnit(db, { serial, pairingCode, secret }) {
   );
 }
 
+export async function replacePairingCode(db, serial, pairingCode) {
+  const { secretHash } = await unitBySerial(db, serial);
+  const codeHash = codeDigest(secretHash, pairingCode);
+  await db.run('UPDATE units SET code_hash = ? WHERE serial = ?', [codeHash, serial]);
+}
+
 export const hasSecret = (unit, secret) => sameDigest(unit.secretHash, digestOf(secret));
 
 export const hasPairingCode = (unit, pairingCode) =>
