@@ -10,6 +10,7 @@ import {
   peopleOf,
   saveMember,
 } from '../storage/members.js';
+import { changeOwner } from '../storage/systems.js';
 import { lockAsOwner } from './people.js';
 
 export const WRONG_INVITATION = `That invitation is mistyped, used, withdrawn or over ${INVITATION_DAYS} days old. Check it, or ask for a new one`;
@@ -59,7 +60,7 @@ export const lookUpInvitation = ({ db, now, attempt }, code, guesser) =>
 /** Uses up an invitation for a locked account. False if it has gone meanwhile. */
 export async function redeem(tx, invitation, userId, now) {
   const { id, systemId } = invitation;
-  await lockSystem(tx, systemId);
+  const ownerId = await lockSystem(tx, systemId);
   if (!(await invitations.deleteInvitation(tx, systemId, id))) return false;
   // A guest takes the new terms, which is how a stay is made longer.
   const known = (await peopleOf(tx, systemId, now)).find((person) => person.id === userId);
@@ -76,6 +77,8 @@ export async function redeem(tx, invitation, userId, now) {
     );
   }
   await saveMember(tx, systemId, userId, invitation, now);
+  // The owner stays, but the revision rises: an app takes a new role only with a newer state.
+  await changeOwner(tx, systemId, ownerId);
   return true;
 }
 

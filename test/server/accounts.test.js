@@ -3,6 +3,7 @@ import { it } from 'node:test';
 import { DAY } from '#core';
 import { onBothBackends } from '../support/backends.js';
 import { assertRefused, signIn } from '../support/client.js';
+import { times } from './support/calls.js';
 
 onBothBackends('Accounts', {}, (context) => {
   it('ignores case and outer spaces in an email, but not in a password', async () => {
@@ -46,6 +47,38 @@ onBothBackends('Accounts', {}, (context) => {
     await owner.delete('/account');
     assert.equal(await own.closed, 4401);
     assert.equal((await (await server.signUp()).pair(unit)).serial, unit.serial);
+  });
+
+  it('keeps an account if the password sent with its deletion is wrong', async () => {
+    const owner = await context.server.signUp();
+    assertRefused(
+      await owner.call('DELETE', '/account', { password: 'no' }),
+      403,
+      'wrong_password',
+    );
+    assertRefused(await owner.call('DELETE', '/account', { password: '' }), 400, 'invalid');
+    await owner.delete('/account', { password: owner.password });
+    assertRefused(await owner.call('GET', '/me'), 401, 'unauthorized');
+  });
+
+  it('tells the other phone of a new temperature unit', async () => {
+    const owner = await context.server.signUp();
+    const live = await (await signIn(context.server.url, owner)).live();
+    const user = await owner.patch('/me', { tempUnit: 'F' });
+    assert.deepEqual(await live.next('user'), { type: 'user', user });
+  });
+
+  it('signs nobody out, and locks nobody out, for a clock that was a year ahead', async () => {
+    const { server } = context;
+    const owner = await server.signUp();
+    server.clock.step(365 * DAY);
+    await owner.get('/me');
+    await times(10, () =>
+      owner.call('POST', '/auth/login', { email: owner.email, password: 'no' }),
+    );
+    server.clock.step(-365 * DAY);
+    server.clock.skip(DAY);
+    assert.deepEqual(await owner.get('/me'), (await signIn(server.url, owner)).user);
   });
 
   it('ends a session after 90 days unused, and no other', async () => {

@@ -35,6 +35,18 @@ onBothBackends('Limits', options, (context) => {
     assert.deepEqual(tally(made), { 201: 30, 429: 1 });
   });
 
+  it('limits one address that tries a password on many emails', async () => {
+    const tryOn = (at, address) =>
+      context.server.anonymous.call(
+        'POST',
+        '/auth/login',
+        { email: `nobody${at}@example.com`, password: PASSWORD },
+        { 'x-forwarded-for': address },
+      );
+    assert.deepEqual(tally(await times(52, (at) => tryOn(at, '10.0.1.1'))), { 401: 50, 429: 2 });
+    assertRefused(await tryOn(0, '10.0.1.2'), 401, 'wrong_sign_in');
+  });
+
   it('takes 600 commands a minute', async () => {
     const { owner, system } = await context.server.home({ raw: true, autoAnswer: true });
     for (let round = 0; round < 60; round++)
