@@ -6,43 +6,9 @@ import { ACTIONS, payloadSchemas } from '#core';
 import { statusOf } from '../server/http/errors.js';
 import { OPEN, actionOfRoute } from '../server/http/route-actions.js';
 import { ROUTES } from '../server/http/routes/index.js';
+import { ANSWERS } from './openapi-answers.js';
 
 export const OPENAPI_FILE = new URL('../docs/openapi.json', import.meta.url);
-
-/** The fields of each answer, as `name:type`. `?` marks one that may be null or absent. */
-const ANSWERS = {
-  Health: 'status:string',
-  SignedIn: 'token:string user:User',
-  User: 'id:string email:string tempUnit:string pushToken:string? createdAt:time',
-  State: `id:string role:string ownerId:string? serial:string? name:string timeZone:string type:string
-    supportsModeControl:boolean hasFancoil:boolean modes:string[] power:boolean mode:string?
-    fancoilSpeed:string? resting:boolean connection:string lastSeenAt:time faults:object[]
-    activeAlarms:integer alarms:object[] lastAlarmAt:time? presets:Preset[] revision:integer
-    serverTime:time zones:Zone[]`,
-  Zone: `id:string systemId:string index:integer name:string reported:boolean on:boolean
-    ambientC:number? targetC:number? targetRange:object? demand:string? spill:boolean
-    valveOpen:boolean? overrideUntil:time? timerUntil:time? scheduleEnabled:boolean
-    scheduleVersion:integer outlets:Outlet[]`,
-  Outlet: `id:string zoneId:string index:integer name:string outputPct:integer
-    positionPct:integer? adjustable:boolean`,
-  Preset: 'id:string name:string zones:object[]',
-  Schedule: 'enabled:boolean slots:Slot[] version:integer',
-  Slot: 'id:string zoneId:string weekday:integer start:string end:string targetC:number',
-  Command: `id:string systemId:string kind:string payload:object source:string status:string
-    createdAt:time revision:integer? reason:string?`,
-  Alarm: `id:string systemId:string zoneId:string? zoneName:string? origin:string code:string
-    severity:string evidence:object raisedAt:time clearedAt:time? acknowledged:boolean
-    title:string message:string nextStep:string sequence:integer?`,
-  HistoryPoint: 'at:time ambientC:number? targetC:number? call:string? callingShare:number',
-  ActivityEntry: `id:string systemId:string at:time source:string status:string reason:string?
-    changes:object[]`,
-  Person: 'userId:string email:string role:string zoneIds:string[]? until:time?',
-  Invitation:
-    'id:string role:string zoneIds:string[]? until:time? expiresAt:time code:string? link:string?',
-  Token: 'id:string name:string access:string createdAt:time usedAt:time? token:string?',
-  Failure: 'error:Reason',
-  Reason: 'code:string message:string',
-};
 
 const mapValues = (object, change) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));

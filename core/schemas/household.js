@@ -1,7 +1,8 @@
 import { TOKEN_ACCESS } from '../access.js';
 import { MAX_ZONES } from '../limits.js';
 import { cleanCode } from '../text.js';
-import { choice, exactText, isoTime, list, name, record, typedText } from './fields.js';
+import { homeTime } from './away.js';
+import { choice, exactText, list, name, record, typedText } from './fields.js';
 
 export const MAX_PEOPLE = 20;
 export const MAX_TOKENS = 20;
@@ -28,7 +29,7 @@ export const invitationSchema = record({
   )
     .max(MAX_ZONES, ZONES_MESSAGE)
     .test('some', ZONES_MESSAGE, (ids, { parent }) => parent.role !== 'guest' || ids?.length > 0),
-  until: forGuestsOnly(isoTime('until'), 'an end'),
+  until: forGuestsOnly(homeTime('until'), 'an end'),
 });
 
 export const invitationLink = (serverUrl, code) => `${serverUrl}/app/join?invitation=${code}`;

@@ -1,4 +1,5 @@
 import { HOUR, Refusal } from '#core';
+import { logFailure } from '../jobs.js';
 import { API_TOKEN_PREFIX, digestOf, newToken } from '../secrets.js';
 import { API_TOKENS, SIGN_INS, insertSession } from '../storage/sessions.js';
 import { lockUser } from '../storage/users.js';
@@ -21,7 +22,7 @@ export async function beginSession(db, userId, now) {
  * Who bears a token, or a Refusal: `{user, tokenHash}`, with `access` if it is an API token, and with
  * `grant` and `systemRef` if they have the system `systemId`. Read each time, so access ends at once.
  */
-export async function sessionOf({ db, now, clock, limits }, token, systemId = null) {
+export async function sessionOf({ db, now, clock, limits, log }, token, systemId = null) {
   if (typeof token !== 'string') throw signedOut();
   const isApiToken = token.startsWith(API_TOKEN_PREFIX);
   const bearers = isApiToken ? API_TOKENS : SIGN_INS;
@@ -29,7 +30,12 @@ export async function sessionOf({ db, now, clock, limits }, token, systemId = nu
   if (!session) throw isApiToken ? tokenEnded() : signedOut();
   const idle = now() - (session.usedAt ?? 0);
   if (!isApiToken && idle > limits.sessionIdle && clock.mayExpire()) throw signedOut();
-  if (Math.abs(idle) > TOUCH_EVERY) await bearers.touch(db, session.tokenHash, now());
+  if (Math.abs(idle) > TOUCH_EVERY) {
+    // A read must not wait for this write, nor fail with it.
+    bearers
+      .touch(db, session.tokenHash, now())
+      .catch((error) => logFailure(log, 'note a session’s use', error));
+  }
   return session;
 }
 

@@ -1,10 +1,11 @@
+import { endAlertSecrets } from '../alerts/new-password.js';
 import { deleteTokensOf } from '../storage/api-tokens.js';
 import { forgiveAttempts } from '../storage/attempts.js';
 import { deleteInvitationsFrom } from '../storage/invitations.js';
 import { replacePassword } from '../storage/users.js';
 
 /** Whatever someone who knew the old password may have left behind. Each takes `(tx, userId, now)`. */
-const ENDINGS = [deleteTokensOf, deleteInvitationsFrom];
+const ENDINGS = [deleteTokensOf, deleteInvitationsFrom, endAlertSecrets];
 
 /**
  * The one way to a new password, changed or reset. It ends every session but `keptTokenHash`. The

@@ -1,5 +1,14 @@
-import { DAY, INVITATION_DAYS, MAX_PEOPLE, MAX_SYSTEMS, Refusal, found } from '#core';
+import {
+  DAY,
+  INVITATION_DAYS,
+  MAX_PEOPLE,
+  MAX_SYSTEMS,
+  Refusal,
+  found,
+  instantOfTime,
+} from '#core';
 import { lockAccount } from '../accounts/sessions.js';
+import { calendarOf } from '../calendar.js';
 import { accountChanged } from '../live/live.js';
 import { digestOf, newId, newInvitationCode } from '../secrets.js';
 import * as invitations from '../storage/invitations.js';
@@ -21,7 +30,7 @@ function grantFor(system, { role, zoneIds, until }, now) {
   if (role === 'member') return MEMBERS_GRANT;
   const exists = (id) => system.zones.some((zone) => zone.id === id && !zone.retired);
   found(zoneIds.every(exists), 'Zone');
-  const end = until ? Date.parse(until) : null;
+  const end = until ? instantOfTime(until, calendarOf(system.timeZone)) : null;
   if (end !== null && end <= now) throw new Refusal('invalid', 'The end has already passed');
   return { role, zoneIds: [...new Set(zoneIds)], until: end };
 }

@@ -1,6 +1,8 @@
 import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
 import { MAX_MESSAGE_BYTES, Refusal, SECOND, parse } from '#core';
+import { registerOneClickStop } from '../alerts/email/one-click-stop.js';
+import { registerFeedRoutes } from '../alerts/feed/routes.js';
 import { CLOSE, serveSocket } from '../live/socket.js';
 import { checkAccess } from './access.js';
 import { answerError } from './errors.js';
@@ -56,6 +58,8 @@ export async function createApp(services, webRoot) {
     trustProxy: settings.trustProxy,
     bodyLimit: MAX_MESSAGE_BYTES,
     requestTimeout: 30 * SECOND,
+    // The ntfy app asks for all its topics in one parameter.
+    routerOptions: { maxParamLength: 1000 },
     // These come before any hook.
     frameworkErrors: (error, request, reply) =>
       secure(request, reply, () => answerError(error, request, reply)),
@@ -83,6 +87,8 @@ export async function createApp(services, webRoot) {
   await registerHeaders(app, secure);
   await registerWebApp(app, webRoot);
   for (const route of ROUTES) registerRoute(app, services, route);
+  registerFeedRoutes(app, services);
+  await registerOneClickStop(app, services);
   // A browser cannot give a socket a header, so the token is its first message.
   const wsHandler = (socket) => serveSocket(services, socket);
   app.get('/live', { wsHandler }, () => {

@@ -10,6 +10,7 @@ const ROUTES_BY_ACTION = {
     'POST /auth/confirm-email',
     'POST /auth/forgot',
     'POST /auth/reset',
+    'POST /auth/stop-email',
   ],
   manageAccount: [
     'POST /auth/logout',

@@ -66,7 +66,7 @@ it('has an action for every route, and leaves only the ways in open', () => {
   );
   const open = ROUTES.filter((route) => actionOfRoute(route) === OPEN);
   for (const { url } of open)
-    assert.match(url, /^\/health$|^\/auth\/(register|login|forgot|reset|confirm-email)$/);
+    assert.match(url, /^\/health$|^\/auth\/(register|login|forgot|reset|(confirm|stop)-email)$/);
 });
 
 it('refuses a route that has no action, even to an owner', async (t) => {

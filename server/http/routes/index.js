@@ -1,5 +1,6 @@
 import { ACCOUNT_ROUTES } from './accounts.js';
 import { ALARM_ROUTES } from './alarms.js';
+import { ALERT_ROUTES } from './alerts.js';
 import { COMMAND_ROUTES } from './commands.js';
 import { HEALTH_ROUTES } from './health.js';
 import { HISTORY_ROUTES } from './history.js';
@@ -23,6 +24,7 @@ export const ROUTES = [
   ...PRESET_ROUTES,
   ...ALARM_ROUTES,
   ...HISTORY_ROUTES,
+  ...ALERT_ROUTES,
   ...PEOPLE_ROUTES,
   ...TOKEN_ROUTES,
 ];

@@ -14,12 +14,12 @@ import { MEMBERS_GRANT, peopleOf } from '../../storage/members.js';
 import { stateOf } from '../../systems/views.js';
 import { isId } from '../access.js';
 
-const homeTime = (instant, system) => isoLocal(instant, calendarOf(system.timeZone));
+const atHome = (instant, system) => isoLocal(instant, calendarOf(system.timeZone));
 
 const grantView = ({ role, zoneIds, until }, system) => ({
   role,
   zoneIds,
-  until: homeTime(until, system),
+  until: atHome(until, system),
 });
 
 const personView = (person, system) => ({
@@ -31,7 +31,7 @@ const personView = (person, system) => ({
 const invitationView = (invitation, system) => ({
   id: invitation.id,
   ...grantView(invitation, system),
-  expiresAt: homeTime(invitation.expiresAt, system),
+  expiresAt: atHome(invitation.expiresAt, system),
 });
 
 export const PEOPLE_ROUTES = [
