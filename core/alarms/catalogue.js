@@ -4,7 +4,8 @@ import { UNIT_CODES, unknownCode } from './codes/unit.js';
 
 /**
  * An entry has a `severity`, a `title` (or a function of the evidence and whether the alarm has
- * ended), `message(evidence, tempUnit, ended)` and a `nextStep`. A warning may be `urgent`.
+ * ended), `message(evidence, tempUnit, ended)` and a `nextStep`. A warning may be `urgent`. An alarm
+ * that follows the room's reading has `worst(evidence)`, which gives Math.min or Math.max.
  */
 export const DETECTED_CODES = { ...SYSTEM_CODES, ...ROOM_CODES };
 

@@ -85,8 +85,20 @@ export function activeDetection(system, code, zoneId = null) {
   return alarm && isActive(alarm) ? alarm : undefined;
 }
 
-export function raiseDetection(context, code, zoneId, evidence, news) {
-  const { severity } = DETECTED_CODES[code];
+/** Adds `worstC` to evidence that has a reading. With the reading lost, the last one stands. */
+function withWorst(evidence, earlier, worstOf) {
+  const ambientC = evidence.ambientC ?? earlier?.ambientC ?? null;
+  const soFarC = earlier?.worstC ?? earlier?.ambientC ?? ambientC;
+  return { ...evidence, ambientC, worstC: ambientC === null ? null : worstOf(soFarC, ambientC) };
+}
+
+export function raiseDetection(context, code, zoneId, facts, news) {
+  const { severity, worst } = DETECTED_CODES[code];
+  const known = knownDetection(context.system, code, zoneId);
+  const continues = known && (isActive(known) || canReopen(known, context.now));
+  const evidence = worst
+    ? withWorst(facts, continues ? known.evidence : null, worst(facts))
+    : facts;
   raise(context, { origin: 'server', code, zoneId, severity, evidence }, news);
 }
 

@@ -1,15 +1,20 @@
-import { callOf, isHeated } from '../air.js';
-import { clear, clearDetection, isActive, raiseDetection } from './lifecycle.js';
+import { DETECTED_CODES } from './catalogue.js';
+import { activeDetection, clear, isActive, raiseDetection } from './lifecycle.js';
+import { roomOf } from './room.js';
 import { frost, overheating } from './rules/extremes.js';
 import { noReading } from './rules/no-reading.js';
 import { notResponding } from './rules/not-responding.js';
+import { stuckOpen } from './rules/stuck-open.js';
 import { stuckSensor } from './rules/stuck-sensor.js';
 import { suddenDrop } from './rules/sudden-drop.js';
+import { followRun } from './runs.js';
+import { THRESHOLDS } from './thresholds.js';
 
 /**
- * A rule is `(memory, room) => ({memory, alarm})`. Its memory is its own, stored with the zone, and
- * undefined at first. `alarm` is the evidence to raise it, false to clear it, or absent to leave it.
- * With `worse: true` too, an alarm that is already active gives way to a new one.
+ * A rule is `(memory, room, evidence) => ({memory, alarm})`. Its memory is its own, stored with the
+ * zone, and undefined at first. `evidence` is that of its alarm, if active. `alarm` is the evidence
+ * to raise it, false to clear it, or absent to leave it. With `worse: true` too, an alarm that is
+ * already active gives way to a new one.
  */
 const RULES = Object.entries({
   Z01: noReading,
@@ -18,35 +23,35 @@ const RULES = Object.entries({
   Z04: suddenDrop,
   Z05: frost,
   Z06: overheating,
+  Z07: stuckOpen,
 });
 
 function watchRoom(context, zone, elapsed) {
-  const { system, offsetAt } = context;
-  const room = {
-    ambientC: zone.ambientC,
-    targetC: zone.targetC,
-    call: callOf(system, zone),
-    heated: isHeated(system, zone),
-    lastGood: { ambientC: zone.watch.goodC, at: zone.watch.goodAt },
-    onFloor: system.type !== 'ducted',
-    elapsed,
-    now: context.now,
-    offsetAt,
-  };
+  const { system } = context;
+  const { watch, ambientC } = zone;
+  const room = roomOf(context, zone, elapsed);
+  const alarmed = activeDetection(system, 'Z03', zone.id) !== undefined;
+  room.shortfall = followRun(zone, room, system.zones, alarmed);
   for (const [code, rule] of RULES) {
-    const { memory, alarm, worse } = rule(zone.watch[code], room);
-    zone.watch[code] = memory;
+    const active = activeDetection(system, code, zone.id);
+    const { memory, alarm, worse } = rule(watch[code], room, active?.evidence);
+    if (memory !== watch[code]) watch[code] = memory;
     if (alarm) raiseDetection(context, code, zone.id, alarm, worse);
-    else if (alarm === false) clearDetection(context, code, zone.id);
+    else if (active && alarm === false) clear(context, active);
+    else if (active && DETECTED_CODES[code].worst) {
+      raiseDetection(context, code, zone.id, { ...active.evidence, ambientC });
+    }
   }
 }
 
+/** A room that froze and then vanished is no safer for it, so its fault stays for some weeks. */
 function retireRoom(context, zone) {
+  const { alarms, link } = context.system;
+  const longGone = link.watchedMs - zone.reportedMs >= THRESHOLDS.keepForMissingZone;
   zone.watch = {};
-  for (const alarm of context.system.alarms) {
-    if (alarm.zoneId === zone.id && alarm.origin === 'server' && isActive(alarm)) {
-      clear(context, alarm);
-    }
+  for (const alarm of alarms) {
+    const ours = alarm.zoneId === zone.id && alarm.origin === 'server' && isActive(alarm);
+    if (ours && (alarm.severity !== 'fault' || longGone)) clear(context, alarm);
   }
 }
 

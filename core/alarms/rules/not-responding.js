@@ -1,77 +1,69 @@
-import { roundTo } from '../../temperature.js';
 import { MINUTE } from '../../time.js';
+import { towards } from '../direction.js';
+import { beginEffort, extendEffort, isCalling, longStall } from '../effort.js';
 import { THRESHOLDS } from '../thresholds.js';
 
-const { after, afterOnFloors, shortC, progressC, flickerC, slideC, nearC, settle, forget } =
-  THRESHOLDS.Z03;
+const { Z03 } = THRESHOLDS;
 
-// An effort is a room's try for its target, over as many slots as it takes. A stall is the part of
-// it since the last progress. `shortMs` is how much of the stall was spent far from the target.
-const NO_STALL = { ms: 0, shortMs: 0, gainC: 0, lostC: 0 };
+// The memory is the room's effort. Once the alarm is raised it also has `toldC`, the reading that was
+// announced, and `lowC`, the low point that the room left `riseMs` ago. `endedAt` outlives an
+// effort: it is when an alarm last ended.
 
-const towards = (call, from, to) => roundTo(call === 'heat' ? to - from : from - to, 10);
+function followRecovery(effort, { ambientC, elapsed }) {
+  if (effort.toldC === undefined || ambientC === null) return effort;
+  const rising =
+    towards(effort.call, effort.lowC, ambientC) > 0 && effort.riseMs < Z03.recoveryWithin;
+  return rising
+    ? { ...effort, riseMs: effort.riseMs + elapsed }
+    : { ...effort, lowC: ambientC, riseMs: 0 };
+}
 
-const beginEffort = ({ call, ambientC, targetC }) => ({
-  call,
-  targetC,
-  goalC: targetC,
-  lastC: ambientC,
-  nearMs: 0,
-  easedMs: 0,
-  stall: NO_STALL,
-});
+const isRepaired = (effort, { demand, ambientC }) =>
+  demand === effort.call && towards(effort.call, effort.lowC, ambientC) >= Z03.recoveryC;
 
-function stallAfter(effort, { call, ambientC, targetC, elapsed }) {
-  const { ms, shortMs, gainC, lostC } = effort.stall;
-  // The room drifts between slots, and holding near one target says nothing about a further one.
-  if (effort.lastC === null || towards(call, effort.targetC, targetC) > 0) {
-    return { ms: shortMs, shortMs, gainC, lostC: 0 };
-  }
-  const stepC = towards(call, effort.lastC, ambientC);
-  // The first part of a fall must be won back, or a flickering reading would pass for progress.
-  const gained = Math.max(-flickerC, roundTo(gainC + stepC, 10));
-  if (gained >= progressC) return NO_STALL;
+function isOver(effort, room) {
+  // Weak equipment catches up each night, and would be announced again each day.
+  if (effort.recurring) return effort.easedMs >= Z03.recurs.quietFor;
+  if (effort.nearMs >= Z03.settle || effort.easedMs >= Z03.forget) return true;
+  if (room.ambientC === null) return false;
+  return towards(effort.call, room.ambientC, effort.targetC) <= 0 || isRepaired(effort, room);
+}
+
+function end({ toldC, endedAt }, { now }) {
+  const at = toldC === undefined ? endedAt : now;
   return {
-    ms: ms + elapsed,
-    shortMs: shortMs + (towards(call, ambientC, targetC) >= shortC ? elapsed : 0),
-    gainC: gained,
-    lostC: roundTo(lostC - stepC, 10),
+    memory: Math.abs(now - at) < Z03.recurs.within ? { endedAt: at } : undefined,
+    alarm: false,
   };
 }
 
-function carryOn(effort, room, calling) {
-  const { call, ambientC, targetC, elapsed } = room;
-  const gapTo = (wantedC) => (ambientC === null ? NaN : towards(effort.call, ambientC, wantedC));
-  const goalC = calling && towards(call, effort.goalC, targetC) > 0 ? targetC : effort.goalC;
-  const next = {
-    ...effort,
-    ...(calling ? { targetC, lastC: ambientC, stall: stallAfter(effort, room) } : { lastC: null }),
-    goalC,
-    nearMs: gapTo(goalC) <= nearC ? effort.nearMs + elapsed : 0,
-    easedMs: calling && gapTo(targetC) >= shortC ? 0 : effort.easedMs + elapsed,
-  };
-  // A little warmth does not end it: a room that keeps falling short would be announced every day.
-  const over = gapTo(next.targetC) <= 0 || next.nearMs >= settle || next.easedMs >= forget;
-  return over ? null : next;
-}
-
-export function notResponding(effort, room) {
-  const { call, ambientC, targetC, onFloor } = room;
-  const calling = call !== null && ambientC !== null && targetC !== null;
-  if (calling && effort?.call !== call) return { memory: beginEffort(room), alarm: false };
-  const memory = effort && carryOn(effort, room, calling);
-  if (!memory) return { alarm: false };
-
-  // A room that slides away from its target is not given the whole wait again once it is far off.
-  const { ms, shortMs, lostC } = memory.stall;
-  const overdue = (lostC >= slideC ? ms : shortMs) >= (onFloor ? afterOnFloors : after);
-  if (!calling || !overdue || towards(call, ambientC, targetC) < shortC) return { memory };
-
-  // An open alarm must not hide heating that dies altogether: a much colder room is news again.
-  const worse = towards(call, ambientC, memory.toldC) >= THRESHOLDS.Z03.worseC;
+function announce(effort, { call, ambientC, targetC, now }, finding) {
+  // Equipment that has stopped shows within the hour. Equipment that is too weak takes longer.
+  const sudden = finding.minutes * MINUTE <= Z03.suddenWithin;
+  const sinceLast = now - effort.endedAt;
+  const cameBack = sinceLast >= Z03.recurs.after && sinceLast < Z03.recurs.within;
+  const recurring = !sudden && (effort.recurring ?? cameBack);
+  // An open alarm must not hide heating that dies altogether, so that is news again.
+  const worse = towards(call, ambientC, effort.toldC) >= Z03.worseC || (sudden && effort.recurring);
+  const toldC = worse ? ambientC : (effort.toldC ?? ambientC);
   return {
-    memory: { ...memory, toldC: worse ? ambientC : (memory.toldC ?? ambientC) },
-    alarm: { call, ambientC, targetC, minutes: Math.floor(ms / MINUTE) },
+    memory: { ...effort, nearMs: 0, easedMs: 0, toldC, recurring },
+    alarm: { call, ambientC, targetC, ...finding, recurring },
     worse,
   };
+}
+
+export function notResponding(memory = {}, room) {
+  const { call, ambientC, targetC } = room;
+  if (isCalling(room) && memory.call !== call) {
+    // Most calls never leave the room this short, and so cost no memory.
+    if (towards(call, ambientC, targetC) < Z03.nearC) return end(memory, room);
+    return { memory: { ...beginEffort(room), endedAt: memory.endedAt }, alarm: false };
+  }
+  if (!memory.call) return end(memory, room);
+
+  const effort = followRecovery(extendEffort(memory, room), room);
+  const finding = room.shortfall ?? longStall(effort, room);
+  if (finding) return announce(effort, room, finding);
+  return isOver(effort, room) ? end(effort, room) : { memory: effort };
 }

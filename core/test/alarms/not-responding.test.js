@@ -131,5 +131,5 @@ test('a room that falls 3 °C further while its alarm is open is announced again
   assert.deepEqual(home.notices, ['Z03']);
   home.unit.reads(60, 14, 13);
   assert.deepEqual([home.notices, home.active], [['Z03', 'Z03'], ['Z03']]);
-  assert.match(home.textOf('Z03').message, /14\.0 °C/);
+  assert.match(home.textOf('Z03').message, /latest reading is 13\.0 °C/);
 });

@@ -22,13 +22,45 @@ test('one wild reading is a gap in the samples, and no alarm', () => {
   assert.deepEqual(home.notices, []);
 });
 
-test('a jump of over 8 °C is believed only once the last good reading is 15 minutes old', () => {
+test('a jump of over 8 °C is believed once it repeats, and the battery is not blamed', () => {
   const home = scriptedHome({ on: false });
-  home.unit.reads(14.5, 29.1);
+  home.unit.reads(0, 29.1);
   assert.equal(home.zone(1).ambientC, null);
-  home.unit.hold(0.5);
-  assert.equal(home.zone(1).ambientC, 29.1);
+  home.unit.reads(0, 29.4);
+  assert.equal(home.zone(1).ambientC, 29.4);
+  home.unit.hold(30);
+  assert.deepEqual(home.notices, []);
 });
+
+test('wild readings are not believed if they differ, or have a good one between them', () => {
+  const home = scriptedHome({ on: false });
+  for (const ambientC of [2, 40, 2, 21, 2]) {
+    home.unit.reads(0, ambientC);
+    assert.equal(home.zone(1).ambientC, ambientC === 21 ? 21 : null);
+  }
+});
+
+for (const [code, readings] of [
+  ['Z06', [28, 34, 41, 48, 54, 60, 66]],
+  ['Z05', [14, 7, 0, -7, -14, -20]],
+]) {
+  test(`a room that goes steadily to ${readings.at(-1)} °C raises ${code}, and keeps its reading`, () => {
+    const home = scriptedHome({ on: false });
+    home.unit.reads(2, ...readings);
+    home.unit.hold(30);
+    assert.deepEqual([home.zone(1).ambientC, home.notices], [readings.at(-1), [code]]);
+  });
+}
+
+for (const code of ['E01', 'E02']) {
+  test(`${code} in a zone is its one alarm, and Z01 follows only if the reading stays away`, () => {
+    const home = scriptedHome();
+    home.unit.hold(60, { ambientC: null }, { faults: [{ code, zone: 1 }] });
+    assert.deepEqual(home.notices, [code]);
+    home.unit.hold(10, {}, { faults: [] });
+    assert.deepEqual(home.active, ['Z01']);
+  });
+}
 
 test('a dead battery that reads −19 raises Z01 after 10 minutes, and never frost', () => {
   const home = scriptedHome();
@@ -52,26 +84,30 @@ test('Z02 is raised by one value for 24 hours, not by less, and ends when it mov
   assert.deepEqual(home.active, []);
 });
 
-for (const [code, limitC, side] of [
-  ['Z05', 5, -1],
-  ['Z06', 35, 1],
-]) {
-  const beyond = (degrees) => limitC + side * degrees;
-
-  test(`${code} is raised after 15 minutes beyond ${limitC} °C with power off, and clears 2 °C inside`, () => {
-    const home = scriptedHome({ ambientC: beyond(0.1) }, { power: false });
-    home.unit.hold(15);
-    home.unit.reads(30, beyond(-1.9), null);
-    assert.equal(home.history[0].severity, 'fault');
-    assert.ok(home.active.includes(code));
-    home.unit.reads(0, beyond(-2));
-    assert.deepEqual(home.active, []);
-  });
-
-  test(`${code} is not raised at ${limitC} °C, nor by 14 minutes beyond it`, () => {
-    const home = scriptedHome({ ambientC: limitC }, { power: false });
-    home.unit.hold(60);
-    home.unit.reads(14, beyond(1), limitC, beyond(1));
-    assert.deepEqual(home.notices, []);
-  });
+function cycleHeat(home, hours) {
+  for (let hour = 0; hour < hours; hour++) {
+    home.unit.hold(20, { demand: 'heat' });
+    home.unit.hold(40, { demand: null });
+  }
 }
+
+test('a thermostat that holds 68 °F for a day while the heat cycles is not stuck', () => {
+  const home = scriptedHome({ ambientC: 20, targetC: 20 });
+  cycleHeat(home, 26);
+  assert.deepEqual(home.notices, []);
+});
+
+test('a sensor that shows tenths and holds one for a day is stuck, though the heat cycles', () => {
+  const home = scriptedHome({ ambientC: 20.1, targetC: 20 });
+  home.unit.reads(0, 20);
+  cycleHeat(home, 25);
+  assert.deepEqual(home.notices, ['Z02']);
+});
+
+test('a sensor with coarse steps is given three days', () => {
+  const home = scriptedHome({ ambientC: 20.6, on: false });
+  home.unit.reads(72 * 60 - 1, 20);
+  assert.deepEqual(home.notices, []);
+  home.unit.hold(1);
+  assert.deepEqual(home.notices, ['Z02']);
+});

@@ -29,13 +29,34 @@ test('ten drops of 30 s raise nothing, and one of 10 minutes raises one alarm', 
   assert.doesNotMatch(home.textOf('S01').message, /paused/);
 });
 
-test('a reopened S01 tells of the new silence, not the old one', () => {
-  const home = simulatedHome();
+test('a link that comes and goes is one alarm, which keeps the times of each outage', () => {
+  const home = scriptedHome();
   dropFor(home, 6 * MINUTE);
-  home.unit.connected = false;
-  home.pass(5 * MINUTE);
+  home.pass(MINUTE);
+  dropFor(home, 7 * MINUTE);
   assert.deepEqual(home.notices, ['S01']);
-  assert.match(home.textOf('S01').message, /since 06:06/);
+  assert.match(home.textOf('S01').message, /at 06:07, and came back at 06:14.*from 06:00 to 06:06/);
+  for (let outage = 3; outage <= 8; outage++) dropFor(home, 6 * MINUTE);
+  assert.deepEqual(
+    home.history.map(({ evidence }) => evidence.earlier.length + 1),
+    [6, 2],
+  );
+});
+
+test('an outage after an acknowledged one is a new alarm, and the first keeps its times', () => {
+  const home = scriptedHome();
+  home.unit.connected = false;
+  home.pass(6 * MINUTE);
+  home.send({ type: 'acknowledge' });
+  dropFor(home, 0);
+  const [first] = home.history;
+  dropFor(home, 6 * MINUTE);
+  assert.deepEqual(home.history[0], first);
+  assert.match(
+    home.textOf('S01').message,
+    /^The unit stopped reporting at 06:06, and came back at 06:12. The coldest/,
+  );
+  assert.equal(home.history[1].acknowledged, false);
 });
 
 test('the host’s own downtime raises nothing, but silence after it does', () => {

@@ -1,0 +1,58 @@
+import { callOf, isHeated, meanOutput } from '../air.js';
+import { isTurnedDown } from './learning.js';
+
+const SENSOR_FAULTS = ['E01', 'E02'];
+
+function outputOf(system, zone) {
+  if (system.type === 'floor_gen2' && zone.valveOpen === false) return 0;
+  return meanOutput(zone.outlets) ?? 100;
+}
+
+/** What an open damper would let in: heat, cool or nothing. With no mode to tell, the last call's. */
+function supplyOf({ power, mode }, zone) {
+  if (!power || mode === 'fan' || mode === 'dry') return null;
+  if (mode === 'heat' || mode === 'cool') return mode;
+  return zone.learned?.lastCall ?? null;
+}
+
+/** Through walls and doors, other rooms may take this one as far as their own targets. */
+function furthestTarget({ zones }, zone, supply) {
+  const further = supply === 'cool' ? Math.min : Math.max;
+  return zones.reduce(
+    (furthestC, { on, targetC }) =>
+      on && targetC !== null ? further(furthestC, targetC) : furthestC,
+    zone.targetC,
+  );
+}
+
+/** What the rules may know of a zone at one report. */
+export function roomOf({ system, now, offsetAt }, zone, elapsed) {
+  const call = callOf(system, zone);
+  const supply = supplyOf(system, zone);
+  const outputPct = outputOf(system, zone);
+  return {
+    ambientC: zone.ambientC,
+    targetC: zone.targetC,
+    targetStepC: zone.targetRange?.stepC,
+    goodC: zone.watch.goodC,
+    goodAt: zone.watch.goodAt,
+    sensorFault: system.faults.some(
+      (fault) => fault.zone === zone.index && SENSOR_FAULTS.includes(fault.code),
+    ),
+    supply,
+    furthestTargetC: furthestTarget(system, zone, supply),
+    on: system.power && zone.on,
+    resting: system.resting,
+    // `demand` is the unit's own word, and undefined if it gives none. `call` may be inferred.
+    demand: zone.demand,
+    call,
+    heated: isHeated(system, zone),
+    heldOpen: Boolean(zone.spill || zone.heldOpen),
+    outputPct,
+    turnedDown: call !== null && isTurnedDown(zone.learned?.[call], outputPct),
+    onFloor: system.type !== 'ducted',
+    elapsed,
+    now,
+    offsetAt,
+  };
+}
