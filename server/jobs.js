@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Unavailable } from './errors.js';
 
@@ -13,6 +14,7 @@ export function logFailure(log, what, err) {
 export function startJobs(jobs, log) {
   const stopping = new AbortController();
   const { signal } = stopping;
+  setMaxListeners(jobs.length, signal);
   const repeat = async ({ what, every, run }) => {
     while (!signal.aborted) {
       const more = await run().catch((error) => logFailure(log, what, error));

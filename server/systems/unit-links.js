@@ -56,7 +56,9 @@ export function createUnitLinks({ db, relay, events, clock, limits, log }) {
         const report = reportIn(payload);
         for (const listener of listeners.get(serial) ?? []) listener(report);
         const isPaired = await takeReport(serial, report);
-        const removal = isPaired ? null : planRemoval(report, newId());
+        // A unit that refuses the removal is asked again at its next routine report, not at once.
+        const removal =
+          isPaired || report.result?.ok === false ? null : planRemoval(report, newId());
         if (removal) send(serial, removal);
       } catch (error) {
         if (error instanceof Unavailable) missed.add(serial);
