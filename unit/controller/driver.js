@@ -6,7 +6,7 @@ import { fitFaults } from './faults.js';
 import { createRequester } from './http.js';
 import { openMemory } from './memory.js';
 import { controllerAddress } from './options.js';
-import { checkSet, shows } from './settings.js';
+import { checkSet, showsAll } from './settings.js';
 
 const PACE = {
   poll: 5 * SECOND,
@@ -25,7 +25,7 @@ const PACE = {
  * - `connect(request)` gives `fetchSystems(wantedId)` and `send(write, beforeSending)`. A system has
  *   an `id` and at least one of `zones`, each with the controller's number as `id`, and a `name`.
  * - `read(system, memory)` gives a reading of the chosen system.
- * - `plan(set, system, memory)` refuses, or gives the `writes`, facts to remember `before` and
+ * - `writesFor(set, system, memory)` refuses, or gives the `writes`, facts to remember `before` and
  *   `after` them, and what read-back is `expected` to show if that is not the `set`.
  */
 export function createControllerDriver(make, options) {
@@ -83,7 +83,7 @@ export function createControllerDriver(make, options) {
 
   async function readBack(expected) {
     const settledAt = performance.now() + pace.patience;
-    while (!shows(await look(), expected)) {
+    while (!showsAll(await look(), expected)) {
       refuseUnless(latest.startedAt < settledAt, 'The controller did not take the change');
       await sleep(pace.retry);
     }
@@ -106,7 +106,7 @@ export function createControllerDriver(make, options) {
       justReadBack = false;
       const { system, reading } = await recentOrNew(2 * pace.poll);
       checkSet(set, reading);
-      const { writes, before, after, expected = set } = make.plan(set, system, memory);
+      const { writes, before, after, expected = set } = make.writesFor(set, system, memory);
       checkInTime();
       latest = null;
       memory.keep(before);

@@ -1,4 +1,4 @@
-import { FANCOIL_SPEEDS, OUTLET_STEP, holdableTargets, isRecord, settingsIn, valueIn } from '#core';
+import { FANCOIL_SPEEDS, OUTLET_STEP, holdableTargets, isRecord, settingsIn, shows } from '#core';
 import { refuseUnless } from './errors.js';
 
 export const zoneAt = ({ zones }, index) => zones.find((zone) => zone.index === index);
@@ -43,11 +43,8 @@ export function checkSet({ power, mode, fancoilSpeed, zones }, reading) {
   for (const change of zones ?? []) checkZone(change, reading);
 }
 
-/** Whether a fresh reading holds every value of `set`. Some devices round a target. */
-export const shows = ({ system, reading }, set) =>
-  settingsIn(set).every((setting) => {
-    if (zoneAt(system, setting.zone)?.carried) return false;
-    const value = valueIn(reading, setting);
-    if (setting.field !== 'targetC' || value == null) return value === setting.value;
-    return Math.abs(value - setting.value) <= zoneAt(reading, setting.zone).targetRange.stepC / 2;
-  });
+/** Whether a fresh reading holds every value of `set`. */
+export const showsAll = ({ system, reading }, set) =>
+  settingsIn(set).every(
+    (setting) => !zoneAt(system, setting.zone)?.carried && shows(reading, setting),
+  );

@@ -164,3 +164,40 @@ it('reports unit, tablet, filter and sensor faults', async (t) => {
   );
   assert.deepEqual(each(reading, 'ambientC'), [null, null, null, 24.3, null]);
 });
+
+it('moves the two targets of MyAuto, and keeps them apart', async (t) => {
+  for (const [myAutoModeCurrentSetMode, targetC, expected] of [
+    ['heat', 25, [25, 26, 22]],
+    ['cool', 23, [20, 23, 22]],
+  ]) {
+    const pair = { myAutoHeatTargetTemp: 20, myAutoCoolTargetTemp: 24 };
+    const ac1 = aircon([sensorZone()], { mode: 'myauto', myAutoModeCurrentSetMode, ...pair });
+    await (await tablet(t, ac1)).write(inZone(1, { targetC }));
+    const { myAutoHeatTargetTemp, myAutoCoolTargetTemp, setTemp } = ac1.info;
+    assert.deepEqual([myAutoHeatTargetTemp, myAutoCoolTargetTemp, setTemp], expected);
+  }
+});
+
+it('marks the reference zone as held open, and stops with the zone that woke it', async (t) => {
+  const rig = await tablet(t);
+  await rig.write(ALL_OFF);
+  const woken = await rig.write(inZone(2, { on: true }));
+  assert.deepEqual(each(woken, 'heldOpen'), [true, false, false]);
+  rig.restart();
+  const stopped = await rig.write(inZone(2, { on: false }));
+  assert.deepEqual(switches(stopped), [true, [false, false, false]]);
+});
+
+it('marks a constant zone as held open only if it opened when the ducts needed it', async (t) => {
+  for (const [other, heldOpen] of [
+    ['close', true],
+    ['open', false],
+  ]) {
+    const ac1 = aircon([sensorZone({ state: 'close' }), sensorZone()]);
+    const rig = await tablet(t, ac1);
+    await rig.read();
+    ac1.zones.z01.state = 'open';
+    ac1.zones.z02.state = other;
+    assert.equal((await rig.read()).zones[0].heldOpen, heldOpen);
+  }
+});

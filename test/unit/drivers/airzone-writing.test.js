@@ -60,14 +60,37 @@ it('starts a system that it never saw running in the mode that the room needs', 
 it('uses the zones’ switches as power where there is no Stop', async (t) => {
   const zones = [airzoneMaster(1, { modes: [2, 3] }), airzoneZone(2, { on: 1 })];
   const rig = await drive(t, startAirzone(zones));
-  assert.deepEqual(each(await rig.write({ power: false }), 'on'), [false, false]);
+  await rig.write({ power: false });
+  assert.deepEqual(each({ zones }, 'on'), [0, 0]);
   rig.restart();
-  assert.deepEqual(each(await rig.write({ power: true }), 'on'), [false, true]);
+  await rig.write({ power: true });
+  assert.deepEqual(each({ zones }, 'on'), [0, 1]);
+});
+
+it('with no Stop mode, holds the switches while the power is off', async (t) => {
+  const zones = [airzoneMaster(1, { modes: [2, 3] }), airzoneZone(2, { on: 1 })];
+  const rig = await drive(t, startAirzone(zones));
+  await rig.write({ power: false });
+  await rig.write(inZone(2, { on: false }));
+  const held = await rig.write(inZone(1, { on: true, targetC: 23 }));
+  assert.deepEqual([held.power, each(held, 'on')], [false, [true, false]]);
+  assert.deepEqual([each({ zones }, 'on'), zones[0].setpoint], [[0, 0], 23]);
+  await rig.write({ power: true });
+  assert.deepEqual(each({ zones }, 'on'), [1, 0]);
+});
+
+it('with no Stop mode, keeps the power on past the last zone, and takes a start at the wall', async (t) => {
+  const zones = [airzoneMaster(1, { modes: [2, 3], on: 1 })];
+  const rig = await drive(t, startAirzone(zones));
+  assert.equal((await rig.write(inZone(1, { on: false }))).power, true);
+  assert.equal((await rig.write({ power: false })).power, false);
+  zones[0].on = 1;
+  assert.equal((await rig.read()).power, true);
 });
 
 it('offers no modes on a lone zone that lists none', async (t) => {
   const rig = await drive(t, startAirzone([airzoneZone(1)]));
-  const { supportsModeControl, zones } = await rig.write({ power: true });
+  const { supportsModeControl, zones } = await rig.write(inZone(1, { on: true }));
   assert.deepEqual([supportsModeControl, zones[0].on], [false, true]);
   await rig.refuses({ mode: 'heat' }, /no heat mode/);
 });

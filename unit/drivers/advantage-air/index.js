@@ -1,7 +1,7 @@
 import { SECOND } from '#core';
 import { connect } from './api.js';
-import { plan } from './plan.js';
 import { read } from './reading.js';
+import { writesFor } from './writing.js';
 
 export const advantageAir = {
   title: 'Advantage Air tablet',
@@ -10,5 +10,5 @@ export const advantageAir = {
   timeout: 20 * SECOND,
   connect,
   read,
-  plan,
+  writesFor,
 };

@@ -1,7 +1,8 @@
 import { FANCOIL_SPEEDS, MODES, roundTo } from '#core';
+import { idleOf, watchIdle } from '../../controller/standstill.js';
 import { noteRadioSensors, sensorFault, systemFaults } from './faults.js';
-import { idleOf, watchIdle } from './idle.js';
-import { hasSensor, isOpen } from './zone.js';
+import { isHeldOpen, noteUnasked } from './held-open.js';
+import { hasSensor, isOpen, isStopped } from './zone.js';
 
 const TARGETS = { minC: 16, maxC: 30, stepC: 1 };
 const OUR_WORD = { vent: 'fan', myauto: 'auto', autoAA: 'auto' };
@@ -28,10 +29,11 @@ const readZone = (zone, idle, fault) => ({
 });
 
 export function read(system, memory) {
-  watchIdle(system, memory);
+  watchIdle(isStopped(system), memory);
+  noteUnasked(system, memory);
   noteRadioSensors(system, memory);
   const { info, zones } = system;
-  const idle = idleOf(system, memory);
+  const idle = idleOf(isStopped(system), memory);
   const faults = zones.map((zone) => sensorFault(zone, memory));
   return {
     type: 'ducted',
@@ -42,7 +44,10 @@ export function read(system, memory) {
     power: idle ? idle.power : info.state === 'on',
     mode: oneOf(MODES, info.mode),
     fancoilSpeed: oneOf(FANCOIL_SPEEDS, info.fan),
-    zones: zones.map((zone, at) => readZone(zone, idle, faults[at])),
+    zones: zones.map((zone, at) => ({
+      ...readZone(zone, idle, faults[at]),
+      heldOpen: !idle && isHeldOpen(system, zone, memory),
+    })),
     faults: [
       ...systemFaults(system),
       ...faults.flatMap((fault, at) => (fault ? [{ ...fault, zone: zones[at].index }] : [])),

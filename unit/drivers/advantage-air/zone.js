@@ -2,3 +2,5 @@
 export const hasSensor = ({ raw }) => raw.type > 0;
 
 export const isOpen = ({ raw }) => raw.state === 'open';
+
+export const isStopped = ({ info }) => info.state === 'off';

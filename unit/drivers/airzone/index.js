@@ -1,7 +1,7 @@
 import { SECOND } from '#core';
 import { connect } from './api.js';
-import { plan } from './plan.js';
 import { read } from './reading.js';
+import { writesFor } from './writing.js';
 
 export const airzone = {
   title: 'Airzone controller',
@@ -9,5 +9,5 @@ export const airzone = {
   timeout: 10 * SECOND,
   connect,
   read,
-  plan,
+  writesFor,
 };

@@ -1,6 +1,7 @@
 import { hasFan, speedOf } from './fan.js';
 import { faultsIn, hasProbeFault } from './faults.js';
 import { STOP, canStop, modeOf, modesOf } from './modes.js';
+import { isPoweredOff, watchPower } from './power.js';
 import { masterOf } from './systems.js';
 import { ambientOf, rangeOf, targetOf } from './temperatures.js';
 
@@ -22,12 +23,12 @@ function demandOf(raw, master) {
   return mode === 'heat' || mode === 'cool' ? mode : undefined;
 }
 
-function readZone(zone, master) {
+function readZone(zone, master, heldOn) {
   const { index, name, raw } = zone;
   return {
     index,
     name: name || undefined,
-    on: Boolean(raw.on),
+    on: Boolean(raw.on) || heldOn.includes(zone.id),
     ambientC: hasProbeFault(zone) ? null : ambientOf(raw),
     targetC: targetOf(raw, master),
     targetRange: rangeOf(raw),
@@ -43,15 +44,19 @@ export function read(system, memory) {
   const stopped = master.mode === STOP;
   // Stop overwrites the mode, and power on must bring it back.
   if (modeOf(master.mode)) memory.keep({ modeCode: master.mode });
+  if (!canStop(master)) watchPower(system, memory);
+  const poweredOff = isPoweredOff(system, memory);
   return {
     type: raws.some(has(RADIANT)) && !raws.some(has(AIR)) ? 'floor' : 'ducted',
     supportsModeControl: modesOf(master).length > 0,
     modes: modesOf(master),
     hasFancoil: hasFan(master),
-    power: !stopped && (canStop(master) || raws.some(({ on }) => on)),
+    power: !stopped && !poweredOff,
     mode: modeOf(stopped ? memory.facts.modeCode : master.mode),
     fancoilSpeed: speedOf(master),
-    zones: system.zones.map((zone) => readZone(zone, master)),
+    zones: system.zones.map((zone) =>
+      readZone(zone, master, poweredOff ? memory.facts.wereOn : []),
+    ),
     faults: system.allZones.flatMap(faultsIn),
   };
 }

@@ -2,6 +2,7 @@ import { refuseUnless } from '../../controller/errors.js';
 import { zoneAt } from '../../controller/settings.js';
 import { speedCodesOf } from './fan.js';
 import { STOP, canStop, codeOfMode, modeCodesOf, modeOf } from './modes.js';
+import { powerByZones } from './power.js';
 import { masterOf } from './systems.js';
 import { setpointFor } from './temperatures.js';
 
@@ -29,18 +30,6 @@ function speedToWrite({ fancoilSpeed }, master) {
   return speed;
 }
 
-/** With no Stop mode, power off switches the zones off, and power on brings the same ones back. */
-function powerByZones(power, { zones }, wereOn = []) {
-  const on = zones.filter(({ raw }) => raw.on);
-  const switched = (some) => some.map(({ index }) => ({ index, on: power }));
-  if (!power) {
-    return { changes: switched(on), facts: on.length ? { wereOn: on.map(({ id }) => id) } : {} };
-  }
-  if (on.length) return { changes: [] };
-  const back = zones.filter(({ id }) => wereOn.includes(id));
-  return { changes: switched(back.length ? back : zones.slice(0, 1)) };
-}
-
 function writeTo({ systemID, zoneID }, fields) {
   const given = Object.entries(fields).filter(([, value]) => value !== undefined);
   return given.length ? [{ systemID, zoneID, ...Object.fromEntries(given) }] : [];
@@ -54,17 +43,19 @@ function zoneWrite({ index, on, targetC }, system) {
   });
 }
 
-export function plan(set, system, memory) {
+export function writesFor(set, system, memory) {
   const master = masterOf(system);
-  const { modeCode, wereOn } = memory.facts;
-  const byZones = set.power !== undefined && !canStop(master);
-  const { changes = [], facts } = byZones ? powerByZones(set.power, system, wereOn) : {};
-  const zones = [...changes, ...(set.zones ?? [])];
-  const shared = { mode: modeToWrite(set, master, modeCode), speed: speedToWrite(set, master) };
+  const { changes, before, after } = canStop(master)
+    ? { changes: set.zones ?? [] }
+    : powerByZones(set, system, memory);
+  const shared = {
+    mode: modeToWrite(set, master, memory.facts.modeCode),
+    speed: speedToWrite(set, master),
+  };
   return {
-    writes: [...writeTo(master, shared), ...zones.flatMap((change) => zoneWrite(change, system))],
-    before: facts,
-    after: set.mode && { modeCode: codeOfMode(set.mode, master) },
-    expected: { ...set, zones },
+    writes: [...writeTo(master, shared), ...changes.flatMap((change) => zoneWrite(change, system))],
+    before,
+    after: { ...after, ...(set.mode && { modeCode: codeOfMode(set.mode, master) }) },
+    expected: set.power ? { ...set, zones: changes } : set,
   };
 }

@@ -1,7 +1,8 @@
 import { refuseUnless } from '../../controller/errors.js';
-import { planSwitches } from './switches.js';
+import { switchesFor } from './switches.js';
 import { hasSensor, isOpen } from './zone.js';
 
+const LOWEST_C = 16;
 const THEIR_MODE = { fan: 'vent', auto: 'myauto' };
 
 const theirSpeed = (speed, info) =>
@@ -17,20 +18,33 @@ function withoutZeroPercent({ outlets, ...change }) {
   return { ...change, on: false };
 }
 
+/** MyAuto heats below one target and cools above another, and has no use for `setTemp`. */
+function myAutoTargets(info, targetC, heats) {
+  const { myAutoHeatTargetTemp: heatC, myAutoCoolTargetTemp: coolC } = info;
+  return {
+    myAutoHeatTargetTemp: heats
+      ? targetC
+      : Math.max(LOWEST_C, Math.min(heatC ?? targetC, targetC - 1)),
+    myAutoCoolTargetTemp: heats ? Math.max(coolC ?? targetC, targetC + 1) : targetC,
+  };
+}
+
 /**
- * With no reference zone the unit works to a target of its own, and a room could never get past
- * it. So a new room target moves it to that of the open room that asks the most.
+ * In MyAuto, or with no reference zone, the unit works to a target of its own, and a room could never
+ * get past it. So a new room target moves it to that of the open room that asks the most.
  */
-function unitTarget({ info }, rooms) {
+function unitTargets({ info }, rooms) {
   const changed = rooms.filter(({ change }) => change?.targetC !== undefined);
-  if (info.myZone || !changed.length) return undefined;
+  const isMyAuto = info.mode === 'myauto';
+  if ((info.myZone && !isMyAuto) || !changed.length) return {};
   const open = rooms.filter(({ zone, opens }) => hasSensor(zone) && (opens ?? isOpen(zone)));
   const targets = (open.length ? open : changed)
     .map(({ zone, change }) => change?.targetC ?? zone.raw.setTemp)
     .filter(Number.isFinite);
-  if (!targets.length) return undefined;
-  const working = info.mode === 'myauto' ? info.myAutoModeCurrentSetMode : info.mode;
-  return working === 'heat' ? Math.max(...targets) : Math.min(...targets);
+  if (!targets.length) return {};
+  const heats = (isMyAuto ? info.myAutoModeCurrentSetMode : info.mode) === 'heat';
+  const targetC = heats ? Math.max(...targets) : Math.min(...targets);
+  return isMyAuto ? myAutoTargets(info, targetC, heats) : { setTemp: targetC };
 }
 
 const zoneFields = ({ change, opens }) =>
@@ -41,10 +55,10 @@ const zoneFields = ({ change, opens }) =>
   });
 
 /** One request holds the whole command. */
-export function plan(set, system, memory) {
+export function writesFor(set, system, memory) {
   const changes = (set.zones ?? []).map(withoutZeroPercent);
   const wanted = { ...set, zones: changes };
-  const { state, dampers, power, before, after } = planSwitches(wanted, system, memory);
+  const { state, dampers, power, before, after } = switchesFor(wanted, system, memory);
   const rooms = system.allZones.map((zone) => ({
     zone,
     change: changes.find(({ index }) => index === zone.index),
@@ -55,7 +69,7 @@ export function plan(set, system, memory) {
       state,
       mode: THEIR_MODE[set.mode] ?? set.mode,
       fan: theirSpeed(set.fancoilSpeed, system.info),
-      setTemp: unitTarget(system, rooms),
+      ...unitTargets(system, rooms),
     }),
     zones: ifAny(Object.fromEntries(rooms.map((room) => [room.zone.key, zoneFields(room)]))),
   });
