@@ -92,6 +92,8 @@ export const valueIn = (tree, setting) => holderOf(tree, setting)?.[setting.fiel
 export const sameSetting = (a, b) =>
   a.field === b.field && a.zone === b.zone && a.outlet === b.outlet;
 
+export const listsSetting = (list, setting) => list.some((each) => sameSetting(each, setting));
+
 /** The `set` that holds these settings. */
 export function setOf(settings) {
   const set = {};

@@ -1,11 +1,10 @@
-import { randomBytes } from 'node:crypto';
+import { newBoot } from './boot.js';
 
-/** One run of the unit: its `boot`, its uptime, and the numbering of its reports. */
+/** Makes reports of readings, as a unit that keeps no plan sends them. */
 export function createEnvelope() {
-  const boot = randomBytes(6).toString('hex');
-  const startedAt = performance.now();
+  const { boot, uptimeMs } = newBoot();
   let seq = 0;
-  const clock = () => ({ boot, uptimeMs: Math.round(performance.now() - startedAt) });
+  const clock = () => ({ boot, uptimeMs: uptimeMs() });
   return {
     clock,
     reportOf: (reading, result) => ({ v: 1, ...clock(), seq: ++seq, ...reading, result }),

@@ -7,3 +7,17 @@ export function saveJson(file, value) {
   writeFileSync(`${file}.new`, JSON.stringify(value), { mode: 0o600, flush: true });
   renameSync(`${file}.new`, file);
 }
+
+/** A `saveJson` that never throws, as a full disk must not stop the heating. `say` hears of it once. */
+export function savingOrSaying(say) {
+  let failing = false;
+  return function save(file, value) {
+    try {
+      saveJson(file, value);
+      failing = false;
+    } catch (error) {
+      if (!failing) say(`Cannot save ${file} (${error.message}). The unit runs on`);
+      failing = true;
+    }
+  };
+}

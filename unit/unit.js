@@ -1,8 +1,11 @@
-import { REPORT_INTERVAL, Refusal, SECOND, asksOnlyForReport, isRecord, staleReason } from '#core';
-import { createEnvelope } from './envelope.js';
+import { REPORT_INTERVAL, Refusal, SECOND, createUnitSession, isRecord } from '#core';
+import { newBoot } from './boot.js';
+import { filesInMemory } from './plan-files.js';
 
 // Early enough that a slow reading still arrives within the interval.
 const REPORT_AFTER = REPORT_INTERVAL - 2 * SECOND;
+
+const ignore = () => undefined;
 
 function commandIn(payload) {
   try {
@@ -15,22 +18,31 @@ function commandIn(payload) {
 
 /**
  * Runs a communication unit: it joins a relay `link` to a `driver`, as drivers/index.js describes
- * one. `say(line)` hears when the equipment is lost and found. Returns the function that stops it.
+ * one, and keeps the plan in its `files`. `say(line)` hears when the equipment is lost and found.
+ * Returns the function that stops it.
  */
-export function runUnit({ link, driver, say = () => undefined }) {
-  const envelope = createEnvelope();
+export function runUnit({ link, driver, files = filesInMemory(), say = ignore }) {
+  const session = createUnitSession({
+    ...newBoot(),
+    wallClock: Date.now,
+    stored: files.load(),
+    save: files.save,
+  });
   let work = Promise.resolve();
-  let lastSent = null;
-  let reachable = true;
+  let reachable;
   let stopped = false;
   let pollTimer;
-  // Forgetting what was sent makes the next reading count as news.
   const dueTimer = setTimeout(reportAfresh, REPORT_AFTER);
 
   function noteReachable(now, error) {
-    if (now === reachable) return;
+    const isNews = now !== (reachable ?? true);
     reachable = now;
-    say(now ? 'The equipment answers again' : `Cannot reach the equipment: ${error.message}`);
+    if (!isNews) return;
+    say(
+      now
+        ? 'The equipment answers again'
+        : `Cannot reach the equipment: ${error.message}. Still trying`,
+    );
   }
 
   /** The equipment is given one thing to do at a time. While it fails, the unit says nothing. */
@@ -42,46 +54,67 @@ export function runUnit({ link, driver, say = () => undefined }) {
   async function report(result) {
     const reading = await driver.read();
     noteReachable(true);
-    const text = JSON.stringify(reading);
-    if (stopped || (text === lastSent && !result)) return;
-    lastSent = text;
+    const news = !stopped && session.reportOn(reading, result);
+    if (!news) return;
     dueTimer.refresh();
-    link.send(envelope.reportOf(reading, result));
+    link.send(news);
+  }
+
+  async function write(set, checkInTime = ignore) {
+    try {
+      await driver.write(set, { checkInTime });
+      session.endWrite();
+    } catch (error) {
+      session.endWrite(error);
+      throw error;
+    }
+  }
+
+  // After any other failure nobody knows what the equipment did, so there is no answer.
+  function asRefusal(error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+
+  /** Reports, then makes one of the unit's own writes. A command may go ahead of the next. */
+  async function look(result) {
+    await report(result);
+    const set = !stopped && session.beginOwnWrite();
+    if (!set) return;
+    await write(set).catch(asRefusal);
+    await report();
+    enqueue(look);
   }
 
   async function carryOut(command) {
-    const checkInTime = () => {
-      const reason = staleReason(command, envelope.clock());
-      if (reason) throw new Refusal('stale', reason);
-    };
-    try {
-      checkInTime();
-      if (!asksOnlyForReport(command)) await driver.write(command.set, { checkInTime });
-      return { id: command.id, ok: true };
-    } catch (error) {
-      // After any other failure nobody knows what the equipment did, so there is no answer.
-      if (!(error instanceof Refusal)) throw error;
-      return { id: command.id, ok: false, reason: error.message };
-    }
+    // A command is judged against a reading, and there is none yet or only an old one.
+    if (!reachable) await report();
+    const set = session.beginCommand(command);
+    if (set) await write(set, () => session.checkInTime(command));
   }
 
   function takeCommand(payload) {
     const command = commandIn(payload);
-    if (command) enqueue(async () => report(await carryOut(command)));
+    if (!command || session.isRepeat(command)) return;
+    enqueue(async () => {
+      const refusal = await carryOut(command).catch(asRefusal);
+      if (refusal?.code === 'invalid') say(`${refusal.message}. The old one stays`);
+      await look({ id: command.id, ok: !refusal, reason: refusal?.message });
+    });
   }
 
   function reportAfresh() {
-    lastSent = null;
-    enqueue(report);
+    session.forgetSent();
+    enqueue(look);
   }
 
   async function poll() {
-    await enqueue(report);
+    await enqueue(look);
     if (!stopped) pollTimer = setTimeout(poll, driver.pollInterval);
   }
 
   link.on('connected', reportAfresh).on('command', takeCommand);
-  driver.watch?.(() => enqueue(report));
+  driver.watch?.(() => enqueue(look));
   poll();
 
   return function stop() {

@@ -1,7 +1,7 @@
 import { clearDetection, raiseDetection } from '../alarms/lifecycle.js';
 import { endOverride } from '../plan/holds.js';
 import { outlookOf } from '../plan/outlook.js';
-import { sameSetting, valueIn } from '../settings.js';
+import { listsSetting, sameSetting, valueIn } from '../settings.js';
 import { zoneByIndex } from '../system.js';
 import { DAY } from '../time.js';
 import { logActivity } from './activity.js';
@@ -48,7 +48,7 @@ export function takeRestart(context, changes) {
     })
     .filter(({ from, value }) => from !== value);
   if (unplanned.length === 0) return;
-  const older = system.restartChanges.filter((old) => !lost.some((each) => sameSetting(old, each)));
+  const older = system.restartChanges.filter((old) => !listsSetting(lost, old));
   keep(context, [...older, ...unplanned]);
 }
 

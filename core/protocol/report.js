@@ -80,12 +80,8 @@ const readResult = (result) =>
     ? { id: result.id, ok: result.ok, reason: text(result.reason, 200) }
     : null;
 
-/** A unit's parsed JSON as a clean report. Throws a Refusal if its envelope cannot be trusted. */
-export function readReport(raw) {
-  insist(isRecord(raw) && raw.v === 1, 'v must be 1');
-  insist(typeof raw.boot === 'string' && between(raw.boot.length, 1, 64), 'boot is missing');
-  insist(Number.isSafeInteger(raw.seq), 'seq must be a whole number');
-  insist(between(raw.uptimeMs, 0, Number.MAX_SAFE_INTEGER) !== null, 'uptimeMs is missing');
+/** What a driver read of the equipment, with every field in place. */
+export function cleanReading(raw) {
   insist(SYSTEM_TYPES.includes(raw.type), `type must be one of ${SYSTEM_TYPES.join(', ')}`);
   insist(typeof raw.power === 'boolean', 'power must be true or false');
   const faults = raw.faults ?? [];
@@ -94,9 +90,6 @@ export function readReport(raw) {
     `faults must be a list of at most ${MAX_FAULTS}`,
   );
   return {
-    boot: raw.boot,
-    seq: raw.seq,
-    uptimeMs: Math.floor(raw.uptimeMs),
     type: raw.type,
     supportsModeControl: raw.supportsModeControl === true,
     hasFancoil: raw.hasFancoil === true,
@@ -107,7 +100,20 @@ export function readReport(raw) {
     resting: raw.resting === true,
     zones: indexed(raw.zones, MAX_ZONES, 'zones', readZone),
     faults: faults.map(readFault),
+  };
+}
+
+/** A unit's parsed JSON as a clean report. Throws a Refusal if its envelope cannot be trusted. */
+export function readReport(raw) {
+  insist(isRecord(raw) && raw.v === 1, 'v must be 1');
+  insist(typeof raw.boot === 'string' && between(raw.boot.length, 1, 64), 'boot is missing');
+  insist(Number.isSafeInteger(raw.seq), 'seq must be a whole number');
+  insist(between(raw.uptimeMs, 0, Number.MAX_SAFE_INTEGER) !== null, 'uptimeMs is missing');
+  return Object.assign(cleanReading(raw), {
+    boot: raw.boot,
+    seq: raw.seq,
+    uptimeMs: Math.floor(raw.uptimeMs),
     plan: readProgress(raw.plan),
     result: readResult(raw.result),
-  };
+  });
 }

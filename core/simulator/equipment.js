@@ -64,6 +64,9 @@ export function setFault(equipment, { code, zone = null }, present) {
 /** A failure that the equipment does not notice: it runs, and gives no heat. */
 export const setHeaterDead = (equipment, heaterDead) => ({ ...equipment, heaterDead });
 
+/** A hard frost outside, in which an unheated room soon falls towards freezing. */
+export const setFrost = (equipment, frost) => ({ ...equipment, frost });
+
 export const setAmbient = (equipment, index, ambientC) =>
   control({
     ...equipment,

@@ -4,10 +4,12 @@ import { hasFault, needsCompressor } from './control.js';
 const DAMPER_POINTS_PER_MS = 20 / SECOND;
 const LOSS_PER_HOUR = 0.1;
 const GAIN_C_PER_HOUR = { ducted: 4.5, floor: 2.8, floor_gen2: 2.8 };
+const FROST_NIGHT_C = -2;
 const FAN_FACTOR = { low: 0.75, high: 1.2 };
 
 /** Where a room drifts to with no air: the season that the mode suggests, swinging over the day. */
-function driftTarget({ mode, clockMs }) {
+function driftTarget({ mode, clockMs, frost }) {
+  if (frost) return FROST_NIGHT_C;
   const swing = 1.5 * Math.sin((2 * Math.PI * clockMs) / DAY);
   return (mode === 'cool' || mode === 'dry' ? 28 : 15) + swing;
 }

@@ -13,7 +13,7 @@ it('carries out only commands that are in time, for this boot, and possible', as
   async function outcomeOf(fields) {
     const command = {
       v: 1,
-      id: 'c',
+      id: `c${items.length}`,
       boot,
       notAfterUptimeMs: 1e9,
       set: { power: false },
