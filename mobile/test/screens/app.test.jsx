@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions, Modal, Platform, Share } from 'react-native';
+import { Modal, Platform, Share } from 'react-native';
 import { vault } from '../../services/vault';
 import { labelled, openApp, tap, type, wait } from '../support/app';
 import { DENIED, device, emit } from '../support/device';
@@ -15,7 +15,6 @@ const unit = () => server.home.equipment();
 const zoneSwitch = (name) => screen.getByRole('switch', { name });
 
 beforeEach(() => {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   server = createServer();
 });
 

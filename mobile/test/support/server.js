@@ -56,6 +56,11 @@ export function createServer({ clockAhead = 0, ...conditions } = {}) {
     atWall: (set) => home.happen((equipment) => setEquipment(equipment, set)),
     fault: (fault, present = true) =>
       home.happen((equipment) => setFault(equipment, fault, present)),
+    removeHome() {
+      server.silent = true;
+      api.listSystems = async () => [];
+      broadcast({ type: 'removed', systemId: 'home' });
+    },
     dropSockets: (code = 1006) => sockets.forEach((socket) => socket.onclose?.({ code })),
   };
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AppState } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 import { resetDevice, subscribe } from './device';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -41,6 +41,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: Date.parse('2027-01-11T09:00:00Z') });
   jest.clearAllTimers();
   resetDevice();
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   AppState.addEventListener = (_event, listener) => subscribe('appState', listener);
   await AsyncStorage.clear();
 });
