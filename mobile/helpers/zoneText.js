@@ -16,7 +16,8 @@ export function zoneLook(system, zone) {
   if (zone.pending?.on !== undefined) return ZONE_STATUS[status === 'off' ? 'offByHand' : status];
   if (zone.frostGuard === 'heating' && status !== 'fault') return ZONE_STATUS.frostHeating;
   if (zone.frostGuard === 'held' && status === 'off') return ZONE_STATUS.frostHeld;
-  return ZONE_STATUS[(status === 'off' && WHY_OFF[zone.controlledBy]) || status];
+  const whyOff = status === 'off' && !zone.planFailure && WHY_OFF[zone.controlledBy];
+  return ZONE_STATUS[whyOff || status];
 }
 
 const shortDegrees = (celsius, tempUnit) => `${Number(temperatureDigits(celsius, tempUnit))}°`;

@@ -69,10 +69,11 @@ export function createCommandFlow({ client, dispatch, getState, refresh }) {
     }
   }
 
-  const rested = (tap) =>
+  // Even with no rest, the tap is painted before its request is put together.
+  const rested = (tap, rest) =>
     new Promise((resolve) => {
       tap.wake = resolve;
-      tap.after(REST, resolve);
+      tap.after(rest ? REST : 0, resolve);
     });
 
   function conclude(tap, subject, { status, revision, reason, error }) {
@@ -103,7 +104,7 @@ export function createCommandFlow({ client, dispatch, getState, refresh }) {
       for (const earlier of openIn(systemId)) earlier.wake?.();
       open.add(tap);
       tap.after(LAST_POLL, () => poll(tap).catch(() => undefined));
-      const ready = Promise.all([lanes.get(systemId), rest && rested(tap)]);
+      const ready = Promise.all([lanes.get(systemId), rested(tap, rest)]);
       const posted = ready.then(() => post(tap, { ...request, expiresAt }));
       lanes.set(systemId, Promise.race([posted, tap.outcome]));
       return tap.outcome.then((outcome) => {

@@ -7,7 +7,8 @@ import { selectConfirmedSystems, selectTempUnit } from './selectors';
 import { permissionRead } from './sessionSlice';
 import { startSync } from './sync';
 
-const SAVE_WITHIN = SECOND;
+// A save writes every system, so an account with many saves less often.
+const SAVE_WAIT_PER_SYSTEM = SECOND / 2;
 
 const ignore = () => undefined;
 
@@ -52,7 +53,7 @@ export function openConnection({ client, services, isDemo, dispatch, getState })
   }
 
   function changed() {
-    if (!isDemo) saveTimer ??= setTimeout(save, SAVE_WITHIN);
+    if (!isDemo) saveTimer ??= setTimeout(save, SAVE_WAIT_PER_SYSTEM * (1 + systems().length));
   }
 
   function pollAlarms() {

@@ -9,7 +9,9 @@ function take(state, system, { evenIfOlder } = {}) {
   if (known?.revision >= system.revision && !evenIfOlder) return;
   if (!known) state.ids.push(system.id);
   // Unchanged zones keep their identity, so their cards are not drawn again.
-  state.byId[system.id] = known ? copyWithStructuralSharing(known, system) : system;
+  const shared = known ? copyWithStructuralSharing(known, system) : system;
+  // Immer would otherwise walk the whole system at every report.
+  state.byId[system.id] = Object.freeze(shared);
 }
 
 /** What the server has confirmed. A late answer never replaces a newer one, or undoes a removal. */

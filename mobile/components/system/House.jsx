@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import Svg, { G, Path, Rect } from 'react-native-svg';
 import { usePalette } from '../../hooks/usePalette';
+import { G, Path, Rect, Svg } from '../ui/svg';
 
 const WALL = { x: 12, y: 44, width: 168, height: 108 };
 const PANE = { width: 30, height: 28, gapX: 9, gapY: 12 };

@@ -2,6 +2,7 @@ import { allows } from '@hvac-zone-control/core';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
+import { useFetchAhead } from '../../hooks/useFetchAhead';
 import { useSystem } from '../../hooks/useSystem';
 import { selectIsDemo } from '../../store/selectors';
 import { Card, Rule } from '../ui/layout';
@@ -25,6 +26,7 @@ export function SystemLinks({ systemId }) {
       !isDemo && (allows(system, 'seePeople') ? PEOPLE : STAY),
     ].filter(Boolean),
   );
+  useFetchAhead('activity', links?.includes(ACTIVITY) && systemId);
   return (
     <Card>
       {links?.map(({ screen, row }, position) => (

@@ -1,6 +1,5 @@
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { useAllows } from '../../hooks/useAllows';
 import { useSystem } from '../../hooks/useSystem';
 import { switchAll } from '../../store/controlActions';
@@ -50,7 +49,6 @@ function ZonesHeader({ systemId }) {
 
 /** A system and its zones: the whole screen on a phone, and with `beside`, a tablet's left half. */
 export function SystemPanel({ systemId, beside, chosenZoneId, onOpenZone }) {
-  const painted = useAfterFirstPaint();
   const { width, fontScale } = useWindowDimensions();
   const zoneIds = useSystem(systemId, ({ system }) => system.zones.map((zone) => zone.id));
   const name = useSystem(systemId, ({ system }) => system.name);
@@ -90,12 +88,11 @@ export function SystemPanel({ systemId, beside, chosenZoneId, onOpenZone }) {
         <Grid
           ids={zoneIds}
           columns={columns}
-          firstRows={2}
           renderItem={(zoneId) => (
             <ZoneCard zoneId={zoneId} chosen={zoneId === chosenZoneId} onOpen={onOpenZone} />
           )}
         />
-        {painted ? <SystemLinks systemId={systemId} /> : null}
+        <SystemLinks systemId={systemId} />
       </View>
     </ScrollView>
   );

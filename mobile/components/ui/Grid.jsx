@@ -3,7 +3,7 @@ import { useFirstFew } from '../../hooks/useAfterFirstPaint';
 import { space } from '../../theme';
 
 /** Cards in rows of equal height, one for each of `ids`. The `firstRows` are painted first. */
-export function Grid({ ids, columns, firstRows, gap = space.gap, renderItem }) {
+export function Grid({ ids, columns, firstRows = Infinity, gap = space.gap, renderItem }) {
   const shown = useFirstFew(ids, firstRows * columns);
   const cell = { padding: gap / 2, width: `${Math.floor(1e4 / columns) / 100}%` };
   return (

@@ -1,7 +1,7 @@
 import { useId } from 'react';
-import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { DIAL, arcTo, pointAt } from '../../helpers/dialGeometry';
 import { usePalette } from '../../hooks/usePalette';
+import { Circle, Defs, LinearGradient, Path, Stop, Svg } from '../ui/svg';
 
 const ARC = { fill: 'none', strokeWidth: DIAL.stroke, strokeLinecap: 'round' };
 

@@ -7,7 +7,6 @@ import {
 } from '@hvac-zone-control/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDispatch } from 'react-redux';
 import { DIAL, pointAt, shareAt } from '../../helpers/dialGeometry';
 import { steppable } from '../../helpers/keys';
@@ -16,6 +15,7 @@ import { useZone } from '../../hooks/useSystem';
 import { changeZone } from '../../store/controlActions';
 import { radius, size } from '../../theme';
 import { IconButton } from '../ui/buttons';
+import { Draggable } from '../ui/Draggable';
 import { Spinner } from '../ui/Spinner';
 import { AppText } from '../ui/AppText';
 import { DialFace } from './DialFace';
@@ -30,28 +30,19 @@ const dialOf = ({ zone, canAdjust, tempUnit }) => ({
 });
 
 /** Only the knob can be dragged, so that scrolling across the dial never changes the target. */
-function Knob({ share, disabled, onGrab, onDrag, onRelease }) {
+function Knob({ share, ...drag }) {
   const palette = usePalette();
   const { x, y } = pointAt(share);
-  const pan = Gesture.Pan()
-    .enabled(!disabled)
-    .minDistance(1)
-    .runOnJS(true)
-    .onStart(onGrab)
-    .onUpdate(onDrag)
-    .onEnd(onRelease);
   return (
-    <GestureDetector gesture={pan}>
+    <Draggable
+      testID="dial-knob"
+      style={[styles.grip, { left: x - size.touch / 2, top: y - size.touch / 2 }]}
+      {...drag}
+    >
       <View
-        testID="dial-knob"
-        collapsable={false}
-        style={[styles.grip, { left: x - size.touch / 2, top: y - size.touch / 2 }]}
-      >
-        <View
-          style={[styles.knob, { backgroundColor: palette.knob, borderColor: palette.outline }]}
-        />
-      </View>
-    </GestureDetector>
+        style={[styles.knob, { backgroundColor: palette.knob, borderColor: palette.outline }]}
+      />
+    </Draggable>
   );
 }
 

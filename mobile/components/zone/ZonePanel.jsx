@@ -1,10 +1,9 @@
 import { systemIdOf } from '@hvac-zone-control/core';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { useAfterFirstPaint } from '../../hooks/useAfterFirstPaint';
 import { useAllows } from '../../hooks/useAllows';
+import { useFetchAhead } from '../../hooks/useFetchAhead';
 import { useZone } from '../../hooks/useSystem';
-import { records } from '../../store/records';
 import { selectReadOnly } from '../../store/selectors';
 import { renameOutlet, renameZone } from '../../store/systemActions';
 import { AlarmBanner } from '../alarms/AlarmBanner';
@@ -46,13 +45,11 @@ function ZoneMenu({ zoneId, name }) {
 /** One zone: the whole screen on a phone, and with `beside`, a tablet's right half. */
 export function ZonePanel({ zoneId, beside }) {
   const navigation = useNavigation();
-  const painted = useAfterFirstPaint();
   const name = useZone(zoneId, ({ zone }) => zone.name);
   const systemId = systemIdOf(zoneId);
   const seesPlan = useAllows(systemId, 'seePlan');
   const renames = useAllows(systemId, 'rename');
-  // Fetched ahead, so that the schedule opens at once.
-  records.endpoints.schedule.useQuerySubscription(zoneId, { skip: !painted || !seesPlan });
+  useFetchAhead('schedule', seesPlan && zoneId);
   if (name === undefined) return <Missing what="Zone" />;
   const header = (
     <TopBar title={name} back={!beside}>
@@ -70,7 +67,7 @@ export function ZonePanel({ zoneId, beside }) {
       <AlarmBanner systemId={systemId} zoneId={zoneId} />
       <ZoneControls zoneId={zoneId} />
       <OutletsCard zoneId={zoneId} />
-      {painted ? <HistoryCard zoneId={zoneId} /> : null}
+      <HistoryCard zoneId={zoneId} />
     </Screen>
   );
 }
