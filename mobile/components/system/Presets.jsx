@@ -5,7 +5,7 @@ import { useSystem } from '../../hooks/useSystem';
 import { applyPreset } from '../../store/controlActions';
 import { selectReadOnly } from '../../store/selectors';
 import { Chip } from '../ui/buttons';
-import { Row } from '../ui/layout';
+import { SideScroll } from '../ui/Tabs';
 import { EditPresetsDialog, SavePresetDialog } from './presetDialogs';
 
 export function Presets({ systemId }) {
@@ -21,7 +21,7 @@ export function Presets({ systemId }) {
   const { presets, matching, usable } = view;
   const close = () => setDialog(null);
   return (
-    <Row wrap>
+    <SideScroll>
       {presets.map((preset, position) => {
         const matches = matching[position] === '1';
         return (
@@ -51,6 +51,6 @@ export function Presets({ systemId }) {
       {dialog === 'edit' ? (
         <EditPresetsDialog systemId={systemId} presets={presets} onClose={close} />
       ) : null}
-    </Row>
+    </SideScroll>
   );
 }

@@ -52,6 +52,6 @@ export function SystemHero({ systemId }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'flex-end', minHeight: 152 },
-  words: { alignSelf: 'flex-start', gap: 4, paddingTop: 4, paddingBottom: 48 },
+  hero: { alignItems: 'flex-end' },
+  words: { alignSelf: 'flex-start', gap: 4, paddingTop: 4, paddingBottom: 20 },
 });

@@ -58,7 +58,7 @@ test('a cache of release 1.0.0 opens with its timer, override, alarm and preset'
   }
   // The phone that wrote it had a slow clock.
   jest.setSystemTime(Date.now() - firstRelease['hvac.snapshot.1'].clockOffset);
-  server.down = true;
+  server.down = server.silent = true;
   await openApp(server);
   for (const label of [/^Bedroom, .*Was on.*50 min left/, /^Nursery, .*W01/, 'Apply Day']) {
     expect(labelled(label)).toBeOnTheScreen();
