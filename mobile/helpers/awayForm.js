@@ -10,7 +10,7 @@ const WALL_TIME = 'YYYY-MM-DDTHH:mm';
 
 const partsOf = (isoTime) => ({ date: isoTime.slice(0, 10), time: isoTime.slice(11, 16) });
 
-const wallTimeOf = (parts) => (parts ? `${parts.date}T${parts.time}` : undefined);
+export const wallTimeOf = (parts) => (parts ? `${parts.date}T${parts.time}` : undefined);
 
 /** The instant `now` on the system's clock. */
 export const homeNow = (system, now) =>
@@ -50,7 +50,7 @@ export const awayRequest = ({ from, until, holds, heat, cool }, away, tempUnit) 
   coolC: holds ? editedTarget(cool, away?.coolC, tempUnit) : undefined,
 });
 
-const timeAfter = (earliestOf, message) =>
+export const timeAfter = (earliestOf, message) =>
   mixed()
     .nullable()
     .test('time', (parts, { parent, createError }) => {
