@@ -8,7 +8,7 @@ export const ANSWERS = {
     fancoilSpeed:string? resting:boolean connection:string lastSeenAt:time faults:object[]
     activeAlarms:integer alarms:object[] lastAlarmAt:time? presets:Preset[] revision:integer
     serverTime:time away:Away? frostGuard:boolean frostGuardChosen:boolean planOnUnit:string?
-    activityCount:integer? zones:Zone[]`,
+    activityCount:integer? accessUntil:time? zones:Zone[]`,
   Away: 'from:time until:time? heatC:number? coolC:number?',
   Zone: `id:string systemId:string index:integer name:string reported:boolean on:boolean
     ambientC:number? targetC:number? targetRange:object? demand:string? spill:boolean

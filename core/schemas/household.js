@@ -34,9 +34,11 @@ export const invitationSchema = record({
 
 export const invitationLink = (serverUrl, code) => `${serverUrl}/app/join?invitation=${code}`;
 
+export const invitationIn = (link) => /[?&]invitation=([\w-]+)/i.exec(link)?.[1];
+
 /** The code as it was typed, or the whole link that carries it. */
 export const invitationField = typedText('The invitation', (typed) =>
-  cleanCode(/[?&]invitation=([\w-]+)/.exec(typed)?.[1] ?? typed),
+  cleanCode(invitationIn(typed) ?? typed),
 );
 
 export const acceptSchema = record({ code: invitationField.required('Enter the invitation code') });

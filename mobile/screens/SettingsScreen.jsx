@@ -1,6 +1,8 @@
-import { Fragment, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { allows } from '@hvac-zone-control/core';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { ClosedAppSettings } from '../components/alerts/ClosedAppSettings';
 import {
   DeleteAccountDialog,
   PasswordDialog,
@@ -8,24 +10,29 @@ import {
 } from '../components/settings/accountDialogs';
 import { AlertSettings } from '../components/settings/AlertSettings';
 import { SystemSettings } from '../components/settings/SystemSettings';
-import { Card, Row, Rule } from '../components/ui/layout';
+import { TokenSettings } from '../components/settings/TokenSettings';
+import { Row } from '../components/ui/layout';
 import { ListRow } from '../components/ui/ListRow';
 import { Screen, Title } from '../components/ui/Screen';
+import { Section } from '../components/ui/Section';
 import { ChipChoice } from '../components/ui/Tabs';
 import { AppText } from '../components/ui/AppText';
 import { asChoices } from '../helpers/statusText';
 import { useAction } from '../hooks/useAction';
+import { changeTempUnit } from '../store/accountActions';
 import {
   selectIsDemo,
   selectReadOnly,
   selectSystemChoices,
   selectTempUnit,
 } from '../store/selectors';
-import { changePreferences, changeTempUnit } from '../store/sessionActions';
-import { space } from '../theme';
+import { changePreferences } from '../store/sessionActions';
 
 const UNITS = ['C', 'F'].map((value) => ({ value, label: `°${value}` }));
 const THEMES = asChoices(['dark', 'light', 'system']);
+
+const selectOwnSystems = (state) =>
+  selectSystemChoices(state).filter(({ value }) => allows(state.systems.byId[value], 'configure'));
 
 function ChoiceRow({ title, choices, select, action, disabled }) {
   const [run] = useAction();
@@ -55,6 +62,10 @@ function DialogRow({ dialog: Dialog, systemId, ...row }) {
 }
 
 const sectionsOf = ({ systems, isDemo, disabled }) => [
+  {
+    title: 'Alerts with the app closed',
+    rows: isDemo ? [] : [{ as: ClosedAppSettings, title: 'Alerts with the app closed' }],
+  },
   { title: 'Notifications', rows: [{ as: AlertSettings, title: 'Alarm notifications' }] },
   {
     title: 'Display',
@@ -80,11 +91,15 @@ const sectionsOf = ({ systems, isDemo, disabled }) => [
     title: 'Systems',
     rows: systems.map(({ value, label }) => ({
       title: label,
-      note: 'Time zone and removal',
+      note: 'Frost guard, time zone and more',
       dialog: SystemSettings,
       systemId: value,
       disabled,
     })),
+  },
+  {
+    title: 'API tokens',
+    rows: isDemo ? [] : [{ as: TokenSettings, title: 'API tokens', disabled }],
   },
   {
     title: 'Account',
@@ -101,7 +116,7 @@ const sectionsOf = ({ systems, isDemo, disabled }) => [
 export function SettingsScreen() {
   const email = useSelector((state) => state.session.user?.email);
   const sections = sectionsOf({
-    systems: useSelector(selectSystemChoices),
+    systems: useSelector(selectOwnSystems, shallowEqual),
     isDemo: useSelector(selectIsDemo),
     disabled: useSelector(selectReadOnly),
   });
@@ -111,25 +126,16 @@ export function SettingsScreen() {
       {sections
         .filter(({ rows }) => rows.length)
         .map(({ title, rows }) => (
-          <View key={title} style={styles.section}>
-            <AppText kind="label" tone="caption" role="heading">
-              {title}
-            </AppText>
-            <Card>
-              {rows.map(({ as: Kind = DialogRow, ...row }, position) => (
-                <Fragment key={row.systemId ?? row.title}>
-                  {position ? <Rule /> : null}
-                  <Kind {...row} />
-                </Fragment>
-              ))}
-            </Card>
-          </View>
+          <Section key={title} title={title}>
+            {rows.map(({ as: Kind = DialogRow, ...row }) => (
+              <Kind key={row.systemId ?? row.title} {...row} />
+            ))}
+          </Section>
         ))}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: space.tight },
   choice: { justifyContent: 'space-between' },
 });

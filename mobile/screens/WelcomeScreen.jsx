@@ -1,22 +1,22 @@
-import { record, registerSchema, signInSchema } from '@hvac-zone-control/core';
+import { invitationIn, record, registerSchema, signInSchema } from '@hvac-zone-control/core';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import { Dusk } from '../components/system/Dusk';
-import { House } from '../components/system/House';
+import { ForgotPassword } from '../components/alerts/ForgotPassword';
+import { InvitationField } from '../components/people/InvitationField';
+import { WelcomeHero } from '../components/shell/WelcomeHero';
 import { MainButton } from '../components/ui/buttons';
 import { Field, Problem } from '../components/ui/Field';
-import { Fill, Row } from '../components/ui/layout';
 import { Screen } from '../components/ui/Screen';
 import { Callout } from '../components/ui/states';
 import { Tabs } from '../components/ui/Tabs';
-import { AppText } from '../components/ui/AppText';
 import { serverField } from '../helpers/serverField';
 import { useAction } from '../hooks/useAction';
 import { useForm } from '../hooks/useForm';
-import { enterAccount, startDemo } from '../store/sessionActions';
-import { radius, space } from '../theme';
+import { enterAccount } from '../store/accountActions';
+import { startDemo } from '../store/sessionActions';
+import { space } from '../theme';
 
 const withServer = (schema) => record({ ...schema.fields, serverUrl: serverField });
 
@@ -26,30 +26,46 @@ const WAYS_IN = [
     label: 'Sign in',
     schema: withServer(signInSchema),
     autoComplete: 'current-password',
-    hint: 'Forgot it? Ask whoever runs your server to reset it.',
   },
   {
     value: 'register',
     label: 'Create account',
     schema: withServer(registerSchema),
     autoComplete: 'new-password',
-    hint: 'At least 8 characters. A household shares one sign-in.',
+    hint: 'At least 8 characters',
   },
 ];
 
-export function WelcomeScreen() {
+const INVITED = 'You have been invited. Create an account, or sign in if you have one.';
+
+export function WelcomeScreen({ navigation, route }) {
   const dispatch = useDispatch();
   const { bottom } = useSafeAreaInsets();
   const serverUrl = useSelector((state) => state.preferences.serverUrl);
   const farewell = useSelector((state) => state.session.farewell);
-  const [method, setMethod] = useState('signIn');
+  // The link that led here, which is followed after signing in.
+  const [link] = useState(String(route.params?.next ?? ''));
+  const invitation = invitationIn(link) ?? '';
+  const isNewHere = invitation || link.startsWith('/app/add?');
+  const [method, setMethod] = useState(isNewHere ? 'register' : 'signIn');
+  const note = farewell ?? (invitation && INVITED);
   const [run, startingDemo] = useAction();
   const way = WAYS_IN.find(({ value }) => value === method);
   const form = useForm({
     schema: way.schema,
-    initialValues: { email: '', password: '', serverUrl },
-    fieldOfCode: { email_taken: 'email', unreachable: 'serverUrl' },
-    onSubmit: (values) => dispatch(enterAccount(method, values)),
+    initialValues: { email: '', password: '', invitation, serverUrl },
+    fieldOfCode: {
+      email_taken: 'email',
+      wrong_code: 'invitation',
+      sign_up_closed: 'invitation',
+      unreachable: 'serverUrl',
+      not_our_server: 'serverUrl',
+    },
+    onSubmit(values) {
+      // Registering uses the invitation up, so its link is followed only after signing in.
+      if (invitation) navigation.setParams({ next: method === 'signIn' ? link : undefined });
+      return dispatch(enterAccount(method, values));
+    },
   });
 
   function switchWay(next) {
@@ -59,21 +75,8 @@ export function WelcomeScreen() {
 
   return (
     <Screen>
-      <Dusk style={styles.sky}>
-        <Row style={styles.scene}>
-          <Fill style={styles.name}>
-            <AppText kind="title" tone="onSky" role="heading" maxFontSizeMultiplier={1.1}>
-              Zone Control
-            </AppText>
-            <AppText tone="onSky">Every room, from anywhere.</AppText>
-          </Fill>
-          <House
-            windows="accentFill windowOff accentFill windowOff coolingFill windowOff"
-            width={128}
-          />
-        </Row>
-      </Dusk>
-      {farewell ? <Callout icon="information-outline" tone="accent" text={farewell} /> : null}
+      <WelcomeHero />
+      {note ? <Callout icon="information-outline" tone="accent" text={note} /> : null}
       <Tabs label="Account" choices={WAYS_IN} value={method} onChange={switchWay} />
       <Field
         form={form}
@@ -92,6 +95,14 @@ export function WelcomeScreen() {
         autoComplete={way.autoComplete}
         hint={way.hint}
       />
+      {method === 'register' ? (
+        <InvitationField
+          form={form}
+          name="invitation"
+          dense
+          hint="If someone sent you a code or a link"
+        />
+      ) : null}
       <Field
         form={form}
         name="serverUrl"
@@ -108,18 +119,14 @@ export function WelcomeScreen() {
         <MainButton outlined busy={startingDemo} onPress={() => run(startDemo())}>
           Try demo
         </MainButton>
+        {method === 'signIn' ? (
+          <ForgotPassword email={form.values.email} serverUrl={form.values.serverUrl} />
+        ) : null}
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  sky: {
-    marginTop: space.gap,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  scene: { alignItems: 'flex-end' },
-  name: { gap: 4, paddingTop: 28, paddingBottom: 56 },
   actions: { gap: space.gap, paddingTop: 4 },
 });

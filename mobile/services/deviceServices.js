@@ -4,7 +4,7 @@ import { cache } from './cache';
 import { network } from './network';
 import { notifications } from './notifications';
 import { defaultServerUrl } from './serverAddress';
-import { vault } from './vault';
+import { signOuts, vault } from './vault';
 
 /** All that the store asks of the device and the network. */
 export const deviceServices = {
@@ -14,5 +14,6 @@ export const deviceServices = {
   defaultServerUrl,
   network,
   notifications,
+  signOuts,
   vault,
 };

@@ -7,7 +7,8 @@ import { clockRestored } from './linkSlice';
 import { DEFAULT_PREFERENCES, preferencesChanged } from './preferencesSlice';
 import { records } from './records';
 import { selectIsDemo } from './selectors';
-import { sessionEnded, sessionStarted, userReceived } from './sessionSlice';
+import { sessionEnded, sessionStarted } from './sessionSlice';
+import { queueSignOut, resumeSignOuts } from './signOutQueue';
 import { listReceived } from './systemsSlice';
 
 const SIGNED_OUT = 'You were signed out. Sign in again to get alerts.';
@@ -30,7 +31,7 @@ const disconnect = (farewell) => (dispatch, _getState, extra) => {
   dispatch(records.util.resetApiState());
 };
 
-const forgetAccount =
+export const forgetAccount =
   (farewell) =>
   async (dispatch, _getState, { services }) => {
     dispatch(disconnect(farewell));
@@ -38,7 +39,7 @@ const forgetAccount =
     await services.backgroundCheck?.stop().catch(ignore);
   };
 
-const openAccount =
+export const openAccount =
   (session, user) =>
   (dispatch, _getState, { services }) => {
     const onUnauthorized = () => dispatch(forgetAccount(SIGNED_OUT));
@@ -90,59 +91,22 @@ export const restoreSession =
       dispatch(loadPreferences()),
     ]);
     if (getState().session.mode !== 'starting') return;
-    if (!session) return dispatch(inDemo ? startDemo() : sessionEnded());
-    if (snapshot) {
+    if (session && snapshot) {
       dispatch(clockRestored(snapshot.clockOffset));
       dispatch(listReceived({ systems: snapshot.systems }));
     }
-    dispatch(openAccount(session, snapshot?.user ?? null));
+    if (session) dispatch(openAccount(session, snapshot?.user ?? null));
+    else await dispatch(inDemo ? startDemo() : sessionEnded());
+    await dispatch(resumeSignOuts());
   };
 
-/** `method` is the client's `signIn` or `register`. */
-export const enterAccount =
-  (method, { serverUrl, ...credentials }) =>
-  async (dispatch, getState, { services }) => {
-    const { token, user } = await services.createHttpClient({ serverUrl })[method](credentials);
-    if (getState().session.mode !== 'signedOut') return;
-    await services.vault.write({ serverUrl, token });
-    if (serverUrl !== getState().preferences.serverUrl) {
-      await dispatch(changePreferences({ serverUrl }));
-    }
-    dispatch(openAccount({ serverUrl, token }, user));
-  };
-
-/** Works with no network too: the phone forgets the token whether or not the server hears of it. */
+/** Works with no network too: the server is then told at the next contact. */
 export const signOut =
   () =>
   async (dispatch, _getState, { services }) => {
     const session = await services.vault.read();
     await dispatch(forgetAccount());
-    await services
-      .createHttpClient({ ...session, onUnauthorized: ignore })
-      .signOut()
-      .catch(ignore);
-  };
-
-export const deleteAccount =
-  () =>
-  async (dispatch, _getState, { connection }) => {
-    // The server closes the live socket first, which may already have ended the session here.
-    await connection.client.deleteAccount().catch((error) => {
-      if (error.code !== 'cancelled') throw error;
-    });
-    await dispatch(forgetAccount('Your account was deleted.'));
-  };
-
-export const changePassword =
-  (passwords) =>
-  (_dispatch, _getState, { connection }) =>
-    connection.client.changePassword(passwords);
-
-export const changeTempUnit =
-  (tempUnit) =>
-  async (dispatch, _getState, { connection }) => {
-    dispatch(userReceived(await connection.client.editUser({ tempUnit })));
-    connection.onNews();
+    if (session) await dispatch(queueSignOut(session));
   };
 
 export const switchAlerts =

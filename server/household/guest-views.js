@@ -28,8 +28,9 @@ function keeping(fields) {
 const guestSystem = keeping(SYSTEM_FIELDS);
 const guestZone = keeping(ZONE_FIELDS);
 
-export const guestState = (state, zoneIds) => ({
+export const guestState = (state, zoneIds, accessUntil) => ({
   ...guestSystem(state),
+  accessUntil,
   connection: state.connection === 'offline' ? 'offline' : 'online',
   zones: state.zones.filter(({ id }) => zoneIds.includes(id)).map(guestZone),
 });

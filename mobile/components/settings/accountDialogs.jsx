@@ -1,7 +1,11 @@
-import { passwordChangeSchema } from '@hvac-zone-control/core';
-import { useDispatch } from 'react-redux';
+import { allows, passwordChangeSchema, passwordSchema } from '@hvac-zone-control/core';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { changePassword, deleteAccount } from '../../store/accountActions';
+import { useSharedWithQuery } from '../../store/householdQueries';
 import { messageShown } from '../../store/messagesSlice';
-import { changePassword, deleteAccount, signOut } from '../../store/sessionActions';
+import { selectConfirmedSystems } from '../../store/selectors';
+import { signOut } from '../../store/sessionActions';
+import { AppText } from '../ui/AppText';
 import { ConfirmDialog, FormDialog } from '../ui/formDialogs';
 import { Field } from '../ui/Field';
 
@@ -40,6 +44,10 @@ export function PasswordDialog({ onClose }) {
             hint="At least 8 characters"
             {...SECRET}
           />
+          <AppText tone="caption">
+            This signs out your other phones, and ends your phone feed, API tokens and open
+            invitations.
+          </AppText>
         </>
       )}
     </FormDialog>
@@ -51,7 +59,7 @@ export function SignOutDialog({ onClose }) {
   return (
     <ConfirmDialog
       title="Sign out?"
-      text="This phone stops getting alarms. Schedules keep running, and other phones stay signed in."
+      text="This app stops showing alarms. Schedules, the phone feed and emails go on, and other phones stay signed in."
       submitLabel="Sign out"
       onSubmit={() => dispatch(signOut())}
       onClose={onClose}
@@ -59,15 +67,50 @@ export function SignOutDialog({ onClose }) {
   );
 }
 
+const selectOwnSystemIds = (state) =>
+  selectConfirmedSystems(state)
+    .filter((system) => allows(system, 'removeSystem'))
+    .map(({ id }) => id);
+
+function WhoLosesAccess() {
+  const systemIds = useSelector(selectOwnSystemIds, shallowEqual);
+  const { currentData: emails, isFetching } = useSharedWithQuery(systemIds);
+  const who = emails && !isFetching ? emails.join(', ') : 'Their members and guests';
+  return who && systemIds.length ? (
+    <AppText tone="accent">
+      {who} will lose access. To keep a system going, first hand it over in People.
+    </AppText>
+  ) : null;
+}
+
 export function DeleteAccountDialog({ onClose }) {
   const dispatch = useDispatch();
   return (
-    <ConfirmDialog
+    <FormDialog
       title="Delete account?"
-      text="Every system is removed, with its schedules, history and alarms, for everyone who uses this sign-in. This cannot be undone."
       submitLabel="Delete"
-      onSubmit={() => dispatch(deleteAccount())}
+      schema={passwordSchema}
+      initialValues={{ password: '' }}
+      fieldOfCode={{ wrong_password: 'password' }}
+      onSubmit={({ password }) => dispatch(deleteAccount(password))}
       onClose={onClose}
-    />
+    >
+      {(form) => (
+        <>
+          <AppText>
+            Every system that you own is removed, with its schedules, history and alarms, and you
+            leave those shared with you. This cannot be undone.
+          </AppText>
+          <WhoLosesAccess />
+          <Field
+            form={form}
+            name="password"
+            label="Password"
+            autoComplete="current-password"
+            {...SECRET}
+          />
+        </>
+      )}
+    </FormDialog>
   );
 }
