@@ -1,12 +1,12 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { startTestServer } from '../test/support/server.js';
-import { PHONE, TABLET, launchBrowser, openPhone } from './support/browser.js';
+import { PHONE, SMALL_PHONE, TABLET, launchBrowser, openPhone } from './support/browser.js';
 import { tour } from './support/tour.js';
 
 // node e2e/screenshots.js FOLDER [--width 390] [--theme dark]: pictures of every screen and state.
 
-const VIEWPORTS = [{ width: 320, height: 640 }, PHONE, TABLET];
+const VIEWPORTS = [SMALL_PHONE, PHONE, TABLET];
 
 const { positionals, values } = parseArgs({
   allowPositionals: true,

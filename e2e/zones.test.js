@@ -93,6 +93,7 @@ browserTest(
     };
     await tap(page, 'Save preset');
     await fill(page, { Name: '  Evening ' });
+    await toggle(page, 'Outlets too').click();
     await tap(page, 'Save');
     await button(page, 'Apply Evening, matches now').waitFor();
 
@@ -266,3 +267,41 @@ browserTest(
     await until(() => outputsOf(unit, 4)[1] === 100);
   },
 );
+
+browserTest('a temperature unit chosen on one phone shows on the other', async (world) => {
+  const { page, owner } = await homeOnPhone(world, { zone: 2 });
+  await sees(page, 'At target');
+  const other = await world.phone({ owner, path: 'settings' });
+  await radio(other, '°F').click();
+  await settlesOn(slider(page, 'Target'), '70 °F');
+});
+
+browserTest('a guest is offered only what works for them', async ({ server, phone }) => {
+  const { owner, system, unit } = await server.home({ type: 'floor_gen2' });
+  const [zone] = system.zones;
+  const invitation = { role: 'guest', zoneIds: [zone.id] };
+  const { code } = await owner.post(`/systems/${system.id}/invitations`, invitation);
+  const guest = await server.signUp();
+  await guest.post('/invitations/accept', { code });
+  const refused = [];
+  const prepare = (each) =>
+    each.on('response', (reply) => reply.status() >= 400 && refused.push(reply.url()));
+  const page = await phone({
+    owner: guest,
+    path: `systems/${system.id}`,
+    viewport: TABLET,
+    prepare,
+  });
+
+  await tap(page, 'All off');
+  await until(() => !switchesOf(unit)[0]);
+  await tap(page, 'Undo');
+  await until(() => switchesOf(unit)[0]);
+  await page.waitForTimeout(1500);
+  const shown = await page.locator('body').ariaSnapshot();
+  assert.doesNotMatch(
+    shown,
+    /"(Power|Mode|Away|Save preset|Schedule|Valve open|Zone menu|History|Activity)/,
+  );
+  assert.deepEqual(refused, []);
+});

@@ -1,6 +1,7 @@
 import { chromium } from 'playwright-core';
 import { findChromium } from './chromium.js';
 
+export const SMALL_PHONE = { width: 320, height: 640 };
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
 
