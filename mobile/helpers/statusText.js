@@ -8,6 +8,8 @@ export const ZONE_STATUS = {
   cooling: look('Cooling', 'snowflake', 'cooling'),
   air: look('Getting air', 'weather-windy', 'cooling'),
   atTarget: look('At target', 'check'),
+  warmEnough: look('Warm enough', 'check'),
+  coolEnough: look('Cool enough', 'check'),
   off: look('Off', null),
   offByHand: look('Switched off', null),
   offBySchedule: look('Off by schedule', null),

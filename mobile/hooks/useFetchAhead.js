@@ -1,7 +1,6 @@
 import { SECOND } from '@hvac-zone-control/core';
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-import { records } from '../store/records';
 
 const ONCE_DRAWN = SECOND;
 
@@ -11,7 +10,7 @@ export function useFetchAhead(endpoint, id) {
   useEffect(() => {
     if (!id) return undefined;
     let query;
-    const start = () => (query = dispatch(records.endpoints[endpoint].initiate(id)));
+    const start = () => (query = dispatch(endpoint.initiate(id)));
     const timer = setTimeout(start, ONCE_DRAWN);
     return () => {
       clearTimeout(timer);

@@ -10,7 +10,7 @@ import { SystemCard } from '../components/system/SystemCard';
 import { SystemRow } from '../components/system/SystemRow';
 import { MainButton, TextButton } from '../components/ui/buttons';
 import { Grid } from '../components/ui/Grid';
-import { Fill, Row } from '../components/ui/layout';
+import { Row } from '../components/ui/layout';
 import { Screen, Title } from '../components/ui/Screen';
 import { Empty, Loading } from '../components/ui/states';
 import { AppText } from '../components/ui/AppText';
@@ -55,7 +55,7 @@ function AddButtons({ onAdd, onJoin }) {
   return (
     <>
       {obstacle ? (
-        <AppText tone="caption" style={styles.obstacle}>
+        <AppText kind="note" tone="caption" style={styles.obstacle}>
           {obstacle}
         </AppText>
       ) : null}
@@ -99,12 +99,9 @@ function NoSystems() {
 
 function ListTitle() {
   return (
-    <Row>
-      <Fill>
-        <Title note={useSelector(selectSummary)}>Systems</Title>
-      </Fill>
-      <AwayAllButton />
-    </Row>
+    <Title note={useSelector(selectSummary)} action={<AwayAllButton />}>
+      Systems
+    </Title>
   );
 }
 

@@ -4,6 +4,7 @@ import { Fragment } from 'react';
 import { useSelector } from 'react-redux';
 import { useFetchAhead } from '../../hooks/useFetchAhead';
 import { useSystem } from '../../hooks/useSystem';
+import { records } from '../../store/records';
 import { selectIsDemo } from '../../store/selectors';
 import { Card, Rule } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
@@ -26,7 +27,7 @@ export function SystemLinks({ systemId }) {
       !isDemo && (allows(system, 'seePeople') ? PEOPLE : STAY),
     ].filter(Boolean),
   );
-  useFetchAhead('activity', links?.includes(ACTIVITY) && systemId);
+  useFetchAhead(records.endpoints.activity, links?.includes(ACTIVITY) && systemId);
   return (
     <Card>
       {links?.map(({ screen, row }, position) => (

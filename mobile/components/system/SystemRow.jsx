@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
   },
   words: { flex: 1 },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
   rooms: { columnGap: 2 },
   facts: { justifyContent: 'space-between' },
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { opacity, size } from '../../theme';
 import { Picker } from './Picker';
@@ -41,5 +41,10 @@ const styles = StyleSheet.create({
   underline: { borderBottomWidth: 2 },
   disabled: { opacity: opacity.disabled },
   // Android hides a view of no opacity at all from screen readers.
-  unseen: { position: 'absolute', width: '100%', height: '100%', opacity: 0.01 },
+  unseen: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
 });

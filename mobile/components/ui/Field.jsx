@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   field: { gap: 4 },
   outline: { borderRadius: radius.field },
   besideEye: { marginRight: size.touch },
-  eye: { position: 'absolute', top: 12, right: 4 },
+  eye: { position: 'absolute', top: 9, right: 4 },
 });

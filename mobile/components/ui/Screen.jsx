@@ -12,12 +12,15 @@ import { AppText } from './AppText';
 const LONG_TITLE = 22;
 
 /** A tab's large title. */
-export function Title({ children, note }) {
+export function Title({ children, note, action }) {
   return (
     <View style={styles.title}>
-      <AppText kind="title" role="heading">
-        {children}
-      </AppText>
+      <Row wrap style={styles.spread}>
+        <AppText kind="title" role="heading">
+          {children}
+        </AppText>
+        {action}
+      </Row>
       {note ? <AppText tone="caption">{note}</AppText> : null}
     </View>
   );
@@ -99,6 +102,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.gap, paddingTop: 4, paddingBottom: size.footMessage },
   footer: { gap: space.tight, paddingVertical: space.tight },
   title: { paddingTop: 24, paddingBottom: 4 },
+  spread: { justifyContent: 'space-between' },
   bar: { minHeight: 56, columnGap: 4 },
   back: { marginLeft: -space.gap },
 });

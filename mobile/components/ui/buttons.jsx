@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
   },
   chipPlace: { maxWidth: 280 },
-  chipText: { flexShrink: 1 },
+  chipText: { flexShrink: 1, minWidth: 0 },
 });

@@ -60,6 +60,8 @@ export const ZoneCard = memo(function ZoneCard({ zoneId, chosen, onOpen }) {
   const card = useZone(zoneId, summaryOf);
   if (!card) return null;
   const spoken = [card.name, card.ambient, card.status, card.target, card.next, card.alarm];
+  // On a narrow card the name needs its whole line.
+  const icon = card.icon ? <Icon name={card.icon} tone={card.tone} /> : null;
   return (
     <Card style={[styles.card, { borderColor: chosen ? palette.accent : palette.clear }]}>
       <Touchable
@@ -68,14 +70,17 @@ export const ZoneCard = memo(function ZoneCard({ zoneId, chosen, onOpen }) {
         style={styles.top}
       >
         <Row style={styles.name}>
-          <AppText kind="label" style={styles.nameText}>
+          <AppText kind="label" style={styles.text}>
             {card.name}
           </AppText>
-          {card.icon ? <Icon name={card.icon} tone={card.tone} /> : null}
+          {roomy ? icon : null}
         </Row>
-        <AppText kind="value" tone={card.lit ? 'text' : 'caption'}>
-          {card.ambient}
-        </AppText>
+        <Row style={styles.spread}>
+          <AppText kind="value" tone={card.lit ? 'text' : 'caption'}>
+            {card.ambient}
+          </AppText>
+          {roomy ? null : icon}
+        </Row>
         <AppText kind="caption" tone={card.statusTone}>
           {card.status}
         </AppText>
@@ -89,7 +94,7 @@ export const ZoneCard = memo(function ZoneCard({ zoneId, chosen, onOpen }) {
         ) : null}
       </Touchable>
       <Rule />
-      <Row style={styles.foot}>
+      <Row style={styles.spread}>
         <Row style={styles.output}>
           {card.output === null ? null : (
             <>
@@ -122,7 +127,7 @@ const styles = StyleSheet.create({
   },
   top: { flexGrow: 1, justifyContent: 'flex-start', paddingTop: space.tight, paddingBottom: 4 },
   name: { alignItems: 'flex-start', columnGap: 4 },
-  nameText: { flex: 1 },
-  foot: { columnGap: 0, justifyContent: 'space-between' },
+  text: { flex: 1, minWidth: 0 },
+  spread: { columnGap: 0, justifyContent: 'space-between' },
   output: { columnGap: 2, flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useAllows } from '../../hooks/useAllows';
 import { useFetchAhead } from '../../hooks/useFetchAhead';
 import { useZone } from '../../hooks/useSystem';
+import { schedules } from '../../store/schedules';
 import { selectReadOnly } from '../../store/selectors';
 import { renameOutlet, renameZone } from '../../store/systemActions';
 import { AlarmBanner } from '../alarms/AlarmBanner';
@@ -49,7 +50,7 @@ export function ZonePanel({ zoneId, beside }) {
   const systemId = systemIdOf(zoneId);
   const seesPlan = useAllows(systemId, 'seePlan');
   const renames = useAllows(systemId, 'rename');
-  useFetchAhead('schedule', seesPlan && zoneId);
+  useFetchAhead(schedules.endpoints.zoneSchedule, seesPlan && zoneId);
   if (name === undefined) return <Missing what="Zone" />;
   const header = (
     <TopBar title={name} back={!beside}>
