@@ -2,7 +2,7 @@ const SHEET = { label: 'Share', send: (title, text) => navigator.share({ title, 
 
 const CLIPBOARD = {
   label: 'Copy',
-  done: 'Report copied',
+  done: 'Copied',
   send: (_title, text) => navigator.clipboard.writeText(text),
 };
 
