@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -6,5 +8,17 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// The web build names a folder of smaller fonts, which take the place of the packages' own.
+const smallFonts = process.env.SMALL_FONTS_DIR;
+if (smallFonts) {
+  const names = readdirSync(smallFonts);
+  config.resolver.assetExts.push('woff2');
+  config.resolver.resolveRequest = (context, request, platform) => {
+    const name = path.basename(request).replace(/\.ttf$/, '.woff2');
+    const wanted = names.includes(name) ? path.join(smallFonts, name) : request;
+    return context.resolveRequest(context, wanted, platform);
+  };
+}
 
 module.exports = config;

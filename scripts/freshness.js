@@ -3,7 +3,7 @@ import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { ROOT } from './run.js';
 
-const NOT_SOURCE = new Set(['node_modules', 'dist', 'test', 'ios', 'android']);
+const NOT_SOURCE = new Set(['node_modules', 'dist', 'generated', 'test', 'ios', 'android']);
 
 export function sourcesIn(folder) {
   return readdirSync(path.join(ROOT, folder), { withFileTypes: true })

@@ -3,7 +3,8 @@ import { useCallback, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { AlarmNotice } from '../components/shell/AlarmNotice';
 import { watchNotificationTaps } from '../store/systemActions';
-import { lazyScreen } from './lazyScreen';
+import { AlarmsScreen } from '../screens/AlarmsScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { SystemsStack } from './SystemsStack';
 import { TabBar } from './TabBar';
 
@@ -25,8 +26,8 @@ export function MainTabs({ navigation }) {
         screenOptions={{ headerShown: false }}
       >
         <Tab.Screen name="Systems" component={SystemsStack} />
-        <Tab.Screen name="Alarms" getComponent={lazyScreen('AlarmsScreen')} />
-        <Tab.Screen name="Settings" getComponent={lazyScreen('SettingsScreen')} />
+        <Tab.Screen name="Alarms" getComponent={() => AlarmsScreen} />
+        <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
       </Tab.Navigator>
       <AlarmNotice onOpen={openAlarm} />
     </>

@@ -5,7 +5,11 @@ import { useTheme } from 'react-native-paper';
 import { enableScreens } from 'react-native-screens';
 import { useSelector } from 'react-redux';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
-import { fetchLazyScreens, lazyScreen } from './lazyScreen';
+import {
+  ConfirmEmailScreen,
+  ResetPasswordScreen,
+  StopEmailScreen,
+} from '../screens/mailLinkScreens';
 import { linkingFor } from './linking';
 import { MainTabs } from './MainTabs';
 import { stackOptions } from './stackOptions';
@@ -30,21 +34,18 @@ export function RootNavigator() {
       theme={useTheme().navigation}
       linking={Platform.OS === 'web' ? linkingFor(signedOut) : undefined}
       documentTitle={DOCUMENT_TITLE}
-      onReady={() => {
-        followLink();
-        fetchLazyScreens();
-      }}
+      onReady={followLink}
       onStateChange={followLink}
     >
       <Stack.Navigator screenOptions={{ ...stackOptions, animation: 'none' }}>
         {signedOut ? (
-          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
         ) : (
           <Stack.Screen name="Main" component={MainTabs} />
         )}
-        <Stack.Screen name="ConfirmEmail" getComponent={lazyScreen('ConfirmEmailScreen')} />
-        <Stack.Screen name="StopEmail" getComponent={lazyScreen('StopEmailScreen')} />
-        <Stack.Screen name="ResetPassword" getComponent={lazyScreen('ResetPasswordScreen')} />
+        <Stack.Screen name="ConfirmEmail" getComponent={() => ConfirmEmailScreen} />
+        <Stack.Screen name="StopEmail" getComponent={() => StopEmailScreen} />
+        <Stack.Screen name="ResetPassword" getComponent={() => ResetPasswordScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,6 +1,11 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { SystemListScreen } from '../screens/SystemListScreen';
-import { lazyScreen } from './lazyScreen';
+import { ActivityScreen } from '../screens/ActivityScreen';
+import { AddSystemScreen } from '../screens/AddSystemScreen';
+import { AirScreen } from '../screens/AirScreen';
+import { ScheduleScreen } from '../screens/ScheduleScreen';
+import { SystemScreen } from '../screens/SystemScreen';
+import { ZoneScreen } from '../screens/ZoneScreen';
 import { stackOptions } from './stackOptions';
 
 const Stack = createStackNavigator();
@@ -11,13 +16,13 @@ const WITH_SLIDERS = { gestureResponseDistance: 16 };
 export function SystemsStack() {
   return (
     <Stack.Navigator screenOptions={stackOptions}>
-      <Stack.Screen name="SystemList" component={SystemListScreen} />
-      <Stack.Screen name="AddSystem" getComponent={lazyScreen('AddSystemScreen')} />
-      <Stack.Screen name="System" getComponent={lazyScreen('SystemScreen')} />
-      <Stack.Screen name="Zone" getComponent={lazyScreen('ZoneScreen')} options={WITH_SLIDERS} />
-      <Stack.Screen name="Air" getComponent={lazyScreen('AirScreen')} options={WITH_SLIDERS} />
-      <Stack.Screen name="Activity" getComponent={lazyScreen('ActivityScreen')} />
-      <Stack.Screen name="Schedule" getComponent={lazyScreen('ScheduleScreen')} />
+      <Stack.Screen name="SystemList" getComponent={() => SystemListScreen} />
+      <Stack.Screen name="AddSystem" getComponent={() => AddSystemScreen} />
+      <Stack.Screen name="System" getComponent={() => SystemScreen} />
+      <Stack.Screen name="Zone" getComponent={() => ZoneScreen} options={WITH_SLIDERS} />
+      <Stack.Screen name="Air" getComponent={() => AirScreen} options={WITH_SLIDERS} />
+      <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />
+      <Stack.Screen name="Schedule" getComponent={() => ScheduleScreen} />
     </Stack.Navigator>
   );
 }

@@ -9,7 +9,8 @@ import { usePalette } from '../hooks/usePalette';
 import { selectActiveAlarms } from '../store/selectors';
 import { radius, size, space } from '../theme';
 
-const ICONS = { Systems: 'home', Alarms: 'bell', Settings: 'cog' };
+const ICONS = { Systems: 'home-outline', Alarms: 'bell-outline', Settings: 'cog-outline' };
+const CHOSEN_ICONS = { Systems: 'home', Alarms: 'bell', Settings: 'cog' };
 
 export function TabBar({ state, navigation, insets }) {
   const palette = usePalette();
@@ -54,7 +55,7 @@ export function TabBar({ state, navigation, insets }) {
           >
             <View>
               <Icon
-                name={`${ICONS[route.name]}${chosen ? '' : '-outline'}`}
+                name={(chosen ? CHOSEN_ICONS : ICONS)[route.name]}
                 tone={chosen ? 'accent' : 'text'}
                 size={26}
               />

@@ -4,7 +4,7 @@ import { useStore } from 'react-redux';
 import { selectSystemIds } from '../store/selectors';
 import { stateAt } from './linking';
 
-const openedByLink = () => Platform.OS === 'web' && window.location.pathname !== '/app/';
+const openedByLink = () => Platform.OS === 'web' && /^\/app\/./.test(window.location.pathname);
 
 /** With only one system, the app opens on it, and the list is one step back. */
 export function useOpeningState() {

@@ -21,6 +21,9 @@ export async function registerWebApp(app, root) {
     serve: false,
     preCompressed: true,
     cacheControl: false,
+    // These go by a file's time and size, which a packaged upgrade may leave the same.
+    etag: false,
+    lastModified: false,
     setHeaders(response, path) {
       response.setHeader('cache-control', cachingOf(path));
       response.setHeader('vary', 'accept-encoding');
@@ -31,6 +34,8 @@ export async function registerWebApp(app, root) {
     const path = request.params['*'];
     if (extname(path)) {
       if (/\0|\.\./.test(path)) throw new Refusal('not_found', 'File not found');
+      // So that the server's bare address also opens with no network.
+      if (path === 'service-worker.js') reply.header('service-worker-allowed', '/');
       return reply.sendFile(path, root);
     }
     if (existsSync(join(root, 'index.html'))) return reply.sendFile('index.html', root);
