@@ -1,4 +1,4 @@
-import { DAY, MINUTE, SECOND } from '#core';
+import { DAY, MINUTE, retryWait } from '#core';
 import { createRateLimit } from '../../limits.js';
 import { digestOf, newToken } from '../../secrets.js';
 import { noteMailDelivered, noteMailFailed } from '../../storage/alerts/mailboxes.js';
@@ -7,12 +7,11 @@ import { mayBeTold } from '../audience.js';
 import { RANK } from '../notice.js';
 import { LINK_MAILS } from './messages.js';
 
-const FIRST_RETRY = 15 * SECOND;
-const LONGEST_RETRY = 15 * MINUTE;
+const LONGEST_RETRY = retryWait(Infinity);
 const GIVE_UP_AFTER = DAY;
 
 /** How long a mail is left to the server that took it. If that is killed, it is then tried again. */
-export const CLAIM_LASTS = FIRST_RETRY;
+export const CLAIM_LASTS = retryWait(0);
 
 const TOO_MANY = 'There were too many alerts this hour, so the rest wait';
 
@@ -68,7 +67,7 @@ export function createMailQueue({ db, now, clock, limits }) {
     /** `failure` is null for a mail that was sent. */
     async settle(tx, mail, failure) {
       if (failure) {
-        await postpone(tx, mail, FIRST_RETRY * 2 ** mail.failures, mail.failures + 1);
+        await postpone(tx, mail, retryWait(mail.failures), mail.failures + 1);
         await noteMailFailed(tx, mail.userId, failure, now());
       } else {
         await mails.deleteMail(tx, mail.id);
