@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 import { encode } from 'uqr';
 import { usePalette } from '../../hooks/usePalette';
+import { Path, Rect, Svg } from './svg';
 
 const QUIET_BORDER = 4;
 
