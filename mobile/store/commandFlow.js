@@ -2,6 +2,7 @@ import { COMMAND_TIMEOUT, NO_ANSWER_MESSAGE, SECOND, isoUtc } from '@hvac-zone-c
 import { ApiError, cancelled, isMoot, isServerAway } from '../api/apiError';
 import { messageShown } from './messagesSlice';
 import { tapConfirmed, tapFailed, tapped } from './pendingSlice';
+import { hasValues } from './shownValues';
 
 const POLL_EVERY = SECOND;
 // One extra poll just before the limit, so that an answer in the last second is not missed.
@@ -11,10 +12,10 @@ const REST = 500;
 const isFinished = (command) => command.status === 'confirmed' || command.status === 'failed';
 
 /** A tap's ten seconds. Its `outcome` settles once: with the finished command, or with why not. */
-function createTap(tapId, systemId) {
+function createTap(tapId, { systemId, values, subject }) {
   const abort = new AbortController();
   const timers = [];
-  const tap = { tapId, systemId, signal: abort.signal, heard: new Map() };
+  const tap = { tapId, systemId, values, subject, signal: abort.signal, heard: new Map() };
   tap.after = (ms, action) => abort.signal.aborted || timers.push(setTimeout(action, ms));
   tap.outcome = new Promise((resolve) => {
     tap.settle = (outcome) => {
@@ -40,8 +41,14 @@ export function createCommandFlow({ client, dispatch, getState, refresh }) {
   const stillShown = ({ systemId, tapId }) =>
     getState().pending[systemId]?.some((value) => value.tapId === tapId);
 
+  // With the reply to its POST lost, only the system's state can tell what became of a tap.
+  async function findOut(tap) {
+    const state = await client.getState(tap.systemId);
+    if (hasValues(state, tap.values)) tap.settle({ status: 'confirmed', revision: state.revision });
+  }
+
   async function poll(tap) {
-    if (!tap.commandId) return;
+    if (!tap.commandId) return findOut(tap);
     const command = await client.getCommand(tap.systemId, tap.commandId);
     if (isFinished(command)) tap.settle(command);
   }
@@ -65,7 +72,11 @@ export function createCommandFlow({ client, dispatch, getState, refresh }) {
       if (tap.heard.has(command.id)) tap.settle(tap.heard.get(command.id));
       keepPolling(tap);
     } catch (error) {
-      tap.fail(error);
+      if (error.code !== 'unreachable') return tap.fail(error);
+      findOut(tap).then(
+        () => keepPolling(tap),
+        () => tap.fail(error),
+      );
     }
   }
 
@@ -76,8 +87,8 @@ export function createCommandFlow({ client, dispatch, getState, refresh }) {
       tap.after(rest ? REST : 0, resolve);
     });
 
-  function conclude(tap, subject, { status, revision, reason, error }) {
-    const { systemId, tapId } = tap;
+  function conclude(tap, { status, revision, reason, error }) {
+    const { systemId, tapId, subject } = tap;
     open.delete(tap);
     if (status === 'replaced' || (error && isMoot(error))) return;
     if (status === 'confirmed') {
@@ -98,7 +109,7 @@ export function createCommandFlow({ client, dispatch, getState, refresh }) {
      * failure is told with its `subject`. Resolves to whether the unit confirmed it.
      */
     send(systemId, { request, values, subject, rest = false }) {
-      const tap = createTap(++lastTapId, systemId);
+      const tap = createTap(++lastTapId, { systemId, values, subject });
       const expiresAt = isoUtc(Date.now() + getState().link.clockOffset + COMMAND_TIMEOUT);
       dispatch(tapped({ systemId, tapId: tap.tapId, values }));
       for (const earlier of openIn(systemId)) earlier.wake?.();
@@ -108,7 +119,7 @@ export function createCommandFlow({ client, dispatch, getState, refresh }) {
       const posted = ready.then(() => post(tap, { ...request, expiresAt }));
       lanes.set(systemId, Promise.race([posted, tap.outcome]));
       return tap.outcome.then((outcome) => {
-        conclude(tap, subject, outcome);
+        conclude(tap, outcome);
         return outcome.status === 'confirmed';
       });
     },

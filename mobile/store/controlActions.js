@@ -1,30 +1,7 @@
-import { MINUTE, allows, isoUtc, presetChanges, systemIdOf } from '@hvac-zone-control/core';
+import { allows, presetChanges, systemIdOf } from '@hvac-zone-control/core';
 import { messageShown } from './messagesSlice';
 import { selectCanControl, selectServerNow, selectSystem } from './selectors';
-
-// What each control sends, and which values it shows until the unit has answered.
-
-const valuesOf = (id, fields) =>
-  Object.entries(fields)
-    .filter(([, value]) => value !== undefined)
-    .map(([field, value]) => ({ id, field, value }));
-
-function shownFor(change, now) {
-  const { zoneId, targetC, valveOpen, runForMinutes, outlets = [] } = change;
-  const runUntil = runForMinutes ? isoUtc(now + runForMinutes * MINUTE) : change.runUntil;
-  const on = runUntil ? true : change.on;
-  const timerUntil = on === undefined ? undefined : (runUntil ?? null);
-  return [
-    ...valuesOf(zoneId, { on, targetC, valveOpen, timerUntil }),
-    ...outlets.flatMap(({ outletId, outputPct }) => valuesOf(outletId, { outputPct })),
-  ];
-}
-
-function shownValues(systemId, { kind, payload }, now) {
-  if (kind === 'zones') return payload.zones.flatMap((change) => shownFor(change, now));
-  if (kind === 'resume') return valuesOf(payload.zoneId, { resuming: true });
-  return valuesOf(systemId, payload);
-}
+import { shownValues } from './shownValues';
 
 /** Such as "Home, Kitchen": a failure may be told long after its screen was left. */
 function subjectOf(system, { payload }) {

@@ -59,7 +59,7 @@ export function NameDialog({ name = '', hint, onSave, ...dialog }) {
       schema={nameSchema}
       initialValues={{ name }}
       basis={name}
-      changedNote={`Someone else has just named this ${name}. Save again to use your name.`}
+      changedNote={`This has just been named ${name}. Save again to use your name.`}
       fieldOfCode={{ invalid: 'name', name_taken: 'name' }}
       onSubmit={(values) => onSave(values.name)}
       {...dialog}

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { ApiError } from '../../api/apiError';
+import { ApiError, unreachable } from '../../api/apiError';
 import { cache } from '../../services/cache';
 import { switchAll } from '../../store/controlActions';
 import { selectConnection } from '../../store/selectors';
@@ -109,6 +109,18 @@ describe.each([
     expect([phone.zone(3).on, phone.message()]).toEqual([false, NO_ANSWER]);
     await pass(20_000);
     expect([atUnit(3).on, posts().length, phone.reach()]).toEqual([false, 1, 'away']);
+  });
+
+  test.each([
+    ['hangs', () => new Promise(() => undefined)],
+    ['is cut off', () => Promise.reject(unreachable())],
+  ])('a command whose reply %s is found to have worked', async (_how, reply) => {
+    const { sendCommand } = server.api;
+    server.api.sendCommand = (...args) => sendCommand(...args).then(reply);
+    const seen = phone.watch(() => phone.zone(3).on);
+    phone.change(3, { runForMinutes: 30 });
+    await pass(12_000);
+    expect([seen, phone.message(), posts().length]).toEqual([[false, true], undefined, 1]);
   });
 
   test('a target set on a zone that is off leaves it off', async () => {

@@ -29,7 +29,7 @@ test('a change made elsewhere is told before it is overwritten', async () => {
   await server.api.editSystem('home', { name: 'Chalet' });
   await wait();
   await tap('Save');
-  expect(screen.getByText(/just named this Chalet/)).toBeOnTheScreen();
+  expect(screen.getByText(/just been named Chalet/)).toBeOnTheScreen();
   expect(nameOnServer()).toBe('Chalet');
   await tap('Save');
   expect(nameOnServer()).toBe('Villa');
