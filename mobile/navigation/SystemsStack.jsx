@@ -3,6 +3,8 @@ import { SystemListScreen } from '../screens/SystemListScreen';
 import { ActivityScreen } from '../screens/ActivityScreen';
 import { AddSystemScreen } from '../screens/AddSystemScreen';
 import { AirScreen } from '../screens/AirScreen';
+import { JoinScreen } from '../screens/JoinScreen';
+import { PeopleScreen } from '../screens/PeopleScreen';
 import { ScheduleScreen } from '../screens/ScheduleScreen';
 import { SystemScreen } from '../screens/SystemScreen';
 import { ZoneScreen } from '../screens/ZoneScreen';
@@ -23,6 +25,8 @@ export function SystemsStack() {
       <Stack.Screen name="Air" getComponent={() => AirScreen} options={WITH_SLIDERS} />
       <Stack.Screen name="Activity" getComponent={() => ActivityScreen} />
       <Stack.Screen name="Schedule" getComponent={() => ScheduleScreen} />
+      <Stack.Screen name="People" getComponent={() => PeopleScreen} />
+      <Stack.Screen name="Join" getComponent={() => JoinScreen} />
     </Stack.Navigator>
   );
 }

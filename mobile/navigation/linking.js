@@ -14,9 +14,11 @@ const config = {
           screens: {
             SystemList: 'systems',
             AddSystem: 'add',
+            Join: 'join',
             System: 'systems/:systemId',
             Air: 'systems/:systemId/air',
             Activity: 'systems/:systemId/activity',
+            People: 'systems/:systemId/people',
             Zone: 'zones/:zoneId',
             Schedule: 'zones/:zoneId/schedule',
           },
