@@ -3,7 +3,7 @@ import { MINUTE } from '../time.js';
 import { towards } from './direction.js';
 import { THRESHOLDS } from './thresholds.js';
 
-const { after, afterOnFloors, shortC, shortTurnedDownC, progressC, flickerC, slideC, nearC } =
+const { after, afterOnFloors, shortC, shortWithLessAirC, progressC, flickerC, slideC, nearC } =
   THRESHOLDS.Z03;
 
 // An effort is a room's try for its target, over as many slots as it takes. A stall is the part of
@@ -60,9 +60,9 @@ export function extendEffort(effort, room) {
 
 /** The evidence if the room is far short and has stalled for hours, whatever is usual for it. */
 export function longStall({ stall: { ms, shortMs, lostC } }, room) {
-  const { call, ambientC, targetC, onFloor, turnedDown } = room;
+  const { call, ambientC, targetC, onFloor, getsLessAir } = room;
   // A room that slides away from its target is not given the whole wait again once it is far off.
   const overdue = (lostC >= slideC ? ms : shortMs) >= (onFloor ? afterOnFloors : after);
-  const farShort = towards(call, ambientC, targetC) >= (turnedDown ? shortTurnedDownC : shortC);
+  const farShort = towards(call, ambientC, targetC) >= (getsLessAir ? shortWithLessAirC : shortC);
   return overdue && isCalling(room) && farShort ? { minutes: Math.floor(ms / MINUTE) } : undefined;
 }

@@ -10,6 +10,7 @@ function happenedTogether(a, b) {
   return beganBeforeEndOf(a, b) && beganBeforeEndOf(b, a);
 }
 
+// `call` keeps a room that does not warm apart from one that does not cool.
 const inAnotherZone = (a, b) =>
   a.systemId === b.systemId &&
   a.code === b.code &&

@@ -28,6 +28,9 @@ export function isKnown(usual = NOTHING, outputPct) {
   );
 }
 
+/** Whether more zones share the duct than usually do while this room calls. */
+export const isCrowded = (usual, callers) => usual !== undefined && callers > usual.callers + 0.5;
+
 /** What is usual once `run` has ended at `endC`, with `callers` zones calling. */
 export function learnFrom(before = NOTHING, run, endC, callers) {
   const usual = isWellBelow(run.outputPct, before.outputPct) ? NOTHING : before;

@@ -1,5 +1,5 @@
 import { callOf, isHeated, meanOutput } from '../air.js';
-import { isTurnedDown } from './learning.js';
+import { isCrowded, isKnown, isTurnedDown } from './learning.js';
 
 const SENSOR_FAULTS = ['E01', 'E02'];
 
@@ -7,6 +7,9 @@ function outputOf(system, zone) {
   if (system.type === 'floor_gen2' && zone.valveOpen === false) return 0;
   return meanOutput(zone.outlets) ?? 100;
 }
+
+const getsLessAir = (usual, outputPct, callers) =>
+  isTurnedDown(usual, outputPct) || (isKnown(usual, outputPct) && isCrowded(usual, callers));
 
 /** What an open damper would let in: heat, cool or nothing. With no mode to tell, the last call's. */
 function supplyOf({ power, mode }, zone) {
@@ -29,6 +32,10 @@ function furthestTarget({ zones }, zone, supply) {
 export function roomOf({ system, now, offsetAt }, zone, elapsed) {
   const call = callOf(system, zone);
   const supply = supplyOf(system, zone);
+  const callers = system.zones.reduce(
+    (count, other) => count + (other === zone || (other.demand && other.ambientC !== null) ? 1 : 0),
+    0,
+  );
   const outputPct = outputOf(system, zone);
   return {
     ambientC: zone.ambientC,
@@ -49,7 +56,8 @@ export function roomOf({ system, now, offsetAt }, zone, elapsed) {
     heated: isHeated(system, zone),
     heldOpen: Boolean(zone.spill || zone.heldOpen),
     outputPct,
-    turnedDown: call !== null && isTurnedDown(zone.learned?.[call], outputPct),
+    callers,
+    getsLessAir: call !== null && getsLessAir(zone.learned?.[call], outputPct, callers),
     onFloor: system.type !== 'ducted',
     elapsed,
     now,

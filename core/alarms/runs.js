@@ -1,6 +1,6 @@
 import { MINUTE } from '../time.js';
 import { towards } from './direction.js';
-import { learnFrom } from './learning.js';
+import { isCrowded, learnFrom } from './learning.js';
 import { hasResponded, peakFieldOf, shortfallOf, unusualShortfall } from './shortfall.js';
 import { THRESHOLDS } from './thresholds.js';
 
@@ -53,26 +53,28 @@ function endRun(zone, run, callers) {
  */
 export function followRun(zone, room, zones, alarmed) {
   const { watch } = zone;
-  const { call, ambientC, outputPct } = room;
+  const { call, ambientC, outputPct, callers } = room;
   const served = call !== null && room.demand === call;
   // Time in which the compressor rests is no part of a run.
   if (ambientC === null || room.resting || (!served && !watch.run)) return undefined;
 
-  const others = zones.filter((other) => other !== zone && other.demand && other.watch.run);
-  const callers = others.length + 1;
   const run = watch.run ? extendRun(watch.run, room) : beginRun(room);
   if (alarmed) run.alarmed = true;
   if (!served || run.call !== call || run.outputPct !== outputPct)
     return endRun(zone, run, callers);
   watch.run = run;
 
-  // With more zones on the duct than usual, each gets less. While one of them gains, the
-  // equipment works, and this room's wait starts again.
+  // With more zones on the duct than usual, each gets less, and the others say whether the equipment
+  // works. While one gains, this room's wait starts again. It is judged only once another loses too.
   const usual = zone.learned?.[call];
-  const crowded = usual !== undefined && callers > usual.callers + 0.5;
-  if (crowded && others.some(isGaining)) {
-    run.stallMs = Math.min(run.stallMs, room.elapsed);
-    run.fallMs = 0;
+  const crowded = isCrowded(usual, callers);
+  if (crowded) {
+    const others = zones.filter((other) => other !== zone && other.watch.run);
+    if (others.some(isGaining)) {
+      run.stallMs = Math.min(run.stallMs, room.elapsed);
+      run.fallMs = 0;
+    }
+    if (!others.some((other) => other.watch.run.fallMs > 0)) return undefined;
   }
   const rate = (usual?.rate ?? 0) * (crowded ? usual.callers / callers : 1);
   const shortfallC = shortfallOf(run, ambientC, rate);

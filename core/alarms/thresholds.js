@@ -18,10 +18,10 @@ export const THRESHOLDS = {
     nearC: 0.5,
     settle: HOUR,
     forget: 2 * DAY,
-    shortTurnedDownC: 5,
+    shortWithLessAirC: 5,
     recoveryC: 0.8,
     recoveryWithin: 45 * MINUTE,
-    suddenWithin: HOUR,
+    sudden: { within: HOUR, withinIfSteep: 2 * HOUR, steepRate: 0.7 },
     recurs: { after: 8 * HOUR, within: 7 * DAY, quietFor: 3 * DAY },
   },
   learning: {

@@ -7,7 +7,7 @@ const { Z03 } = THRESHOLDS;
 
 // The memory is the room's effort. Once the alarm is raised it also has `toldC`, the reading that was
 // announced, and `lowC`, the low point that the room left `riseMs` ago. `endedAt` outlives an
-// effort: it is when an alarm last ended.
+// effort: it is when an alarm last ended, where the unit tells its demand.
 
 function followRecovery(effort, { ambientC, elapsed }) {
   if (effort.toldC === undefined || ambientC === null) return effort;
@@ -29,17 +29,22 @@ function isOver(effort, room) {
   return towards(effort.call, room.ambientC, effort.targetC) <= 0 || isRepaired(effort, room);
 }
 
-function end({ toldC, endedAt }, { now }) {
-  const at = toldC === undefined ? endedAt : now;
+function end({ toldC, endedAt }, { demand, now }) {
+  const at = toldC === undefined || demand === undefined ? endedAt : now;
   return {
     memory: Math.abs(now - at) < Z03.recurs.within ? { endedAt: at } : undefined,
     alarm: false,
   };
 }
 
+/** Equipment that has stopped shows soon, or by a steep loss. Equipment that is too weak does not. */
+function isSudden({ minutes, gainC = 0 }) {
+  const steep = (-gainC * 60) / minutes >= Z03.sudden.steepRate;
+  return minutes * MINUTE <= (steep ? Z03.sudden.withinIfSteep : Z03.sudden.within);
+}
+
 function announce(effort, { call, ambientC, targetC, now }, finding) {
-  // Equipment that has stopped shows within the hour. Equipment that is too weak takes longer.
-  const sudden = finding.minutes * MINUTE <= Z03.suddenWithin;
+  const sudden = isSudden(finding);
   const sinceLast = now - effort.endedAt;
   const cameBack = sinceLast >= Z03.recurs.after && sinceLast < Z03.recurs.within;
   const recurring = !sudden && (effort.recurring ?? cameBack);
