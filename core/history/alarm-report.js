@@ -17,6 +17,10 @@ export const alarmReportPeriod = ({ raisedAt }) => ({
 const overlaps = (a, b) =>
   a.raisedAt <= (b.clearedAt ?? Infinity) && b.raisedAt <= (a.clearedAt ?? Infinity);
 
+// The sample at the start of an outage has only run time.
+const hasReadings = ({ power, zones }) =>
+  power !== null || zones.some((zone) => zone.ambientC !== null);
+
 const sampleView = (system, { at, power, mode, fancoilSpeed, zones }, offsetAt) => ({
   at: isoLocal(at, offsetAt),
   power,
@@ -45,9 +49,9 @@ export function alarmReportView(system, stored, { samples, alarms, activity }, r
       .slice(0, REPORT_ENTRIES)
       .sort(newestFirst)
       .map(viewOf),
-    samples: inPeriod(samples, alarmReportPeriod(stored)).map((sample) =>
-      sampleView(system, sample, reader.offsetAt),
-    ),
+    samples: inPeriod(samples, alarmReportPeriod(stored))
+      .filter(hasReadings)
+      .map((sample) => sampleView(system, sample, reader.offsetAt)),
     activity: activity
       .filter(({ at }) => at <= stored.raisedAt)
       .slice(0, REPORT_ENTRIES)

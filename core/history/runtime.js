@@ -1,8 +1,9 @@
 import { unsampledRuns } from '../engine/samples.js';
 import { SAMPLE_INTERVAL } from '../limits.js';
+import { zoneById } from '../system.js';
 import { DAY, instantOfWallTime, isoUtc, wallTimeAt } from '../time.js';
 import { inPeriod, rangeOf } from './ranges.js';
-import { minutesRun, samplesOfZone, valuesOf } from './zone-samples.js';
+import { minutesRun, samplesOfZone } from './zone-samples.js';
 
 // A sample has the run time of the interval before it, which goes to the day of that one's middle.
 const HALF_INTERVAL = SAMPLE_INTERVAL / 2;
@@ -28,16 +29,18 @@ export const runtimePeriod = (range, host) => ({
   until: host.now,
 });
 
-/** Each zone's minutes of heating and cooling, by the home's days. One not counted is left out. */
-export function runtimeView(system, range, samples, host) {
-  const all = [...inPeriod(samples, runtimePeriod(range, host)), unsampledRuns(system)];
-  const zones = system.zones.filter((zone) => !zone.retired);
+/** The zone that is asked for, or with no `zoneId` all of them. */
+export const zonesAskedFor = (system, zoneId) =>
+  zoneId === undefined ? system.zones.filter((zone) => !zone.retired) : [zoneById(system, zoneId)];
+
+/** A zone's minutes of heating and cooling, by the home's days. A day with no count is left out. */
+export function runtimeView(system, zone, range, samples, host) {
+  const counted = samplesOfZone(
+    [...inPeriod(samples, runtimePeriod(range, host)), unsampledRuns(system)],
+    zone.index,
+  ).filter((sample) => sample.zone.heatSeconds !== null);
   return daysOf(range, host).flatMap((day) => {
-    const ofDay = inPeriod(all, day);
-    return zones.flatMap((zone) => {
-      const zoneSamples = samplesOfZone(ofDay, zone.index);
-      const counted = valuesOf(zoneSamples, 'heatSeconds').length > 0;
-      return counted ? [{ date: day.date, zoneId: zone.id, ...minutesRun(zoneSamples) }] : [];
-    });
+    const ofDay = inPeriod(counted, day);
+    return ofDay.length ? [{ date: day.date, zoneId: zone.id, ...minutesRun(ofDay) }] : [];
   });
 }

@@ -17,11 +17,9 @@ import { offsetIn } from '../support/home.js';
 import { dropFor, scriptedHome } from '../support/units.js';
 
 const daysOf = (home, range = '24h') =>
-  runtimeView(home.system, range, home.effects.samples, home.host).map((day) => [
-    day.date,
-    day.heatMinutes,
-    day.coolMinutes,
-  ]);
+  runtimeView(home.system, home.system.zones[0], range, home.effects.samples, home.host).map(
+    (day) => [day.date, day.heatMinutes, day.coolMinutes],
+  );
 
 const balanceOf = (home) => balanceView(home.system, home.effects.samples, home.host)[0];
 

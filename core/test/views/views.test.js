@@ -44,7 +44,7 @@ test('an alarm follows its zone’s new name, and gives evidence in the reader�
   has(alarmView(home.history[0], home.system, { ...home.host, tempUnit: 'F' }), {
     zoneName: 'Cellar',
     title: 'Frost risk',
-    message: 'The room fell to 39 °F. Pipes may freeze.',
+    message: 'The latest reading is 39 °F. Pipes may freeze.',
     raisedAt: '2027-01-04T06:15:00.000+00:00',
   });
 });

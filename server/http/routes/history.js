@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
   HISTORY_RANGES,
   PAGE_SIZE,
@@ -12,6 +13,7 @@ import {
   record,
   runtimePeriod,
   runtimeView,
+  zonesAskedFor,
 } from '#core';
 import { calendarOf } from '../../calendar.js';
 import { activityBefore } from '../../storage/records.js';
@@ -64,13 +66,19 @@ export const HISTORY_ROUTES = [
     method: 'GET',
     url: '/systems/:systemId/runtime',
     summary:
-      'Each zone’s minutes of heating and cooling, by the home’s days; `range` is 24h unless given',
-    query: record({ range: rangeField }),
+      'Minutes of heating and cooling of each zone, or of `zoneId`, by the home’s days; `range` is 24h unless given',
+    query: record({ zoneId: exactText('zoneId'), range: rangeField }),
     answer: ['Runtime'],
-    async handle(services, { systemRef, query: { range = '24h' } }) {
+    async handle(services, { systemRef, query: { zoneId, range = '24h' } }) {
       const { system, clock } = await systemWithClock(services, systemRef);
-      const samples = await samplesIn(services.db, system.id, runtimePeriod(range, clock));
-      return runtimeView(system, range, samples, clock);
+      const period = runtimePeriod(range, clock);
+      const rows = [];
+      for (const zone of zonesAskedFor(system, zoneId)) {
+        const samples = await samplesIn(services.db, system.id, period, [zone.index]);
+        rows.push(...runtimeView(system, zone, range, samples, clock));
+        await letOthersRun();
+      }
+      return rows;
     },
   },
   {

@@ -2,7 +2,6 @@
 // millions: `[[1,20.5,21,"heat"],[2,null,null,null]]` becomes `20.5,21,heat,,` and `,,,,`.
 
 const ZONES = [1, 2, 3, 4, 5, 6, 7, 8];
-const NO_HURRY = { query_timeout: 24 * 60 * 60 * 1000 };
 
 // The text between `[index,` and the next `]`, or NULL if the sample lacks the zone.
 const ZONE_TEXT = {
@@ -28,5 +27,5 @@ export async function up(knex) {
     'ALTER TABLE zone_samples RENAME TO samples',
     'CREATE INDEX samples_at_index ON samples (at)',
   ];
-  for (const sql of steps) await knex.raw(sql).options(NO_HURRY);
+  for (const sql of steps) await knex.raw(sql);
 }

@@ -1,0 +1,142 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { MINUTE, MODES, remedyFor, setAmbient, zoneStatus } from '../index.js';
+import { has } from './support/checks.js';
+import { simulatedHome } from './support/units.js';
+
+const alarmsIn = (home, code, indexes, evidence = {}) =>
+  indexes.map((index) => ({
+    origin: 'server',
+    code,
+    zoneId: index && home.idOf(index),
+    evidence,
+    clearedAt: null,
+  }));
+
+function press(home, alarms) {
+  const remedy = remedyFor(home.state, alarms, 'C');
+  for (const { kind, payload } of JSON.parse(JSON.stringify(remedy?.commands ?? []))) {
+    assert.equal(home.outcomeOf(home.command(kind, payload)).status, 'confirmed');
+  }
+  return remedy;
+}
+
+const settings = fc.record({
+  power: fc.boolean(),
+  mode: fc.constantFrom(...MODES),
+  on: fc.boolean(),
+  targetC: fc.constantFrom(10, 21, 28),
+});
+
+function setAtWall(home, { power, mode, ...zone }) {
+  home.unit.atWall({ power, mode, zones: [{ index: 3, ...zone }] });
+}
+
+function restartAlarm(home, before, after) {
+  const changes = Object.keys(before)
+    .filter((field) => before[field] !== after[field])
+    .map((field) => ({
+      zoneId: ['power', 'mode'].includes(field) ? null : home.idOf(3),
+      field,
+      from: before[field],
+      to: after[field],
+    }));
+  return alarmsIn(home, 'S04', [null], { changes });
+}
+
+test('Heat now heats the room whatever the power, mode, switch, valve and outlet', () => {
+  const types = fc.constantFrom('ducted', 'floor_gen2');
+  fc.assert(
+    fc.property(types, settings, fc.boolean(), fc.boolean(), (type, set, valveOpen, open) => {
+      const home = simulatedHome(type);
+      home.unit.change(setAmbient, 3, 3);
+      const outlets = [{ index: 1, outputPct: open ? 50 : 0 }];
+      setAtWall(home, { ...set, outlets, ...(type === 'floor_gen2' && { valveOpen }) });
+      const alarms = alarmsIn(home, 'Z05', [3]);
+      press(home, alarms);
+      home.pass(6 * MINUTE);
+      assert.equal(zoneStatus(home.state, home.zone(3)), 'heating');
+      assert.deepEqual(press(home, alarms), { note: 'The heating is switched on here already.' });
+    }),
+    { seed: 5, numRuns: 60 },
+  );
+});
+
+test('Heat now says all that it will do, and does not heat to a summer’s target', () => {
+  const home = simulatedHome();
+  setAtWall(home, { power: false, mode: 'cool', targetC: 26 });
+  assert.equal(
+    press(home, alarmsIn(home, 'Z05', [3])).note,
+    'Heat now turns the power on, sets heat mode and heats Bedroom to 18.0 °C. ' +
+      'Other zones that are on will be heated too.',
+  );
+  assert.equal(home.zone(3).targetC, 18);
+});
+
+test('Heat now is not offered where the mode is wrong and cannot be set', () => {
+  const home = simulatedHome('floor');
+  setAtWall(home, { mode: 'cool' });
+  assert.deepEqual(press(home, alarmsIn(home, 'Z05', [3])), {
+    note: 'The unit is in cool mode, which only its own panel can change.',
+  });
+});
+
+test('Heat now takes over the power and mode that the frost guard has set', () => {
+  const home = simulatedHome();
+  setAtWall(home, { on: true, targetC: 10 });
+  const { state } = home;
+  state.zones[2].frostGuard = 'heating';
+  const { commands } = remedyFor(state, alarmsIn(home, 'Z05', [3]), 'C');
+  assert.deepEqual(
+    commands.map(({ kind }) => kind),
+    ['mode', 'power', 'zones'],
+  );
+  has(commands[2].payload.zones[0], { on: true, targetC: 18 });
+});
+
+test('Put back restores every setting, from any power and mode', () => {
+  fc.assert(
+    fc.property(settings, settings, (before, after) => {
+      const home = simulatedHome();
+      setAtWall(home, after);
+      press(home, restartAlarm(home, before, after));
+      has({ ...home.state, ...home.zone(3) }, { ...before });
+    }),
+    { seed: 4, numRuns: 80 },
+  );
+});
+
+test('Put back leaves what somebody has set since', () => {
+  const home = simulatedHome();
+  setAtWall(home, { on: true, targetC: 23 });
+  press(home, restartAlarm(home, { on: false, targetC: 19 }, { on: true, targetC: 28 }));
+  has(home.zone(3), { on: false, targetC: 23 });
+});
+
+test('Switch off stops every zone of the entry, also with the power off', () => {
+  const home = simulatedHome();
+  setAtWall(home, { power: false });
+  const alarms = alarmsIn(home, 'Z04', [1, 4]);
+  has(press(home, alarms), { done: 'Living room and Study switched off' });
+  assert.deepEqual(
+    [1, 2, 4].map((index) => home.zone(index).on),
+    [false, true, false],
+  );
+  assert.equal(press(home, alarms), null);
+});
+
+test('a stuck damper in a zone that is off is stopped by the power', () => {
+  const home = simulatedHome();
+  const alarms = alarmsIn(home, 'Z07', [1]);
+  has(press(home, alarms), { label: 'Switch off' });
+  has(press(home, alarms), { label: 'Switch system off' });
+  assert.equal(home.state.power, false);
+});
+
+test('an alarm that has ended, or a unit’s own code of the same name, has no button', () => {
+  const home = simulatedHome();
+  const [alarm] = alarmsIn(home, 'Z05', [3]);
+  assert.equal(press(home, [{ ...alarm, clearedAt: home.now }]), null);
+  assert.equal(press(home, [{ ...alarm, origin: 'unit' }]), null);
+});
