@@ -1,4 +1,4 @@
-import { MINUTE, SOURCE_NAMES, describeActivity, settingsIn } from '@hvac-zone-control/core';
+import { MINUTE, SOURCE_NAMES, describeActivity } from '@hvac-zone-control/core';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Missing } from '../components/system/Missing';
@@ -9,6 +9,7 @@ import { TopBar, columnStyle } from '../components/ui/Screen';
 import { Empty } from '../components/ui/states';
 import { AppText } from '../components/ui/AppText';
 import { dayAndClock } from '../helpers/timeText';
+import { useAllows } from '../hooks/useAllows';
 import { useRefetchOn } from '../hooks/useRefetchOn';
 import { useSystem } from '../hooks/useSystem';
 import { useActivityInfiniteQuery } from '../store/records';
@@ -18,6 +19,8 @@ const SOURCE_ICONS = {
   app: 'cellphone',
   schedule: 'calendar-clock',
   timer: 'timer-outline',
+  away: 'airplane',
+  frost_guard: 'snowflake-alert',
   wall: 'thermostat-box',
   unit: 'router-wireless',
 };
@@ -30,7 +33,7 @@ const Entry = memo(function Entry({ entry, tempUnit, timeZone, minute }) {
         <Fill>
           <AppText>{describeActivity(entry, tempUnit).join('\n')}</AppText>
           <AppText kind="caption" tone="caption">
-            {SOURCE_NAMES[entry.source]} · {dayAndClock(entry.at, minute, timeZone)}
+            {entry.by ?? SOURCE_NAMES[entry.source]} · {dayAndClock(entry.at, minute, timeZone)}
           </AppText>
           {entry.reason ? (
             <AppText kind="caption" tone="fault">
@@ -44,37 +47,46 @@ const Entry = memo(function Entry({ entry, tempUnit, timeZone, minute }) {
   );
 });
 
+function Entries({ systemId }) {
+  const query = useActivityInfiniteQuery(systemId);
+  const { activityCount, ...wording } =
+    useSystem(systemId, ({ system, now, tempUnit }) => ({
+      activityCount: system.activityCount,
+      tempUnit,
+      timeZone: system.timeZone,
+      minute: now - (now % MINUTE),
+    })) ?? {};
+  useRefetchOn(query, activityCount);
+  return (
+    <PagedList
+      query={query}
+      what="the activity"
+      renderItem={(entry) => <Entry entry={entry} {...wording} />}
+      empty={
+        <Empty
+          icon="history"
+          title="Nothing has changed yet"
+          note="Changes are kept here for 30 days."
+        />
+      }
+    />
+  );
+}
+
 export function ActivityScreen({ route }) {
   const { systemId } = route.params;
-  const query = useActivityInfiniteQuery(systemId);
-  // A change of setting, or a command of ours that has ended, means a new entry.
-  const settings = useSystem(systemId, ({ system }) =>
-    JSON.stringify([settingsIn(system), system.pending, system.zones.map((zone) => zone.pending)]),
-  );
-  const wording = useSystem(systemId, ({ system, now, tempUnit }) => ({
-    tempUnit,
-    timeZone: system.timeZone,
-    minute: now - (now % MINUTE),
-  }));
-  useRefetchOn(query, settings);
-  if (settings === undefined) return <Missing what="System" />;
+  const allowed = useAllows(systemId, 'seeHistory');
+  if (allowed === undefined) return <Missing what="System" />;
   return (
     <View style={styles.screen}>
       <View style={columnStyle}>
         <TopBar title="Activity" />
       </View>
-      <PagedList
-        query={query}
-        what="the activity"
-        renderItem={(entry) => <Entry entry={entry} {...wording} />}
-        empty={
-          <Empty
-            icon="history"
-            title="Nothing has changed yet"
-            note="Changes are kept here for 30 days."
-          />
-        }
-      />
+      {allowed ? (
+        <Entries systemId={systemId} />
+      ) : (
+        <Empty icon="history" title="Guests do not see activity" />
+      )}
     </View>
   );
 }

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { allows, groupAlarms, isUrgent } from '@hvac-zone-control/core';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { AlarmCard } from '../components/alarms/AlarmCard';
+import { ClosedAppHint } from '../components/alerts/ClosedAppHint';
 import { TextButton } from '../components/ui/buttons';
 import { Fill, Row } from '../components/ui/layout';
 import { LongList, PagedList } from '../components/ui/PagedList';
@@ -10,9 +11,14 @@ import { Empty } from '../components/ui/states';
 import { ChipChoice, Tabs } from '../components/ui/Tabs';
 import { useAction } from '../hooks/useAction';
 import { useRefetchOn } from '../hooks/useRefetchOn';
+import { acknowledgeAll } from '../store/alarmActions';
 import { useAlarmHistoryInfiniteQuery } from '../store/records';
-import { selectActiveAlarms, selectReadOnly, selectSystemChoices } from '../store/selectors';
-import { acknowledgeAll } from '../store/systemActions';
+import {
+  selectActiveAlarms,
+  selectReadOnly,
+  selectSystemChoices,
+  selectTempUnit,
+} from '../store/selectors';
 import { space } from '../theme';
 
 const TABS = [
@@ -21,6 +27,8 @@ const TABS = [
 ];
 
 const ALL = { value: 'all', label: 'All systems' };
+
+const mostPressingFirst = (a, b) => isUrgent(b) - isUrgent(a);
 
 function History({ systemIds, activeIds, ...list }) {
   const query = useAlarmHistoryInfiniteQuery(systemIds);
@@ -31,12 +39,12 @@ function History({ systemIds, activeIds, ...list }) {
   return <PagedList query={query} what="past alarms" empty={empty} {...list} />;
 }
 
-function AcknowledgeAll({ alarms }) {
+function AcknowledgeAll({ entries }) {
   const readOnly = useSelector(selectReadOnly);
   const [run, busy] = useAction();
-  const waiting = alarms.filter((alarm) => !alarm.acknowledged);
+  const waiting = entries.filter((entry) => !entry.acknowledged);
   if (waiting.length < 2) return null;
-  const systemIds = [...new Set(waiting.map((alarm) => alarm.systemId))];
+  const systemIds = [...new Set(waiting.map((entry) => entry.systemId))];
   return (
     <TextButton disabled={readOnly || busy} onPress={() => run(acknowledgeAll(systemIds))}>
       Acknowledge all
@@ -52,25 +60,36 @@ function NoneActive() {
   return <Empty icon="bell-check-outline" title="No active alarms" note={note} />;
 }
 
+const selectWatchedSystems = (state) =>
+  selectSystemChoices(state).filter(({ value }) => allows(state.systems.byId[value], 'seeAlarms'));
+
 export function AlarmsScreen({ navigation, route }) {
   const { systemId, alarmId } = route.params ?? {};
-  const systems = useSelector(selectSystemChoices);
+  const systems = useSelector(selectWatchedSystems, shallowEqual);
+  const onlyGuest = useSelector(selectSystemChoices).length > 0 && systems.length === 0;
+  const tempUnit = useSelector(selectTempUnit);
   const chosen = systems.filter(({ value }) => value === systemId);
   const systemIds = (chosen.length ? chosen : systems).map(({ value }) => value);
   const active = useSelector(selectActiveAlarms, shallowEqual).filter((alarm) =>
     systemIds.includes(alarm.systemId),
   );
 
-  // A notice opens its alarm wherever that now is, until the owner picks a tab.
-  const [picked, setPicked] = useState(null);
+  // A notice opens its alarm wherever that now is, until the owner picks a tab. That choice is a
+  // parameter, so the next notice replaces it.
   const ownTab = alarmId && !active.some(({ id }) => id === alarmId) ? 'history' : 'active';
-  const tab = picked && picked.alarmId === alarmId ? picked.tab : ownTab;
-  const arrange = (alarms) => [...alarms].sort((a, b) => (b.id === alarmId) - (a.id === alarmId));
-  const renderItem = (alarm) => <AlarmCard alarm={alarm} singledOut={alarm.id === alarmId} />;
+  const tab = route.params?.tab ?? ownTab;
+  const isOpened = (entry) => entry.alarms.some(({ id }) => id === alarmId);
+  const arrange = (alarms) =>
+    groupAlarms(alarms, tempUnit).sort((a, b) => isOpened(b) - isOpened(a));
+  const entries = arrange([...active].sort(mostPressingFirst));
+  const renderItem = (entry) => <AlarmCard entry={entry} singledOut={isOpened(entry)} />;
 
   function chooseSystem(value) {
-    setPicked({ tab });
-    navigation.setParams({ systemId: value === ALL.value ? undefined : value, alarmId: undefined });
+    navigation.setParams({
+      systemId: value === ALL.value ? undefined : value,
+      alarmId: undefined,
+      tab,
+    });
   }
 
   return (
@@ -80,13 +99,13 @@ export function AlarmsScreen({ navigation, route }) {
           <Fill>
             <Title>Alarms</Title>
           </Fill>
-          {tab === 'active' ? <AcknowledgeAll alarms={active} /> : null}
+          {tab === 'active' ? <AcknowledgeAll entries={entries} /> : null}
         </Row>
         <Tabs
           label="Alarms"
           choices={TABS}
           value={tab}
-          onChange={(next) => setPicked({ alarmId, tab: next })}
+          onChange={(next) => navigation.setParams({ tab: next })}
         />
         {systems.length > 1 ? (
           <ChipChoice
@@ -101,12 +120,24 @@ export function AlarmsScreen({ navigation, route }) {
       {tab === 'active' ? (
         <LongList
           key={alarmId}
-          items={arrange(active)}
+          header={onlyGuest ? null : <ClosedAppHint />}
+          items={entries}
           renderItem={renderItem}
-          empty={<NoneActive />}
+          empty={
+            onlyGuest ? (
+              <Empty
+                icon="bell-off-outline"
+                title="Guests do not see alarms"
+                note="The owner is told when something needs them."
+              />
+            ) : (
+              <NoneActive />
+            )
+          }
         />
       ) : (
         <History
+          key={alarmId}
           systemIds={systemIds}
           activeIds={active.map(({ id }) => id).join()}
           arrange={arrange}

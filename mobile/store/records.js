@@ -19,12 +19,20 @@ async function activityPage(client, systemId, before) {
   return { items, next: items.length >= PAGE_SIZE ? items[items.length - 1].id : null };
 }
 
+// A phone may be upgraded before its server, whose points then lack these.
+const completePoint = (point) => ({
+  minC: point.ambientC,
+  maxC: point.ambientC,
+  outletChanges: [],
+  ...point,
+});
+
 const paged = (initialPageParam) => ({ initialPageParam, getNextPageParam: (page) => page.next });
 
 /** What screens fetch when they open. A query is a function of the session's client. */
 export const records = createApi({
   reducerPath: 'records',
-  tagTypes: ['schedule', 'alarms'],
+  tagTypes: ['alarms'],
   refetchOnMountOrArgChange: true,
   async baseQuery(ask, { extra }) {
     try {
@@ -34,15 +42,23 @@ export const records = createApi({
     }
   },
   endpoints: (build) => ({
-    schedule: build.query({
-      query: (zoneId) => (client) => client.getSchedule(zoneId),
-      providesTags: ['schedule'],
-    }),
     history: build.query({
       query:
         ({ zoneId, range }) =>
         (client) =>
           client.getHistory(systemIdOf(zoneId), zoneId, range),
+      transformResponse: (points) => points.map(completePoint),
+    }),
+    runtime: build.query({
+      query:
+        ({ zoneId, range }) =>
+        (client) =>
+          client.getRuntime(systemIdOf(zoneId), range, zoneId),
+    }),
+    balance: build.query({ query: (systemId) => (client) => client.getBalance(systemId) }),
+    alarmReport: build.query({
+      query: (alarmId) => (client) => client.getAlarmReport(alarmId),
+      keepUnusedDataFor: 0,
     }),
     activity: build.infiniteQuery({
       infiniteQueryOptions: paged(''),
@@ -63,8 +79,10 @@ export const records = createApi({
 });
 
 export const {
-  useScheduleQuery,
   useHistoryQuery,
+  useRuntimeQuery,
+  useBalanceQuery,
+  useAlarmReportQuery,
   useActivityInfiniteQuery,
   useAlarmHistoryInfiniteQuery,
 } = records;

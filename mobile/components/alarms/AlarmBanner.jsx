@@ -1,4 +1,4 @@
-import { describeAlarm } from '@hvac-zone-control/core';
+import { groupAlarms } from '@hvac-zone-control/core';
 import { useNavigation } from '@react-navigation/native';
 import { SEVERITY_LOOKS, worstOf } from '../../helpers/alarmText';
 import { useSystem } from '../../hooks/useSystem';
@@ -11,12 +11,14 @@ export function AlarmBanner({ systemId, zoneId }) {
   const navigation = useNavigation();
   const banner = useSystem(systemId, ({ system, tempUnit }) => {
     const alarms = system.alarms.filter((alarm) => !zoneId || alarm.zoneId === zoneId);
-    const alarm = worstOf(alarms);
-    if (!alarm) return null;
-    const where = alarm.zoneName && !zoneId ? `${alarm.zoneName}: ` : '';
-    const more = alarms.length > 1 ? `, and ${alarms.length - 1} more` : '';
-    const text = `${where}${describeAlarm(alarm, tempUnit).title}${more}`;
-    return { alarmId: alarm.id, text, ...SEVERITY_LOOKS[alarm.severity] };
+    const entries = groupAlarms(alarms, tempUnit);
+    const entry = worstOf(entries);
+    if (!entry) return null;
+    const zones = entry.zoneNames.length > 2 ? `${entry.zoneNames.length} zones` : entry.zones;
+    const where = zones && !zoneId ? `${zones}: ` : '';
+    const more = entries.length > 1 ? `, and ${entries.length - 1} more` : '';
+    const text = `${where}${entry.title}${more}`;
+    return { alarmId: entry.id, text, ...SEVERITY_LOOKS[entry.severity] };
   });
   if (!banner) return null;
   return (

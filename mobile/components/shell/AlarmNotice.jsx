@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { SEVERITY_LOOKS } from '../../helpers/alarmText';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../hooks/usePalette';
 import { noticeDismissed } from '../../store/messagesSlice';
 import { size, space } from '../../theme';
@@ -18,6 +19,7 @@ export function AlarmNotice({ onOpen }) {
   const dispatch = useDispatch();
   const palette = usePalette();
   const notice = useSelector((state) => state.messages.notices[0]);
+  useAnnouncement(notice && `${notice.title}. ${notice.body}`);
 
   useEffect(() => {
     if (!notice) return undefined;

@@ -8,6 +8,7 @@ import { changeZone } from '../../store/controlActions';
 import { space } from '../../theme';
 import { Card, Fill, Row, Rule } from '../ui/layout';
 import { AppText } from '../ui/AppText';
+import { OutletFigures } from './OutletFigures';
 import { OutletSlider } from './OutletSlider';
 
 function positionNote({ positionPct, outputPct, adjustable, pending }, view) {
@@ -19,13 +20,24 @@ function positionNote({ positionPct, outputPct, adjustable, pending }, view) {
   return positionPct === 0 && !view.served ? 'shut for now' : `moving, at ${positionPct}%`;
 }
 
+const isShutForNow = ({ demand, spill, outlets }) =>
+  !demand &&
+  !spill &&
+  outlets.some(({ positionPct, outputPct }) => positionPct === 0 && outputPct > 0);
+
+function shareNoteOf(zone, share) {
+  if (!zone.on && !zone.spill) return 'Zone is off';
+  if (share === 0) return 'Gets no air';
+  return isShutForNow(zone) ? `About ${share}% when open` : `About ${share}% of the air`;
+}
+
 function shareOf(system, zone) {
   if (!system.power) return { share: 0, shareNote: 'Power is off' };
   const share = airShares(system.zones)[zone.id];
-  return { share, shareNote: zone.on || zone.spill ? `About ${share}% of the air` : 'Zone is off' };
+  return { share, shareNote: shareNoteOf(zone, share) };
 }
 
-const outletsOf = ({ system, zone, canControl }) => ({
+const outletsOf = ({ system, zone, canControl, canAdjust }) => ({
   name: zone.name,
   outlets: zone.outlets,
   spill: zone.spill,
@@ -33,7 +45,7 @@ const outletsOf = ({ system, zone, canControl }) => ({
   stuck: system.faults.some((fault) => fault.code === 'E04' && fault.zone === zone.index),
   ...shareOf(system, zone),
   live: canControl,
-  disabled: !canControl || !system.power || !zone.reported,
+  disabled: !canAdjust || !zone.reported,
 });
 
 function ShareBar({ share }) {
@@ -45,8 +57,11 @@ function ShareBar({ share }) {
   );
 }
 
-/** A zone's outlets. With `named` it stands among other zones', so it carries the zone's name. */
-export const OutletsCard = memo(function OutletsCard({ zoneId, named }) {
+/**
+ * A zone's outlets. With `named` it stands among other zones', so it carries the zone's name, its
+ * room and, if given, its `lastDay`.
+ */
+export const OutletsCard = memo(function OutletsCard({ zoneId, named, lastDay }) {
   const dispatch = useDispatch();
   const view = useZone(zoneId, outletsOf);
   if (!view?.outlets.length) return null;
@@ -63,7 +78,7 @@ export const OutletsCard = memo(function OutletsCard({ zoneId, named }) {
     );
 
   return (
-    <Card>
+    <Card role="group" aria-label={`Outlets of ${view.name}`}>
       <Row style={styles.top}>
         <Fill>
           <AppText kind="heading" role="heading">
@@ -74,7 +89,12 @@ export const OutletsCard = memo(function OutletsCard({ zoneId, named }) {
           {view.shareNote}
         </AppText>
       </Row>
-      {named ? <ShareBar share={view.share} /> : null}
+      {named ? (
+        <>
+          <OutletFigures zoneId={zoneId} lastDay={lastDay} />
+          <ShareBar share={view.share} />
+        </>
+      ) : null}
       {adjustable.length > 1 ? (
         <>
           <OutletSlider
