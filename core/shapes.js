@@ -61,6 +61,7 @@
  * @property {number} watchedMs All the time in which it was heard.
  * @property {?string} clockId With `clockStepMs`, the host's clock at the last event.
  * @property {number} clockStepMs
+ * @property {number} clockSinceMs The `watchedMs` at which that clock took over.
  * @property {?Keeper} keeper Null unless the unit keeps plans.
  * @property {number} timeouts With `unanswered`, the count towards S02.
  * @property {number} unanswered
@@ -96,6 +97,7 @@
  * @property {Object<number, string>} outletNames The owner's, by index.
  * @property {?(Wanted & {at: number, next: ?object})} wanted Kept by `outlookOf`.
  * @property {object} watch What each alarm rule remembers.
+ * @property {object} [learned] What is usual for the room while it calls: see alarms/learning.js.
  *
  * @typedef {object} Outlet
  * @property {string} id

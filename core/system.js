@@ -19,6 +19,7 @@ export const blankSystem = ({ id, ownerId, serial, name, timeZone, frostGuard = 
     slowSince: null,
     clockId: null,
     clockStepMs: 0,
+    clockSinceMs: 0,
     keeper: null,
     watchedMs: 0,
     sampledAt: null,

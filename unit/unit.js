@@ -54,7 +54,9 @@ export function runUnit({ link, driver, files = filesInMemory(), say = ignore })
   async function report(result) {
     const reading = await driver.read();
     noteReachable(true);
-    const news = !stopped && session.reportOn(reading, result);
+    if (stopped) return;
+    session.observe(reading);
+    const news = session.nextReport(result);
     if (!news) return;
     dueTimer.refresh();
     link.send(news);

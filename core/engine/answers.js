@@ -13,9 +13,13 @@ const MAX_TIMED_OUT = 32;
 
 // Zones that were refused together are tried one by one, and a zone's failure is told only once.
 function isWorthLogging({ retries }, command, { reason, refused }) {
-  if (isByHand(command) || !reason) return true;
+  if (isByHand(command)) return true;
   if (refused && command.set.zones.length > 1) return false;
-  return retries.some((retry) => concernsZone(command, retry.index) && retry.reason === null);
+  const left = retries.filter(({ index }) => concernsZone(command, index));
+  return (
+    left.some((retry) => retry.reason === null) ||
+    (!reason && left.length < command.set.zones.length)
+  );
 }
 
 function finish(context, command, outcome) {

@@ -1,7 +1,10 @@
 import { OFFLINE_AFTER } from '../limits.js';
 import { afterClockStep } from '../plan/clock-steps.js';
 import { revisePlan } from '../plan/plan.js';
-import { shifted } from '../time.js';
+import { MINUTE, shifted } from '../time.js';
+
+// A computer that starts with a wrong clock puts it right within this time.
+const PROVEN_AFTER = 10 * MINUTE;
 
 export const STEADY_CLOCK = { id: 'steady', stepMs: 0, unsettled: false, behind: false };
 
@@ -26,11 +29,13 @@ export function followClock(context) {
   const { system, now, clock } = context;
   const { link } = system;
   const stepMs = link.clockId === clock.id ? clock.stepMs - link.clockStepMs : 0;
+  if (link.clockId !== clock.id) link.clockSinceMs = link.watchedMs;
   link.clockId = clock.id;
   link.clockStepMs = clock.stepMs;
   if (stepMs !== 0) {
     shiftStamps(system, stepMs);
-    revisePlan(context, afterClockStep(system.plan, stepMs, context));
+    const wasRight = link.watchedMs - link.clockSinceMs >= PROVEN_AFTER;
+    revisePlan(context, afterClockStep(system.plan, { stepMs, wasRight }, context));
   }
   // Another clock wrote these. If it was far ahead, nobody knows how old the last report is.
   const aheadMs = link.seenAt - now;

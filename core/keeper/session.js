@@ -12,6 +12,7 @@ export function createUnitSession(host) {
   const { boot, uptimeMs } = host;
   const keeper = createKeeper({ ...host, logId: boot });
   let commandIds = [];
+  let reading;
   let lastSent = null;
   let seq = 0;
 
@@ -42,9 +43,13 @@ export function createUnitSession(host) {
     endWrite: (error) =>
       keeper.endWrite({ reason: error?.message, refused: error instanceof Refusal }),
 
-    /** Takes a reading. Returns the report to send, or null if there is no news and no `result`. */
-    reportOn(reading, result) {
-      keeper.observe(reading);
+    observe(latest) {
+      keeper.observe(latest);
+      reading = latest;
+    },
+
+    /** The report to send on the latest reading, or null if there is no news and no `result`. */
+    nextReport(result) {
       const plan = keeper.report();
       const text = JSON.stringify([reading, { ...plan, time: null }]);
       if (text === lastSent && !result) return null;

@@ -1,29 +1,34 @@
 import { MINUTE } from '../time.js';
-import { overrideEnd } from './holds.js';
 import { withEachZone } from './plan.js';
 
 // Two servers' clocks never agree exactly.
 const SURELY_AHEAD = MINUTE;
 
-/** Moves each timer and override by `shiftOf(hold)`, as if it had been set at that other time. */
-function withHoldsMoved(plan, shiftOf, { clock, offsetAt }) {
-  function moved(hold, endOf) {
+/** Moves each timer and override by `shiftOf(hold)`, so that it has as long left as before. */
+function withHoldsMoved(plan, shiftOf, { clock }) {
+  function moved(hold) {
     const byMs = hold && shiftOf(hold);
-    if (!byMs) return hold;
-    const since = hold.since + byMs;
-    return { since, until: endOf(since) ?? hold.until + byMs, clockId: clock.id };
+    return byMs ? { since: hold.since + byMs, until: hold.until + byMs, clockId: clock.id } : hold;
   }
-  return withEachZone(plan, ({ timer, override }, index) => ({
-    timer: moved(timer, () => null),
-    override: moved(override, (since) => overrideEnd(plan, index, since, offsetAt)),
+  return withEachZone(plan, ({ timer, override }) => ({
+    timer: moved(timer),
+    override: moved(override),
   }));
 }
 
-/** The host's clock has stepped. What was timed by another clock may have been right, and stays. */
-export function afterClockStep(plan, stepMs, host) {
-  const shiftOf = ({ clockId }) => (clockId === host.clock.id ? stepMs : 0);
-  const away = plan.away && { ...plan.away, from: plan.away.from + shiftOf(plan.away) };
-  return withHoldsMoved(away?.from === plan.away?.from ? plan : { ...plan, away }, shiftOf, host);
+// By the time before the step Away may have begun, and then zones must go back if it has not.
+function withAwayMoved(plan, byMs, now) {
+  const away = { ...plan.away, from: plan.away.from + byMs };
+  return withEachZone({ ...plan, away }, ({ beforeAway }) => ({ returnAt: beforeAway && now }));
+}
+
+/** The host's clock has stepped. Unless it `wasRight` until now, what another clock timed stays. */
+export function afterClockStep(plan, { stepMs, wasRight }, host) {
+  const shiftOf = ({ clockId }) => (wasRight || clockId === host.clock.id ? stepMs : 0);
+  const moved = withHoldsMoved(plan, shiftOf, host);
+  return plan.away
+    ? withAwayMoved(moved, plan.away.clockId ? shiftOf(plan.away) : 0, host.now)
+    : moved;
 }
 
 /** A hold that a wrong clock dated in the future starts now, or it would last until then. */

@@ -34,12 +34,15 @@ export const returnTimeOf = ({ away }, { returnAt }, now) =>
 /** The end of a timer or of Away, in a zone with no schedule, is wanted until it has been seen. */
 function oneOff(plan, zone, now) {
   const own = zonePlanOf(plan, zone.index);
-  const pending = (at) => (at !== null && at <= now && at > (own.settledAt ?? 0) ? at : 0);
-  const timerEnd = pending(own.timer && endOfHold(plan, own.timer));
-  const awayEnd = pending(own.beforeAway && returnTimeOf(plan, own, now));
-  if (!awayEnd) return timerEnd ? { source: 'timer', settings: OFF, once: true } : null;
-  const on = own.beforeAway.on && timerEnd <= awayEnd;
-  return { source: 'away', settings: withTarget({ on }, zone, own.beforeAway.targetC), once: true };
+  const isPending = (at) => at !== null && at <= now && at > (own.settledAt ?? 0);
+  const timerEnd = own.timer && endOfHold(plan, own.timer);
+  const awayEnd = own.beforeAway && returnTimeOf(plan, own, now);
+  if (isPending(awayEnd)) {
+    const source = timerEnd > awayEnd ? 'timer' : 'away';
+    const { on, targetC } = own.beforeAway;
+    return { source, settings: withTarget({ on }, zone, targetC), once: true };
+  }
+  return isPending(timerEnd) ? { source: 'timer', settings: OFF, once: true } : null;
 }
 
 /**
@@ -75,7 +78,8 @@ export function nextChange(plan, zone, wanted, moment) {
   let at = wanted.until;
   while (at !== null) {
     const { settings, until } = wantedAt(plan, zone, { ...moment, now: at });
-    if (settings && !sameSettings(settings, wanted.settings)) {
+    const staysOff = settings?.on === false && wanted.settings?.on === false;
+    if (settings && !staysOff && !sameSettings(settings, wanted.settings)) {
       return { at, on: settings.on, targetC: (settings.on && settings.targetC) || null };
     }
     if (at < horizon) at = until;

@@ -7,8 +7,8 @@ import { createEquipment, readEquipment, runEquipment, setEquipment } from './eq
  * A unit that keeps plans, on simulated equipment, with no timers: call `run()` as time passes.
  *
  * `now()` is the time that really passes, and `send(report)` gets each report. Optional are the
- * first `equipment`, the unit's own `wallClock()`, and for equipment with quirks `read(equipment)`
- * and `write(equipment, set)`.
+ * first `equipment`, the unit's own `wallClock()`, `onSave(kind)`, and for equipment with quirks
+ * `read(equipment)` and `write(equipment, set)`.
  */
 export function createSimulatedUnit(options) {
   const { type, now, send, wallClock = now, read = readEquipment, write = setEquipment } = options;
@@ -25,18 +25,23 @@ export function createSimulatedUnit(options) {
     return equipment;
   }
 
+  const observe = () => session.observe(read(current()));
+
+  function save(kind, value) {
+    stored[kind] = value;
+    options.onSave?.(kind);
+  }
+
   function start() {
     const bootedAt = now();
-    const save = (kind, value) => (stored[kind] = value);
     const uptimeMs = () => Math.round(now() - bootedAt);
     session = createUnitSession({ boot: `boot${++boots}`, uptimeMs, wallClock, stored, save });
-    session.reportOn(read(current()));
-    session.forgetSent();
+    observe();
   }
 
   function report(result) {
     if (now() - sentAt >= REPORT_INTERVAL) session.forgetSent();
-    const news = session.reportOn(read(current()), result);
+    const news = session.nextReport(result);
     if (!news) return;
     sentAt = now();
     send(news);
@@ -60,11 +65,12 @@ export function createSimulatedUnit(options) {
   }
 
   function run(result) {
-    report(result);
+    observe();
     for (let set = session.beginOwnWrite(); set; set = session.beginOwnWrite()) {
       refusalOf(() => apply(set));
-      report();
+      observe();
     }
+    report(result);
   }
 
   start();

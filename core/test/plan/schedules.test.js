@@ -134,3 +134,52 @@ test('a new time zone moves the schedule at once', () => {
   home.pass(2 * HOUR);
   assert.equal(home.zone(1).on, false);
 });
+
+test('a cooling target serves cool and dry, and a slot without one uses its target', () => {
+  const home = simulatedHome();
+  home.schedule(1, [['06:00', '10:00', 16, 26]]);
+  home.schedule(2, [['06:00', '10:00', 16]]);
+  for (const [mode, targetC] of Object.entries({ cool: 26, heat: 16, dry: 26 })) {
+    home.command('mode', { mode });
+    assert.deepEqual([home.zone(1).targetC, home.zone(2).targetC], [targetC, 16]);
+  }
+  assert.equal(home.zone(2).lacksCoolTargets, true);
+  home.send({ type: 'addCoolTargets', coolTargetC: 24 });
+  home.pass(0);
+  has(home.zone(2), { targetC: 24, lacksCoolTargets: false });
+  has(home.zone(1), { targetC: 26, scheduleVersion: 1 });
+});
+
+test('a schedule is copied to all the chosen zones, or to none', () => {
+  const home = morningHome();
+  const copy = (indexes, versions) =>
+    home.send({
+      type: 'copySchedule',
+      zoneId: home.idOf(1),
+      zoneIds: indexes.map((index) => home.idOf(index)),
+      versions,
+    });
+  refuses(() => copy([2, 8]), 'not_found');
+  refuses(() => copy([2, 3], { [home.idOf(3)]: 4 }), 'stale_version');
+  assert.equal(home.zone(2).scheduleEnabled, false);
+  copy([2, 3]);
+  home.pass(HOUR);
+  for (const index of [2, 3]) has(home.zone(index), { on: true, targetC: 22 });
+});
+
+test('a zone’s next change passes over edges that change nothing', () => {
+  const home = simulatedHome();
+  home.schedule(1, [
+    ['06:00', '07:00', 21],
+    ['07:00', '08:00', 21],
+  ]);
+  home.setZone(3, { runForMinutes: 30 });
+  assert.deepEqual(
+    [1, 2, 3].map((index) => home.zone(index).next),
+    [
+      { at: '2027-01-04T08:00:00.000+00:00', on: false, targetC: null },
+      null,
+      { at: '2027-01-04T06:30:00.000+00:00', on: false, targetC: null },
+    ],
+  );
+});

@@ -1,7 +1,9 @@
 import { Temporal } from 'temporal-polyfill';
 import {
+  MINUTE,
   REPORT_INTERVAL,
   advance,
+  awaySchema,
   createSystem,
   describeAlarm,
   isActive,
@@ -13,9 +15,18 @@ import {
   zoneIdOf,
 } from '../../index.js';
 
-export const offsetIn = (timeZone) => (instant) =>
-  Temporal.Instant.fromEpochMilliseconds(instant).toZonedDateTimeISO(timeZone).offsetNanoseconds /
-  60e9;
+/** Temporal is slow, and no zone's offset changes within a quarter of an hour. */
+export function offsetIn(timeZone) {
+  const known = new Map();
+  return (instant) => {
+    const quarter = Math.floor(instant / (15 * MINUTE));
+    if (!known.has(quarter)) {
+      const time = Temporal.Instant.fromEpochMilliseconds(instant).toZonedDateTimeISO(timeZone);
+      known.set(quarter, time.offsetNanoseconds / 60e9);
+    }
+    return known.get(quarter);
+  };
+}
 
 function deepFreeze(value) {
   if (typeof value !== 'object' || value === null || Object.isFrozen(value)) return value;
@@ -30,6 +41,7 @@ function deepFreeze(value) {
 export class Home {
   effects = { messages: [], commands: [], alarms: [], activity: [], samples: [] };
   watchingSince = 0;
+  clock = { id: 'first', stepMs: 0, unsettled: false, behind: false };
   #agenda = [];
   #ids = 0;
 
@@ -44,8 +56,8 @@ export class Home {
   }
 
   get host() {
-    const { now, offsetAt, watchingSince } = this;
-    return { now, offsetAt, watchingSince, newId: () => `id${++this.#ids}` };
+    const { now, offsetAt, watchingSince, clock } = this;
+    return { now, offsetAt, watchingSince, clock, newId: () => `id${++this.#ids}` };
   }
 
   #beat() {
@@ -100,6 +112,19 @@ export class Home {
     if (this.wakeAt !== null && this.wakeAt <= this.now) this.send({ type: 'tick' });
   }
 
+  /** The host's clock jumps, while no time passes. With `clock`, the host has restarted with that. */
+  step(
+    ms,
+    clock = { ...this.clock, stepMs: this.clock.stepMs + ms, unsettled: true, behind: false },
+  ) {
+    this.clock = clock;
+    this.unit.bootedAt += ms;
+    this.unit.ranAt += ms;
+    this.wakeAt = null;
+    this.sleep(ms);
+    this.send({ type: 'tick' });
+  }
+
   idOf(index) {
     return zoneIdOf(this.system.id, index);
   }
@@ -114,13 +139,24 @@ export class Home {
     return this.command('zones', { zones: [{ zoneId: this.idOf(index), ...change }] });
   }
 
-  /** Each slot is `[start, end, targetC]`, and runs every day. */
+  /** Each slot is `[start, end, targetC, coolTargetC]`, and runs every day. */
   schedule(index, daily, { enabled = true, version } = {}) {
     const slots = [0, 1, 2, 3, 4, 5, 6].flatMap((weekday) =>
-      daily.map(([start, end, targetC]) => ({ weekday, start, end, targetC })),
+      daily.map(([start, end, targetC, coolTargetC]) => ({
+        weekday,
+        start,
+        end,
+        targetC,
+        coolTargetC,
+      })),
     );
     const clean = parse(scheduleSchema, { enabled, slots, version });
     this.send({ type: 'schedule', zoneId: this.idOf(index), ...clean });
+    this.pass(0);
+  }
+
+  away(request) {
+    this.send({ type: 'setAway', ...parse(awaySchema, request) });
     this.pass(0);
   }
 
