@@ -67,6 +67,7 @@
  * @property {number} unanswered
  * @property {?number} sampledAt With `runs`, the sample that is being gathered.
  * @property {object} [runs]
+ * @property {number} [steppedFrom]
  *
  * @typedef {object} Keeper What the server knows of the plan on a unit.
  * @property {?string} planId The id of the system whose plan it holds.
