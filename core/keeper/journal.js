@@ -1,6 +1,6 @@
 import { accountsFor, changesBetween } from '../changes.js';
 import { setOf } from '../settings.js';
-import { appended, shiftedEntry } from './log.js';
+import { fitted, shiftedEntry } from './log.js';
 import { newWrite, outcomeOf } from './writes.js';
 
 /** Works out who made each change that the equipment shows, and keeps the log of that. */
@@ -39,7 +39,7 @@ export function createJournal({ logId, lastEntry = 0, log = [], writes = [] }) {
     },
 
     append({ logged, ...entry }) {
-      log = appended(log, { n: ++lastEntry, ...entry });
+      log = fitted([...log, { n: ++lastEntry, ...entry }]);
     },
 
     /** The server has taken the log up to this entry. */

@@ -1,4 +1,4 @@
-import { MAX_LOG_ENTRIES } from '../limits.js';
+import { MAX_LOG_ENTRIES, MAX_MESSAGE_BYTES } from '../limits.js';
 import { handChangesIn, withHandChange } from '../plan/holds.js';
 import { settingsIn, valueIn } from '../settings.js';
 import { shifted } from '../time.js';
@@ -20,19 +20,22 @@ export const withEntry = (plan, entry, offsetAt) =>
     plan,
   );
 
-/** A full log first loses what later entries have overwritten, and people's changes last. */
-export function appended(log, entry) {
-  const all = [...log, entry];
-  if (all.length <= MAX_LOG_ENTRIES) return all;
+// It must leave room for the rest of a report.
+const fits = (log) =>
+  log.length <= MAX_LOG_ENTRIES && JSON.stringify(log).length <= MAX_MESSAGE_BYTES / 2;
+
+/** A log that is too long first loses what later entries have overwritten, and people's changes last. */
+export function fitted(log) {
+  if (fits(log)) return log;
   const isOverwritten = ({ set }, at) =>
     settingsIn(set).every((setting) =>
-      all.slice(at + 1).some((later) => valueIn(later.set, setting) !== undefined),
+      log.slice(at + 1).some((next) => valueIn(next.set, setting) !== undefined),
     );
   const dropped =
-    all.find((each, at) => !isByHand(each) && isOverwritten(each, at)) ??
-    all.find(isOverwritten) ??
-    all[0];
-  return all.filter((each) => each !== dropped);
+    log.find((entry, at) => !isByHand(entry) && isOverwritten(entry, at)) ??
+    log.find(isOverwritten) ??
+    log[0];
+  return fitted(log.filter((entry) => entry !== dropped));
 }
 
 export const shiftedEntry = (entry, byMs) => ({

@@ -179,3 +179,16 @@ test('a unit’s offsets match the calendar for 400 days', () => {
     assert.deepEqual(instants.map(calendarFrom(offsets)), instants.map(offsetAt));
   }
 });
+
+test('a report fits a packet however much has happened in a cut', () => {
+  const factory = createEquipment('ducted');
+  const eight = (item) => Array.from({ length: 8 }, (_, at) => ({ ...item, index: at + 1 }));
+  const zones = eight({ ...factory.zones[0], outlets: eight(factory.zones[0].outlets[0]) });
+  const home = keepingHome({ equipment: { ...factory, zones } });
+  home.unit.connected = false;
+  for (let outputPct = 0; outputPct < 70; outputPct++) {
+    home.unit.atWall({ zones: eight({ outlets: eight({ outputPct }) }) });
+  }
+  assert.ok(JSON.stringify(home.unit.latest).length < MAX_MESSAGE_BYTES);
+  assert.equal(home.unit.latest.plan.log.at(-1).n, 70);
+});
