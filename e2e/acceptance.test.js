@@ -174,8 +174,6 @@ browserTest('Rename', async (world) => {
 browserTest('App offline', async ({ server, phone }) => {
   const page = await phone({ owner: (await server.home()).owner });
   await sees(page, 'Nothing needs attention');
-  // The lazy screens' script may still be on its way.
-  await page.waitForLoadState('networkidle');
   await page.context().setOffline(true);
   await open(page, 'Home');
   await sees(page, 'You are offline');

@@ -44,6 +44,10 @@ export async function openPhone(browser, url, options = {}) {
   });
   context.setDefaultTimeout(20_000);
   await context.addInitScript(recordNotifications);
+  // A browser with no service worker does not fetch the whole app a second time.
+  if (settings.serviceWorkers !== 'allow') {
+    await context.addInitScript(() => delete Navigator.prototype.serviceWorker);
+  }
   await context.addInitScript(store, {
     ...(owner && { 'hvac.session.1': { serverUrl: url, token: owner.token } }),
     ...(theme && { 'hvac.preferences.1': { theme } }),

@@ -1,7 +1,6 @@
 import { allows, systemIdOf } from '@hvac-zone-control/core';
 import { sendOrFindOut } from '../api/lostReply';
 import { messageShown } from './messagesSlice';
-import { records } from './records';
 import { stateReceived, systemRemoved } from './systemsSlice';
 
 // Changes that the server alone makes. Each resolves once saved, or throws an error fit to show.
@@ -82,24 +81,6 @@ export const removeSystem =
     });
     dispatch(forgetSystem(systemId));
   };
-
-export const acknowledge =
-  (alarm) =>
-  async (dispatch, _getState, { connection }) => {
-    await connection.client.acknowledge(alarm.id);
-    dispatch(records.util.invalidateTags(['alarms']));
-    await dispatch(reloadSystem(alarm.systemId));
-  };
-
-export const acknowledgeAll =
-  (systemIds) =>
-  (dispatch, _getState, { connection }) =>
-    Promise.all(
-      systemIds.map(async (systemId) => {
-        await connection.client.acknowledgeAll(systemId);
-        await dispatch(reloadSystem(systemId));
-      }),
-    );
 
 export const retryNow =
   () =>

@@ -8,6 +8,7 @@ import { failureText, nextText, zoneLook } from '../../helpers/zoneText';
 import { usePalette } from '../../hooks/usePalette';
 import { useZone } from '../../hooks/useSystem';
 import { changeZone } from '../../store/controlActions';
+import { fetchHistoryAhead } from '../../store/historyActions';
 import { space } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Card, Row, Rule } from '../ui/layout';
@@ -66,6 +67,7 @@ export const ZoneCard = memo(function ZoneCard({ zoneId, chosen, onOpen }) {
     <Card style={[styles.card, { borderColor: chosen ? palette.accent : palette.clear }]}>
       <Touchable
         label={spoken.filter(Boolean).join(', ')}
+        onPressIn={() => dispatch(fetchHistoryAhead(zoneId))}
         onPress={() => onOpen(zoneId)}
         style={styles.top}
       >
