@@ -20,6 +20,7 @@ import { AppText } from '../components/ui/AppText';
 import { asChoices } from '../helpers/statusText';
 import { useAction } from '../hooks/useAction';
 import { changeTempUnit } from '../store/accountActions';
+import { selectGetsAlarms } from '../store/roleSelectors';
 import {
   selectIsDemo,
   selectReadOnly,
@@ -61,12 +62,16 @@ function DialogRow({ dialog: Dialog, systemId, ...row }) {
   );
 }
 
-const sectionsOf = ({ systems, isDemo, disabled }) => [
+const sectionsOf = ({ systems, isDemo, getsAlarms, disabled }) => [
   {
     title: 'Alerts with the app closed',
-    rows: isDemo ? [] : [{ as: ClosedAppSettings, title: 'Alerts with the app closed' }],
+    rows:
+      isDemo || !getsAlarms ? [] : [{ as: ClosedAppSettings, title: 'Alerts with the app closed' }],
   },
-  { title: 'Notifications', rows: [{ as: AlertSettings, title: 'Alarm notifications' }] },
+  {
+    title: 'Notifications',
+    rows: getsAlarms ? [{ as: AlertSettings, title: 'Alarm notifications' }] : [],
+  },
   {
     title: 'Display',
     rows: [
@@ -118,6 +123,7 @@ export function SettingsScreen() {
   const sections = sectionsOf({
     systems: useSelector(selectOwnSystems, shallowEqual),
     isDemo: useSelector(selectIsDemo),
+    getsAlarms: useSelector(selectGetsAlarms),
     disabled: useSelector(selectReadOnly),
   });
   return (
