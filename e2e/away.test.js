@@ -33,6 +33,8 @@ browserTest('Away with a return date takes three taps, and coming back one', asy
   await tap(page, "I'm back");
   await owner.stateWhen(system, (state) => !state.away && switches(state) === switches(system));
   assert.equal(await taps(), 4);
+  await tap(page, 'Undo');
+  await owner.stateWhen(system, (state) => state.away?.until === away.until);
 });
 
 browserTest('Away is planned on the home’s clock, and offers power and mode', async (world) => {
@@ -46,7 +48,7 @@ browserTest('Away is planned on the home’s clock, and offers power and mode', 
   for (const [warning, remedy] of [
     ['The power is off, so', 'Switch on'],
     ['The mode is auto', 'Use heat'],
-    ['The frost guard is off', 'Turn it on'],
+    ['No frost guard is running', 'Turn it on'],
   ]) {
     await sees(page, warning);
     await tap(page, remedy);

@@ -1,5 +1,6 @@
 // A table, as Hermes has no `Intl.supportedValuesOf`, and that knows few cities anyway.
 import ZONES from '@vvo/tzdb/raw-time-zones.json';
+import { cityOf } from './timeText';
 
 const MOST_FOUND = 30;
 const UTC = { city: 'UTC', region: 'No daylight saving', timeZone: 'UTC', aliases: [] };
@@ -16,8 +17,6 @@ const searchable = (text) =>
     .replace(/[\s/_,.-]+/g, ' ')
     .toLowerCase()
     .trimEnd();
-
-const cityOf = (timeZone) => timeZone.split('/').pop().replace(/_/g, ' ');
 
 function citiesOf(zone) {
   const own = [zone.name, ...zone.group].filter((name) => NAMES_A_CITY.test(name));

@@ -49,8 +49,16 @@ export function AddSystemScreen({ navigation, route }) {
       if (navigation.isFocused()) navigation.replace('System', { systemId: system.id });
     },
   });
+  const footer = (
+    <>
+      <Problem>{form.status ?? errorOf(form, 'timeZone')}</Problem>
+      <MainButton busy={form.isSubmitting} disabled={readOnly} onPress={form.submitForm}>
+        Add
+      </MainButton>
+    </>
+  );
   return (
-    <Screen header={<TopBar title="Add system" />}>
+    <Screen header={<TopBar title="Add system" />} footer={footer}>
       <AppText tone="caption">
         The serial and the pairing code come with the communication unit. It must be switched on and
         connected.
@@ -86,10 +94,6 @@ export function AddSystemScreen({ navigation, route }) {
           onChange={(on) => form.setFieldValue('frostGuard', on)}
         />
       </Card>
-      <Problem>{form.status ?? errorOf(form, 'timeZone')}</Problem>
-      <MainButton busy={form.isSubmitting} disabled={readOnly} onPress={form.submitForm}>
-        Add
-      </MainButton>
       {choosingTimeZone ? (
         <TimeZoneDialog
           title="Where is the system?"

@@ -1,6 +1,7 @@
 import { countOf } from '@hvac-zone-control/core';
 import { ApiError, isMoot } from '../api/apiError';
 import { isAwayUpcoming } from '../helpers/awayForm';
+import { messageShown } from './messagesSlice';
 import { selectConfirmedSystems } from './selectors';
 import { changeSystem } from './systemActions';
 
@@ -8,7 +9,7 @@ function hasAway(state, { from, until, heatC = null, coolC = null }) {
   const { away } = state;
   if (!away || away.heatC !== heatC || away.coolC !== coolC) return false;
   const starts = from ? away.from.startsWith(from) : !isAwayUpcoming(state);
-  return starts && away.until?.slice(0, 16) === until;
+  return starts && (until ? away.until?.startsWith(until) : !away.until);
 }
 
 /** Each system is tried, whatever becomes of the others. The error names those that failed. */
@@ -28,15 +29,29 @@ const changeEach = (systemIds, actionOf) => async (dispatch, getState) => {
   throw new ApiError('some_failed', [done, ...reasons].join(' '));
 };
 
-export const setAway = (systemIds, away) =>
-  changeEach(systemIds, (id) =>
-    changeSystem(id, {
-      send: (client) => client.setAway(id, away),
-      isDone: (state) => hasAway(state, away),
-    }),
-  );
+const setAwayAt = (systemId, away) =>
+  changeSystem(systemId, {
+    send: (client) => client.setAway(systemId, away),
+    isDone: (state) => hasAway(state, away),
+  });
 
-export const endAway = (systemIds) =>
-  changeEach(systemIds, (id) =>
-    changeSystem(id, { send: (client) => client.endAway(id), isDone: ({ away }) => !away }),
-  );
+const endAwayAt = (systemId) =>
+  changeSystem(systemId, {
+    send: (client) => client.endAway(systemId),
+    isDone: ({ away }) => !away,
+  });
+
+/** The request that would give `system` the Away that it has. */
+function requestFor(system) {
+  const { from, until, heatC, coolC } = system.away;
+  return { from: isAwayUpcoming(system) ? from : null, until, heatC, coolC };
+}
+
+export const setAway = (systemIds, away) => changeEach(systemIds, (id) => setAwayAt(id, away));
+
+export const endAway = (systemIds) => async (dispatch, getState) => {
+  const before = getState().systems.byId;
+  await dispatch(changeEach(systemIds, endAwayAt));
+  const undo = changeEach(systemIds, (id) => setAwayAt(id, requestFor(before[id])));
+  dispatch(messageShown({ text: 'Away has ended', undo }));
+};

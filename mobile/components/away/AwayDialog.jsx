@@ -1,3 +1,4 @@
+import { MINUTE } from '@hvac-zone-control/core';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { awayFormSchema, awayRequest, awayValues, homeNow } from '../../helpers/awayForm';
 import { canCool } from '../../helpers/schedules';
@@ -10,6 +11,8 @@ import { FormDialog } from '../ui/formDialogs';
 import { AwayFields } from './AwayFields';
 import { AwayWarnings } from './AwayWarnings';
 
+const selectThisMinute = (state) => Math.floor(selectServerNow(state) / MINUTE) * MINUTE;
+
 function clockNote(systems) {
   if (!systems.some(({ lastSeenAt }) => isElsewhere(lastSeenAt))) return '';
   const [{ timeZone }] = systems;
@@ -21,7 +24,7 @@ function clockNote(systems) {
 export function AwayDialog({ systemIds, onClose }) {
   const dispatch = useDispatch();
   const tempUnit = useSelector(selectTempUnit);
-  const now = useSelector(selectServerNow);
+  const now = useSelector(selectThisMinute);
   const systems = useSelector(
     (state) => selectConfirmedSystems(state).filter(({ id }) => systemIds.includes(id)),
     shallowEqual,

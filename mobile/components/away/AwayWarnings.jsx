@@ -14,8 +14,15 @@ const modeOffer = (mode) => ({
   action: ({ id }) => setSystem(id, 'mode', mode),
 });
 
-// Away leaves these alone. Each stays until the unit has confirmed the change.
+// These are judged on the confirmed state, so each stays until its remedy has worked.
 const WARNINGS = [
+  {
+    icon: 'lan-disconnect',
+    applies: ({ connection }) => connection === 'offline',
+    problem: 'The unit is offline',
+    effect: 'it learns of this only when it returns',
+    offers: [],
+  },
   {
     icon: 'power',
     applies: ({ power }) => !power,
@@ -38,13 +45,13 @@ const WARNINGS = [
   },
   {
     icon: 'snowflake-alert',
-    applies: ({ frostGuard, planOnUnit }) => planOnUnit && !frostGuard,
-    problem: 'The frost guard is off',
+    applies: ({ frostGuard, planOnUnit }) => !planOnUnit || !frostGuard,
+    problem: 'No frost guard is running',
     effect: 'a zone that is off can freeze',
     offers: [
       {
         label: 'Turn it on',
-        fits: (system) => allows(system, 'configure'),
+        fits: (system) => system.planOnUnit && allows(system, 'configure'),
         action: ({ id }) => editSystem(id, { frostGuard: true }),
       },
     ],

@@ -9,6 +9,8 @@ import { Touchable } from '../ui/Touchable';
 
 const HOUR_HEIGHT = 6;
 const TEXT_HEIGHT = 14;
+// The alpha channel of a hex colour.
+const FAINTER = 'A6';
 const MARKED_HOURS = ['06:00', '12:00', '18:00'];
 
 const topOf = (clock) => (minutesOfClock(clock) / 60) * HOUR_HEIGHT;
@@ -17,13 +19,15 @@ function SmallText({ style, ...props }) {
   return <AppText kind="tag" allowFontScaling={false} style={[styles.small, style]} {...props} />;
 }
 
-function SlotBar({ slot, enabled, cooling, tempUnit }) {
+function SlotBar({ slot, schedule: { enabled, slots }, cooling, tempUnit }) {
   const palette = usePalette();
   const top = topOf(slot.start);
   // A hairline parts two slots that touch.
   const height = Math.max(2, topOf(slot.end) - top - 1);
-  const fill = cooling ? palette.coolingFill : palette.accentFill;
-  const targetC = (cooling && slot.coolTargetC) || slot.targetC;
+  const targetOf = (some) => (cooling && some.coolTargetC) || some.targetC;
+  const targetC = targetOf(slot);
+  const isTurnedDown = targetC !== (cooling ? Math.min : Math.max)(...slots.map(targetOf));
+  const fill = (cooling ? palette.coolingFill : palette.accentFill) + (isTurnedDown ? FAINTER : '');
   return (
     <View style={[styles.bar, { top, height, backgroundColor: enabled ? fill : palette.caption }]}>
       {height >= TEXT_HEIGHT ? (
@@ -71,7 +75,7 @@ export function WeekStrip({ schedule, weekday, onChoose, ...look }) {
                 {schedule.slots
                   .filter((slot) => slot.weekday === day.value)
                   .map((slot) => (
-                    <SlotBar key={slot.id} slot={slot} enabled={schedule.enabled} {...look} />
+                    <SlotBar key={slot.id} slot={slot} schedule={schedule} {...look} />
                   ))}
               </View>
             </Touchable>
