@@ -34,7 +34,7 @@ export function emailStatus({ status, failure, lastFailureAt, lastSuccessAt }, n
     return { text: 'Off. A confirmed address also lets you reset your password.', tone: 'caption' };
   }
   if (failure) {
-    return { text: `Not sent ${onThisClock(lastFailureAt, now)}. ${failure}.`, tone: 'fault' };
+    return { text: `Failed ${onThisClock(lastFailureAt, now)}. ${failure}.`, tone: 'fault' };
   }
   if (status === 'pending') {
     return {

@@ -27,14 +27,20 @@ export const chooseAlertLevel = (level) => changeSettings((client) => client.edi
 export const switchEmail = (on) =>
   changeSettings((client) => (on ? client.startEmail() : client.stopEmail()));
 
-/** Resolves to the new feed's `{id, topic}`. */
-export const startFeed = () =>
-  changeSettings(async (client) => {
-    const feed = await client.startFeed();
-    // The ntfy app catches up after a cut only once it holds a message to count from.
-    await client.sendTestAlert('feed').catch(() => undefined);
-    return feed;
-  });
+async function makeFeed(client) {
+  const feed = await client.startFeed();
+  // The ntfy app catches up after a cut only once it holds a message to count from.
+  await client.sendTestAlert('feed').catch(() => undefined);
+  return feed;
+}
+
+/** Resolves to the new feed's `{id, topic, serverUrl}`. */
+export const startFeed =
+  () =>
+  async (dispatch, _getState, { services }) => {
+    const { serverUrl } = await services.vault.read();
+    return { ...(await dispatch(changeSettings(makeFeed))), serverUrl };
+  };
 
 export const stopFeed = () => changeSettings((client) => client.stopFeed());
 

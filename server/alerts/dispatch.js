@@ -22,22 +22,7 @@ export function outboxWrites({ system, before, effects }) {
 
 /** The job that turns the outbox into notices, and gives them to the channels in the same commit. */
 export function dispatchJob({ db, now, log }, channels) {
-  /** Null for a system that is gone, or that cannot be read and must not hold up the others. */
-  async function decide(tx, systemId) {
-    try {
-      const news = await outbox.takeNews(tx, systemId);
-      const system = await systemById(tx, systemId);
-      if (!system) return null;
-      const stored = await outbox.alertStateOf(tx, systemId);
-      return { system, ...pace(stored, { news, system, now: now() }) };
-    } catch (error) {
-      if (error instanceof Unavailable) throw error;
-      logFailure(log, `work out the notices of system ${systemId}`, error);
-      return null;
-    }
-  }
-
-  async function tell(tx, { system, batch }) {
+  async function tell(tx, system, batch) {
     for (const { id, tempUnit } of await audienceOf(tx, system.id, now())) {
       const level = await alertLevelOf(tx, id);
       const notice = noticeOf(batch, system, { tempUnit, level }, now());
@@ -46,15 +31,29 @@ export function dispatchJob({ db, now, log }, channels) {
     }
   }
 
+  async function dispatch(tx, systemId) {
+    const news = await outbox.takeNews(tx, systemId);
+    const system = await systemById(tx, systemId);
+    if (!system) return outbox.deleteAlertState(tx, systemId);
+    const stored = await outbox.alertStateOf(tx, systemId);
+    const { batch, ...next } = pace(stored, { news, system, now: now() });
+    if (batch) await tell(tx, system, batch);
+    return outbox.saveAlertState(tx, systemId, next);
+  }
+
+  /** A system that cannot be read would otherwise stay first in line, and silence all the others. */
+  function passOver(tx, systemId, error) {
+    if (error instanceof Unavailable) throw error;
+    logFailure(log, `make the notices of system ${systemId}`, error);
+    return outbox.deleteAlertState(tx, systemId);
+  }
+
   async function run() {
     const systemIds = await outbox.systemsToAlert(db, now(), SYSTEMS_AT_ONCE);
     if (systemIds.length === 0) return false;
     await outbox.alertsTransaction(db, async (tx) => {
       for (const systemId of systemIds) {
-        const decision = await decide(tx, systemId);
-        if (decision?.batch) await tell(tx, decision);
-        if (decision) await outbox.saveAlertState(tx, systemId, decision);
-        else await outbox.deleteAlertState(tx, systemId);
+        await dispatch(tx, systemId).catch((error) => passOver(tx, systemId, error));
       }
     });
     return true;

@@ -31,15 +31,14 @@ function RingsHere({ feed }) {
 export function FeedSettings({ feed, disabled }) {
   const dispatch = useDispatch();
   const [run, busy] = useAction();
-  const serverUrl = useSelector((state) => state.preferences.serverUrl);
   const [question, setQuestion] = useState(null);
   // The server shows a topic only once, so it is held while its sheet is open.
   const [made, setMade] = useState(null);
 
-  async function offerToNtfy({ id, topic }) {
+  async function offerToNtfy({ id, topic, serverUrl }) {
     const link = subscribeLink(serverUrl, topic);
     const opened = ntfyApp.takesLinks && (await ntfyApp.open(link));
-    setMade({ id, topic, link, opened });
+    setMade({ id, topic, serverUrl, link, opened });
     if (opened) await dispatch(changePreferences({ feedId: id }));
   }
 
@@ -90,7 +89,6 @@ export function FeedSettings({ feed, disabled }) {
           {made ? (
             <SubscribeSheet
               {...made}
-              serverUrl={serverUrl}
               connected={feed?.id === made.id && feed.connected}
               onOpen={() => run(() => offerToNtfy(made))}
               onClose={close}

@@ -16,9 +16,10 @@ function Progress({ connected, opened }) {
   return <Callout busy tone="caption" text="Waiting for a phone" />;
 }
 
+// It takes the focus, so that a keyboard can scroll to it on a small screen.
 function Detail({ name, value }) {
   return (
-    <View>
+    <View accessible tabIndex={0}>
       <AppText kind="caption" tone="caption">
         {name}
       </AppText>

@@ -14,7 +14,6 @@ export async function endFeed(tx, userId, why, now) {
   const notice = newNotice(now, {
     title: 'Zone Control alerts have stopped',
     message: `${why} To get alarms here, subscribe again in Zone Control’s Settings.`,
-    isLast: true,
   });
   await feeds.insertFeedNotice(tx, feed.id, notice);
 }

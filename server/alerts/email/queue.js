@@ -15,14 +15,19 @@ export const CLAIM_LASTS = retryWait(0);
 
 const TOO_MANY = 'There were too many alerts this hour, so the rest wait';
 
+function allowanceOf({ tone, rank }) {
+  if (tone !== 'urgent') return 'other';
+  return rank === RANK.frost ? 'frost' : 'urgent';
+}
+
 /** The stored mails: which may go now, and what becomes of each after a try. */
 export function createMailQueue({ db, now, clock, limits }) {
   const overLimit = createRateLimit(limits.alertMails, clock.steady);
 
-  /** How long an alarm's mail must wait. Frost has an allowance that other alarms cannot use up. */
+  /** How long an alarm's mail must wait. Lesser alarms cannot use up a graver one's allowance. */
   function waitOf({ userId, failures, notice }) {
     if (notice.systemId === null || failures > 0) return 0;
-    return Math.ceil(overLimit(`${userId} ${notice.rank === RANK.frost}`));
+    return Math.ceil(overLimit(`${userId} ${allowanceOf(notice)}`));
   }
 
   const postpone = (tx, { id }, wait, failures) =>
@@ -49,11 +54,11 @@ export function createMailQueue({ db, now, clock, limits }) {
       if (!(await mails.claimMail(tx, mail, now() + CLAIM_LASTS))) return null;
       const tooOld = now() - mail.notice.at > GIVE_UP_AFTER && clock.mayExpire();
       const wanted = await mayBeTold({ db: tx, now }, mail.userId, mail.notice);
-      if ((tooOld && mail.failures > 0) || !wanted) {
+      const wait = waitOf(mail);
+      if ((tooOld && (mail.failures > 0 || wait > 0)) || !wanted) {
         await mails.deleteMail(tx, mail.id);
         return null;
       }
-      const wait = waitOf(mail);
       if (wait) {
         await postpone(tx, mail, wait, mail.failures);
         await noteMailFailed(tx, mail.userId, TOO_MANY, now());

@@ -33,6 +33,7 @@ export async function createReaders({ db, now, limits, jobs, events }) {
   );
   events.on('stopping', () => {
     for (const readers of readersOf.values()) readers.forEach((reader) => reader.drop());
+    return saveUse();
   });
 
   return {

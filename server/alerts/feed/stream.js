@@ -1,5 +1,5 @@
 import { SECOND } from '#core';
-import { noticesAfter } from '../../storage/alerts/feeds.js';
+import { noticesAfter, unendedAmong } from '../../storage/alerts/feeds.js';
 import { mayBeTold } from '../audience.js';
 import { newNoticeId } from '../notice.js';
 
@@ -46,7 +46,6 @@ export async function streamFeed(services, { topics, feeds, poll, start }, conne
   const { readers } = alerts.feed;
   const { origin, closed, send, drop } = connection;
   const feedIds = feeds.map(({ id }) => id);
-  const unended = new Set(feeds.filter(({ endedAt }) => endedAt === null).map(({ id }) => id));
   let reached = start;
   let keepaliveAt;
 
@@ -61,7 +60,6 @@ export async function streamFeed(services, { topics, feeds, poll, start }, conne
         await send(messageOf(notice, topic, origin));
         if (closed.aborted) return;
         readers.noteDelivered(feedId);
-        if (notice.isLast) unended.delete(feedId);
       }
       // SQLite answers without waiting, so a long backlog would keep the event loop to itself.
       await new Promise(setImmediate);
@@ -70,12 +68,12 @@ export async function streamFeed(services, { topics, feeds, poll, start }, conne
 
   function sendSignOfLife(event) {
     keepaliveAt = clock.steady() + limits.feedKeepalive;
-    unended.forEach(readers.noteRead);
+    feedIds.forEach(readers.noteRead);
     return send(eventOf(event, topics, { id: newNoticeId(), at: now() }));
   }
 
   if (poll) {
-    unended.forEach(readers.noteRead);
+    feedIds.forEach(readers.noteRead);
     await sendStored();
     return;
   }
@@ -86,8 +84,10 @@ export async function streamFeed(services, { topics, feeds, poll, start }, conne
     await sendSignOfLife('open');
     while (!closed.aborted) {
       if (clock.steady() >= keepaliveAt) await sendSignOfLife('keepalive');
+      // Asked first, so that the last message of a feed that has ended is among those sent.
+      const unended = await unendedAmong(db, feedIds);
       await sendStored();
-      if (unended.size === 0) return;
+      if (unended.length === 0) return;
       await sleep(Math.max(1, keepaliveAt - clock.steady()));
     }
   } finally {

@@ -12,6 +12,11 @@ export const feedByTopic = (db, topicHash) =>
     topicHash,
   ]);
 
+export async function unendedAmong(db, feedIds) {
+  const sql = `SELECT id FROM feeds WHERE id ${LISTED} AND ended_at IS NULL`;
+  return (await db.all(sql, [JSON.stringify(feedIds)])).map(({ id }) => id);
+}
+
 export const insertFeed = (db, id, topicHash, userId) =>
   db.run('INSERT INTO feeds (id, topic_hash, user_id) VALUES (?, ?, ?)', [id, topicHash, userId]);
 

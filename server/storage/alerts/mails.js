@@ -46,9 +46,9 @@ export const insertLink = (db, tokenHash, { userId, kind }, expiresAt) =>
     expiresAt,
   ]);
 
-export const userByLink = (db, tokenHash, kind, now) =>
+export const userByLink = (db, tokenHash, kind) =>
   db.one(
-    `SELECT users.id, email FROM mail_links JOIN users ON users.id = user_id
-     WHERE token_hash = ? AND kind = ? AND expires_at > ?`,
-    [tokenHash, kind, now],
+    `SELECT users.id, email, expires_at AS "expiresAt" FROM mail_links JOIN users ON users.id = user_id
+     WHERE token_hash = ? AND kind = ?`,
+    [tokenHash, kind],
   );

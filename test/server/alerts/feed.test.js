@@ -124,6 +124,13 @@ onBothBackends('The phone feed', { limits, env: { HVAC_LOG_LEVEL: 'debug' } }, (
     assert.equal((await owner.get('/me/alerts')).feed, null);
   });
 
+  it('closes with its account', async () => {
+    const { owner, feed } = await subscribedHome();
+    await owner.delete('/account');
+    await feed.closed;
+    assertRefused(await get(`/${feed.topic}/json`), 404, 'not_found');
+  });
+
   it('serves a phone that still lists its earlier topics beside the new one', async () => {
     const { server, owner, unit, feed } = await subscribedHome();
     const topics = [feed.topic];
