@@ -7,7 +7,7 @@ import { sqliteFile } from '../../server/storage/sqlite.js';
 import { onBothBackends } from '../support/backends.js';
 import { createClient, signIn } from '../support/client.js';
 import { dirFor, serverFor } from '../support/scoped.js';
-import { createClock } from '../support/server.js';
+import { createClock } from '../support/clock.js';
 import { until } from '../support/wait.js';
 
 // Release 1.0.0 wrote each database at 08:00, and beside it what its API then answered. Zone 1 is

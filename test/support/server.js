@@ -6,30 +6,12 @@ import { readSettings } from '../../server/settings.js';
 import { createMutex } from '../../server/mutex.js';
 import { startStandIn } from '../../unit/stand-in/stand-in.js';
 import { createClient, signUp } from './client.js';
+import { createClock } from './clock.js';
 import { launchCli, makeTempDir, removeDir } from './processes.js';
 import { startRawUnit } from './raw-unit.js';
 import { freePort } from './wait.js';
 
-/** The real time, moved. What is skipped has really passed; a `step` only sets the clock. */
-export function createClock() {
-  let moved = 0;
-  let skipped = 0;
-  const clock = {
-    now: () => Date.now() + moved,
-    steady: () => performance.now() + skipped,
-    skip(ms) {
-      skipped += Math.max(0, ms);
-      return (moved += ms);
-    },
-    skipTo: (time) => clock.skip(new Date(time) - clock.now()),
-    step(ms) {
-      // From here on, a server that starts is as wary of this clock as of a real one.
-      clock.mayStartWrong = true;
-      moved += ms;
-    },
-  };
-  return clock;
-}
+export { createClock };
 
 async function runHere(env, { clock, limits, webRoot }, logLines) {
   const logDestination = { write: (line) => logLines.push(line) };
