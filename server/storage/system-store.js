@@ -1,7 +1,18 @@
+import { REPORT_INTERVAL } from '#core';
 import { systemOf } from './system-parts.js';
 import { partWrites, rowsBySerials, systemUpdate } from './systems.js';
 
-const REMEMBERED = 256;
+// About 30 MB.
+const REMEMBERED = 2000;
+
+/**
+ * Each report puts off the time at which its unit would count as offline, and storing that means
+ * rewriting an index. A wake that comes early does no harm, so it stays until it is about to come.
+ */
+function wakeToStore(wanted, stored, now) {
+  const mayStay = stored !== null && stored <= wanted && stored > now + 1.5 * REPORT_INTERVAL;
+  return mayStay ? stored : wanted;
+}
 
 /** Resolves to the changes that were written: those whose systems nobody else had changed. */
 async function write(db, changes) {
@@ -21,27 +32,31 @@ function loadedFrom(serial, row) {
 }
 
 /**
- * Loads and saves systems in batches. Those that were lately commanded are remembered instead of read,
- * as their next event may be moments away. Another process may have changed one since, so nothing that
- * came of a remembered system counts until a write has found its revision still in place.
+ * Loads and saves systems in batches, and remembers some instead of reading them again. Another
+ * process may have changed one since, so nothing that came of a remembered system counts until a
+ * write has found its revision still in place.
  */
-export function createSystemStore({ db, now }, writesFor) {
+export function createSystemStore({ db, now, settings }, writesFor) {
   const recent = new Map();
 
+  // The answer to a command is moments away. The next report may fall to another server, if there
+  // are several; and as units report in turn, making room for it would only push out one due sooner.
   function remember({ serial, stored }) {
-    if (!recent.delete(serial) && stored.system.commands.length === 0) return;
+    const hasRoom = !settings.brokerUrl && recent.size < REMEMBERED;
+    if (!recent.delete(serial) && !hasRoom && stored.system.commands.length === 0) return;
     recent.set(serial, { serial, stored, remembered: true });
     if (recent.size > REMEMBERED) recent.delete(recent.keys().next().value);
   }
 
   function changeOf({ loaded, outcomes }) {
-    const before = loaded.stored.system;
+    const { serial, stored: before } = loaded;
     const { system, wakeAt } = outcomes.at(-1);
+    const stored = { system, wakeAt: wakeToStore(wakeAt, before.wakeAt, now()) };
     return {
-      serial: loaded.serial,
-      stored: { system, wakeAt },
-      update: systemUpdate({ system, wakeAt }, now(), before.revision),
-      others: [...partWrites(system, before), ...outcomes.flatMap(writesFor)],
+      serial,
+      stored,
+      update: systemUpdate(stored, before, now()),
+      others: [...partWrites(system, before.system), ...outcomes.flatMap(writesFor)],
     };
   }
 

@@ -74,12 +74,16 @@ export async function insertSystem(tx, { system, wakeAt }, createdAt) {
   return inserted === 1;
 }
 
-/** It changes no row if someone else has changed or removed the system since it had `revision`. */
-export const systemUpdate = ({ system, wakeAt }, savedAt, revision) => [
-  `UPDATE systems SET revision = ?, wake_at = ?, saved_at = ?, readings = ?
-   WHERE id = ? AND revision = ?`,
-  [system.revision, wakeAt, savedAt, JSON.stringify(readingsOf(system)), system.id, revision],
-];
+const UPDATED = 'revision = ?, saved_at = ?, readings = ? WHERE id = ? AND revision = ?';
+const UPDATE = `UPDATE systems SET ${UPDATED}`;
+const UPDATE_WITH_WAKE = `UPDATE systems SET wake_at = ?, ${UPDATED}`;
+
+/** It changes no row if someone else has changed or removed the system since `before`. */
+export function systemUpdate({ system, wakeAt }, before, savedAt) {
+  const readings = JSON.stringify(readingsOf(system));
+  const values = [system.revision, savedAt, readings, system.id, before.system.revision];
+  return wakeAt === before.wakeAt ? [UPDATE, values] : [UPDATE_WITH_WAKE, [wakeAt, ...values]];
+}
 
 /** Resolves to the system with its new owner, or to undefined if it has been removed. */
 export async function changeOwner(tx, id, ownerId) {
@@ -87,9 +91,9 @@ export async function changeOwner(tx, id, ownerId) {
   if (!(await tx.run('UPDATE systems SET owner_id = ? WHERE id = ?', [ownerId, id])))
     return undefined;
   const row = await tx.one(BY_ID, [id]);
-  const before = systemOf(row);
-  const system = { ...before, ownerId, revision: before.revision + 1 };
-  const update = systemUpdate({ system, wakeAt: row.wakeAt }, row.savedAt, before.revision);
-  await tx.runAll([update, ...partWrites(system, before)]);
+  const before = { system: systemOf(row), wakeAt: row.wakeAt };
+  const system = { ...before.system, ownerId, revision: before.system.revision + 1 };
+  const update = systemUpdate({ ...before, system }, before, row.savedAt);
+  await tx.runAll([update, ...partWrites(system, before.system)]);
   return system;
 }
