@@ -15,7 +15,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { restoreSession } from './store/sessionActions';
 import { themes } from './theme';
 
-const FONTS = {
+export const FONTS = {
   Manrope_400Regular,
   Manrope_500Medium,
   Manrope_600SemiBold,

@@ -1,10 +1,10 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useCallback, useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { AlarmNotice } from '../components/shell/AlarmNotice';
 import { watchNotificationTaps } from '../store/systemActions';
 import { AlarmsScreen } from '../screens/AlarmsScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
+import { createBottomTabNavigator } from './navigators';
 import { SystemsStack } from './SystemsStack';
 import { TabBar } from './TabBar';
 

@@ -1,8 +1,6 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { enableScreens } from 'react-native-screens';
 import { useSelector } from 'react-redux';
 import { WelcomeScreen } from '../screens/WelcomeScreen';
 import {
@@ -12,12 +10,9 @@ import {
 } from '../screens/mailLinkScreens';
 import { linkingFor } from './linking';
 import { MainTabs } from './MainTabs';
-import { stackOptions } from './stackOptions';
+import { createStackNavigator } from './navigators';
 import { useLinkAfterSignIn } from './useLinkAfterSignIn';
 import { useOpeningState } from './useOpeningState';
-
-// On the web this is off by default, which leaves covered screens within the keyboard's reach.
-enableScreens();
 
 const Stack = createStackNavigator();
 
@@ -37,7 +32,7 @@ export function RootNavigator() {
       onReady={followLink}
       onStateChange={followLink}
     >
-      <Stack.Navigator screenOptions={{ ...stackOptions, animation: 'none' }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
         {signedOut ? (
           <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
         ) : (

@@ -1,4 +1,3 @@
-import { createStackNavigator } from '@react-navigation/stack';
 import { SystemListScreen } from '../screens/SystemListScreen';
 import { ActivityScreen } from '../screens/ActivityScreen';
 import { AddSystemScreen } from '../screens/AddSystemScreen';
@@ -8,7 +7,7 @@ import { PeopleScreen } from '../screens/PeopleScreen';
 import { ScheduleScreen } from '../screens/ScheduleScreen';
 import { SystemScreen } from '../screens/SystemScreen';
 import { ZoneScreen } from '../screens/ZoneScreen';
-import { stackOptions } from './stackOptions';
+import { createStackNavigator } from './navigators';
 
 const Stack = createStackNavigator();
 
@@ -17,7 +16,7 @@ const WITH_SLIDERS = { gestureResponseDistance: 16 };
 
 export function SystemsStack() {
   return (
-    <Stack.Navigator screenOptions={stackOptions}>
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="SystemList" getComponent={() => SystemListScreen} />
       <Stack.Screen name="AddSystem" getComponent={() => AddSystemScreen} />
       <Stack.Screen name="System" getComponent={() => SystemScreen} />

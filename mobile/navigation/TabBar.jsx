@@ -6,6 +6,7 @@ import { Touchable } from '../components/ui/Touchable';
 import { AppText } from '../components/ui/AppText';
 import { useIsTablet } from '../hooks/useIsTablet';
 import { usePalette } from '../hooks/usePalette';
+import { selectGetsAlarms } from '../store/roleSelectors';
 import { selectActiveAlarms } from '../store/selectors';
 import { radius, size, space } from '../theme';
 
@@ -16,6 +17,7 @@ export function TabBar({ state, navigation, insets }) {
   const palette = usePalette();
   const isTablet = useIsTablet();
   const alarms = useSelector((store) => selectActiveAlarms(store).length);
+  const getsAlarms = useSelector(selectGetsAlarms);
 
   function open({ key, name }) {
     // The stack of the tab that is already open hears this, and returns to its first screen.
@@ -42,6 +44,7 @@ export function TabBar({ state, navigation, insets }) {
       ]}
     >
       {state.routes.map((route, position) => {
+        if (route.name === 'Alarms' && !getsAlarms) return null;
         const chosen = position === state.index;
         const badge = route.name === 'Alarms' ? alarms : 0;
         return (

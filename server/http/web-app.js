@@ -9,8 +9,10 @@ export const WEB_BUILD = fileURLToPath(new URL('../../mobile/dist', import.meta.
 const HASHED = /[.-][\da-f]{32}[.@]/;
 const NOT_BUILT = 'The web app has not been built. Run "npm start" in the checkout to build it.\n';
 
-const cachingOf = (path) =>
-  HASHED.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
+function cachingOf(path) {
+  if (HASHED.test(path)) return 'public, max-age=31536000, immutable';
+  return /\.(png|ico|webmanifest)$/.test(path) ? 'public, max-age=86400' : 'no-cache';
+}
 
 /** The app's web build under `/app/`. Any address there that names no file is one of its screens. */
 export async function registerWebApp(app, root) {
