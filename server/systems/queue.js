@@ -6,6 +6,10 @@ export const BATCH_SYSTEMS = 16;
 const KEPT_FOR_ANSWERS = BATCH_SYSTEMS / 2;
 // Routine work shares one commit per pause, which leaves the disk free for owners' commands.
 const ROUTINE_PAUSE = 50;
+// A command takes several rounds of the event loop, and must not meet a batch of a flood in each.
+const FLOOD_PAUSE = 1;
+// Urgent work goes first, but a stream of it must not keep a fleet's faults waiting.
+const ROUTINE_PATIENCE = 20;
 const MAX_WAITING_PER_SYSTEM = 1000;
 
 /** An owner is waiting; a schedule's or timer's command would time out; or neither. */
@@ -38,20 +42,17 @@ export function createQueue(commit) {
     }
   }
 
+  const sinceRoutine = () => performance.now() - routineAt;
   const routineWait = () =>
-    routine.size >= BATCH_SYSTEMS ? 0 : routineAt + ROUTINE_PAUSE - performance.now();
+    (routine.size >= BATCH_SYSTEMS ? FLOOD_PAUSE : ROUTINE_PAUSE) - sinceRoutine();
 
   function nextBatch() {
-    // Urgent work goes first, but a stream of it must not keep a fault waiting.
-    const overdue = wasUrgent && routine.size > 0 && routineWait() <= 0;
+    const overdue =
+      wasUrgent && routine.size > 0 && sinceRoutine() >= ROUTINE_PATIENCE && routineWait() <= 0;
     wasUrgent = hasUrgent() && !overdue;
     const batch = new Map();
-    if (wasUrgent) {
-      fill(batch, answers, KEPT_FOR_ANSWERS);
-    } else {
-      routineAt = performance.now();
-      fill(batch, routine);
-    }
+    if (wasUrgent) fill(batch, answers, KEPT_FOR_ANSWERS);
+    else fill(batch, routine);
     fill(batch, owners);
     fill(batch, answers);
     return batch;
@@ -69,6 +70,7 @@ export function createQueue(commit) {
     } catch (error) {
       for (const task of [...batch.values()].flat()) task.reject(error);
     }
+    if (!wasUrgent) routineAt = performance.now();
     running = null;
     schedule();
   }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { PRIORITY, createQueue } from '../../server/systems/queue.js';
+import { BATCH_SYSTEMS, PRIORITY, createQueue } from '../../server/systems/queue.js';
 
 /** Queues `[serial, priority, name]` tasks all at once, and resolves to their names by batch. */
 async function batchesOf(tasks) {
@@ -50,4 +50,21 @@ it('keeps the order of one system’s tasks, whatever their priority', async () 
 it('does not let a stream of urgent work keep reports waiting', async () => {
   const batches = await batchesOf([...many('tap', PRIORITY.owner), ['fault', PRIORITY.routine]]);
   assert.ok(batches[1].includes('fault'));
+});
+
+it('lets a command through, at each of its steps, while 5,000 systems wake', async () => {
+  let woken = 0;
+  const queue = createQueue(async (batch) => {
+    for (const task of [...batch.values()].flat()) task.resolve(task.eventFor());
+    return [];
+  });
+  const wake = { priority: PRIORITY.routine, eventFor: () => woken++ };
+  const wakes = Array.from({ length: 5000 }, (_, at) => queue.add(`silent${at}`, wake));
+  await wakes[100];
+  for (const step of ['request', 'answer']) {
+    const before = woken;
+    await queue.add('home', { priority: PRIORITY.owner, eventFor: () => step });
+    assert.ok(woken - before <= BATCH_SYSTEMS, `${woken - before} woke before the ${step}`);
+  }
+  await Promise.all(wakes);
 });
