@@ -5,7 +5,8 @@ const SENSOR_FAULTS = ['E01', 'E02'];
 
 function outputOf(system, zone) {
   if (system.type === 'floor_gen2' && zone.valveOpen === false) return 0;
-  return meanOutput(zone.outlets) ?? 100;
+  // A damper that the controller moves by itself says nothing of the owner's wishes.
+  return meanOutput(zone.outlets.filter((outlet) => outlet.adjustable)) ?? 100;
 }
 
 const getsLessAir = (usual, outputPct, callers) =>
@@ -58,6 +59,8 @@ export function roomOf({ system, now, offsetAt }, zone, elapsed) {
     outputPct,
     callers,
     getsLessAir: call !== null && getsLessAir(zone.learned?.[call], outputPct, callers),
+    // What `followRun` finds: the evidence, if the room gains far less than it usually does.
+    shortfall: undefined,
     onFloor: system.type !== 'ducted',
     elapsed,
     now,

@@ -1,5 +1,5 @@
 import { DETECTED_CODES } from './catalogue.js';
-import { activeDetection, clear, isActive, raiseDetection } from './lifecycle.js';
+import { clear, isActive, raiseDetection } from './lifecycle.js';
 import { roomOf } from './room.js';
 import { frost, overheating } from './rules/extremes.js';
 import { noReading } from './rules/no-reading.js';
@@ -16,24 +16,30 @@ import { THRESHOLDS } from './thresholds.js';
  * to raise it, false to clear it, or absent to leave it. With `worse: true` too, an alarm that is
  * already active gives way to a new one.
  */
-const RULES = Object.entries({
-  Z01: noReading,
-  Z02: stuckSensor,
-  Z03: notResponding,
-  Z04: suddenDrop,
-  Z05: frost,
-  Z06: overheating,
-  Z07: stuckOpen,
-});
+const RULES = [
+  { code: 'Z01', rule: noReading },
+  { code: 'Z02', rule: stuckSensor },
+  { code: 'Z03', rule: notResponding },
+  { code: 'Z04', rule: suddenDrop },
+  { code: 'Z05', rule: frost },
+  { code: 'Z06', rule: overheating },
+  { code: 'Z07', rule: stuckOpen },
+];
+
+const activeIn = ({ alarms }, zone) =>
+  alarms.filter(
+    (alarm) => alarm.zoneId === zone.id && alarm.origin === 'server' && isActive(alarm),
+  );
 
 function watchRoom(context, zone, elapsed) {
   const { system } = context;
   const { watch, ambientC } = zone;
+  const alarms = activeIn(system, zone);
   const room = roomOf(context, zone, elapsed);
-  const alarmed = activeDetection(system, 'Z03', zone.id) !== undefined;
+  const alarmed = alarms.some(({ code }) => code === 'Z03');
   room.shortfall = followRun(zone, room, system.zones, alarmed);
-  for (const [code, rule] of RULES) {
-    const active = activeDetection(system, code, zone.id);
+  for (const { code, rule } of RULES) {
+    const active = alarms.find((alarm) => alarm.code === code);
     const { memory, alarm, worse } = rule(watch[code], room, active?.evidence);
     if (memory !== watch[code]) watch[code] = memory;
     if (alarm) raiseDetection(context, code, zone.id, alarm, worse);
@@ -46,12 +52,11 @@ function watchRoom(context, zone, elapsed) {
 
 /** A room that froze and then vanished is no safer for it, so its fault stays for some weeks. */
 function retireRoom(context, zone) {
-  const { alarms, link } = context.system;
-  const longGone = link.watchedMs - zone.reportedMs >= THRESHOLDS.keepForMissingZone;
+  const { system } = context;
+  const longGone = system.link.watchedMs - zone.reportedMs >= THRESHOLDS.keepForMissingZone;
   zone.watch = {};
-  for (const alarm of alarms) {
-    const ours = alarm.zoneId === zone.id && alarm.origin === 'server' && isActive(alarm);
-    if (ours && (alarm.severity !== 'fault' || longGone)) clear(context, alarm);
+  for (const alarm of activeIn(system, zone)) {
+    if (alarm.severity !== 'fault' || longGone) clear(context, alarm);
   }
 }
 

@@ -24,7 +24,9 @@ const withProgress = (run, ambientC) => ({
 function extendRun(run, { ambientC, elapsed }) {
   const gainC = towards(run.call, run.bestC, ambientC);
   const ms = run.ms + elapsed;
-  if (gainC >= progressC) return withProgress({ ...run, ms }, ambientC);
+  // After an airing or a power cut, the way back is progress too.
+  const recovered = towards(run.call, run.lowC, ambientC) >= THRESHOLDS.Z03.recoveryC;
+  if (gainC >= progressC || recovered) return withProgress({ ...run, ms }, ambientC);
   return {
     ...run,
     ms,

@@ -43,22 +43,24 @@ function isSudden({ minutes, gainC = 0 }) {
   return minutes * MINUTE <= (steep ? Z03.sudden.withinIfSteep : Z03.sudden.within);
 }
 
-function announce(effort, { call, ambientC, targetC, now }, finding) {
+function announce(effort, { call, ambientC, targetC, now }, finding, evidence) {
   const sudden = isSudden(finding);
   const sinceLast = now - effort.endedAt;
   const cameBack = sinceLast >= Z03.recurs.after && sinceLast < Z03.recurs.within;
   const recurring = !sudden && (effort.recurring ?? cameBack);
   // An open alarm must not hide heating that dies altogether, so that is news again.
   const worse = towards(call, ambientC, effort.toldC) >= Z03.worseC || (sudden && effort.recurring);
+  // The comparison with what is usual says more than a long stall does, and is not given up for it.
+  const told = evidence?.usualRate && !finding.usualRate ? evidence : finding;
   const toldC = worse ? ambientC : (effort.toldC ?? ambientC);
   return {
     memory: { ...effort, nearMs: 0, easedMs: 0, toldC, recurring },
-    alarm: { call, ambientC, targetC, ...finding, recurring },
+    alarm: { ...told, call, ambientC, targetC, recurring },
     worse,
   };
 }
 
-export function notResponding(memory = {}, room) {
+export function notResponding(memory = {}, room, evidence) {
   const { call, ambientC, targetC } = room;
   if (isCalling(room) && memory.call !== call) {
     // Most calls never leave the room this short, and so cost no memory.
@@ -69,6 +71,6 @@ export function notResponding(memory = {}, room) {
 
   const effort = followRecovery(extendEffort(memory, room), room);
   const finding = room.shortfall ?? longStall(effort, room);
-  if (finding) return announce(effort, room, finding);
+  if (finding) return announce(effort, room, finding, evidence);
   return isOver(effort, room) ? end(effort, room) : { memory: effort };
 }

@@ -14,7 +14,7 @@ function awaitRecovery({ lowC, ms }, { ambientC, elapsed }) {
 // The warmth of a shower or an oven goes as fast as it came, and that is no open window. So the part
 // of a reading that heating cannot explain, as it is too far above target or came too fast, is left out.
 function countedReading({ highs = [], surgeMs }, { ambientC, targetC, elapsed }) {
-  const [, lastC] = highs[highs.length - 1] ?? [];
+  const lastC = highs[highs.length - 1]?.[1];
   const ceilingC = targetC + surplusC;
   if (lastC === undefined || ambientC - lastC <= surgeC)
     return { countedC: Math.min(ambientC, ceilingC) };

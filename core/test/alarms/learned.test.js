@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { HOUR, MINUTE, inTempUnit, roundTo, setHeaterDead, toCelsius } from '../../index.js';
-import { simulatedHome } from '../support/units.js';
+import { dropFor, simulatedHome } from '../support/units.js';
 import { ductedHome, minutesUntil } from './house.js';
 
 const SENSORS = Object.entries({
@@ -144,6 +144,17 @@ test('a room is learned afresh at its new outlet setting', () => {
   passUntilCalling(home, false);
   assert.ok(failAtNextCall(home) <= 60);
   assert.match(home.textOf('Z03').message, /^Usually gains 0.[78] °C/);
+});
+
+test('the long climb after a power cut raises nothing, and does not dull the rule', () => {
+  const home = knownHome();
+  passUntilCalling(home, true);
+  home.house.rate = 0;
+  dropFor(home, 8 * HOUR);
+  home.house.rate = 3;
+  passUntilCalling(home, false);
+  assert.deepEqual(home.notices, ['S01']);
+  assert.ok(failAtNextCall(home) <= 60);
 });
 
 test('a resting compressor raises nothing', () => {
