@@ -120,6 +120,7 @@
  * @property {number} deadline
  * @property {object} set As in the unit protocol.
  * @property {HandChange[]} byHand What it means for the plan, in zones not yet seen to take it.
+ * @property {boolean} logged The unit has the plan, so its log will tell what it took.
  * @property {object[]} notes What its activity entry says besides `set`.
  *
  * @typedef {object} Alarm
@@ -153,11 +154,15 @@
  * @property {{enabled: boolean, version: number, week: string}} schedule See plan/week.js.
  * @property {?Hold} timer Kept past its end, until the zone has been seen off.
  * @property {?Hold} override
- * @property {?{on: boolean, targetC: ?number}} beforeAway What it returns to, with no schedule.
+ * @property {?{on: boolean, targetC: ?number}} beforeAway What it returns to. A schedule decides its switch.
  * @property {?number} returnAt When an Away was ended or replaced by hand.
  * @property {?number} settledAt When it was seen as the end of a timer or of Away wanted it.
  *
- * @typedef {{since: number, until: number, clockId: ?string}} Hold
+ * @typedef {object} Hold
+ * @property {number} since
+ * @property {number} until
+ * @property {?string} clockId The host's clock that timed it.
+ * @property {boolean} [timed] An override from during Away, whose end is no slot's.
  *
  * @typedef {object} HandChange A person's change to one zone.
  * @property {number} index
@@ -170,7 +175,7 @@
  * @property {?('timer' | 'override' | 'away' | 'schedule')} source
  * @property {?{on: boolean, targetC?: number}} settings Null if nothing is wanted.
  * @property {?number} until
- * @property {boolean} [once] Wanted only until it has been seen.
+ * @property {boolean} [once] It holds the end of a timer or of Away, settled once it is seen.
  *
  * @typedef {object} Retry A zone that is not as the plan wants it.
  * @property {number} index

@@ -25,7 +25,7 @@ function isWorthLogging({ retries }, command, { reason, refused }) {
 function finish(context, command, outcome) {
   const { system, now } = context;
   const { reason } = outcome;
-  const { set, byHand, notes, deadline, ...kept } = command;
+  const { set, byHand, logged, notes, deadline, ...kept } = command;
   system.commands = system.commands.filter(({ id }) => id !== command.id);
   const ending = reason
     ? { status: 'failed', reason }
@@ -41,12 +41,10 @@ function finish(context, command, outcome) {
 export function expireCommands(context) {
   const { system, now } = context;
   for (const command of system.commands.filter(({ deadline }) => deadline <= now)) {
-    const { id, source, deadline, set, byHand } = command;
+    const { payload, notes, ...kept } = command;
     finish(context, command, { reason: NO_ANSWER_MESSAGE });
     noteTimeout(context, command);
-    system.timedOut = [...system.timedOut, { id, source, deadline, set, byHand }].slice(
-      -MAX_TIMED_OUT,
-    );
+    system.timedOut = [...system.timedOut, kept].slice(-MAX_TIMED_OUT);
   }
 }
 

@@ -23,7 +23,7 @@ export function takeCommandedChanges(context, changes, { result }) {
     const untold = own.filter((change) => rest.includes(change));
     if (isLate && untold.length) {
       const source = isByHand(command) ? 'unit' : command.source;
-      logActivity(context, { source }, [{ field: 'late', value: true }, ...untold]);
+      logActivity(context, { source, by: command.by }, [{ field: 'late', value: true }, ...untold]);
     }
     rest = rest.filter((change) => !own.includes(change));
   }

@@ -1,13 +1,11 @@
 import { commandIdOf } from '../ids.js';
 import { COMMAND_TIMEOUT } from '../limits.js';
+import { holdsOurPlan, uptimeAt } from './link.js';
 
 export const isByHand = (command) => command.source === 'app';
 
 export const concernsZone = ({ set }, index) =>
   set.zones !== undefined && set.zones.some((zone) => zone.index === index);
-
-/** What the unit's uptime will be at an instant. */
-export const uptimeAt = ({ uptimeMs, seenAt }, instant) => uptimeMs + instant - seenAt;
 
 // No cut can then leave a zone on with its end unknown.
 function meaningFor({ plan, link }, command) {
@@ -38,6 +36,7 @@ export function sendCommand(context, request) {
     deadline,
     set,
     byHand,
+    logged: holdsOurPlan(system),
     notes: request.notes ?? [],
   };
   system.commands = [...system.commands, command];

@@ -1,5 +1,6 @@
 import { withHandChange } from '../plan/holds.js';
 import { revisePlan } from '../plan/plan.js';
+import { holdsOurPlan } from './link.js';
 
 /** Commands that the unit may still turn out to have carried out, oldest first. */
 export const unansweredOf = (system) => [...system.timedOut, ...system.commands];
@@ -28,8 +29,11 @@ export function takeHandChange(context, change, at, command) {
 }
 
 /** What an owner's command means for the plan now holds, in the zones whose change `wasTaken`. */
-export function honourCommand(context, command, wasTaken = () => true, at = context.now) {
+export function honourCommand(context, command, wasTaken = () => true) {
+  const { system, now } = context;
+  // A unit that has had our plan all along says in its log which commands it took, and when.
+  if (command.logged && holdsOurPlan(system)) return;
   for (const change of command.byHand.filter(wasTaken)) {
-    takeHandChange(context, change, Math.min(at, command.deadline), command);
+    takeHandChange(context, change, Math.min(now, command.deadline), command);
   }
 }

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '../time.js';
 
-// What is known of the unit's runs and its uptime, from which commands' deadlines are worked out.
+// What is known of the unit: its runs, its uptime and the plan that it holds.
 
 const PAST_BOOTS = 8;
 // A report is slow if it is this much older than the earlier ones lead us to expect.
@@ -8,7 +8,15 @@ const SLOW = { atLeast: SECOND, atMost: 2 * MINUTE };
 // A unit that reports less often than it should is still watched.
 const LONGEST_WATCHED_GAP = 5 * MINUTE;
 
-const lagOf = (run, report, now) => run.uptimeMs + now - run.seenAt - report.uptimeMs;
+/** What the unit's uptime will be at an instant. */
+export const uptimeAt = ({ uptimeMs, seenAt }, instant) => uptimeMs + instant - seenAt;
+
+export const holdsOurPlan = ({ id, link }) => link.keeper?.planId === id;
+
+export const holdsCurrentPlan = (system) =>
+  holdsOurPlan(system) && system.link.keeper.version === system.plan.version;
+
+const lagOf = (run, report, now) => uptimeAt(run, now) - report.uptimeMs;
 
 /**
  * Whether a newer report has been taken already. An earlier boot that reports after the latest one

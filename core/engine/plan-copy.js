@@ -4,15 +4,12 @@ import { PLAN_TIMEOUT, retryWait } from '../limits.js';
 import { offsetsFrom } from '../plan/offsets.js';
 import { revisePlan } from '../plan/plan.js';
 import { DAY } from '../time.js';
-import { uptimeAt } from './commands.js';
+import { holdsCurrentPlan, holdsOurPlan, uptimeAt } from './link.js';
 
 // Keeps the copy of the plan on a unit up to date, and its time.
 
 // A copy's offsets run out, so it is sent again long before they do.
 const RENEW_AFTER = 30 * DAY;
-
-export const holdsCurrentPlan = ({ id, plan, link: { keeper } }) =>
-  keeper !== null && keeper.planId === id && keeper.version === plan.version;
 
 function needsCopy({ system, now }) {
   const { keeper } = system.link;
@@ -52,7 +49,7 @@ export function updateUnitsPlan(context) {
   const { keeper } = link;
   if (!keeper || clock.behind || isOffline(link.seenAt, now)) return;
   // A unit takes no older version, and after a restore ours is one.
-  if (keeper.planId === system.id && keeper.version > system.plan.version) {
+  if (holdsOurPlan(system) && keeper.version > system.plan.version) {
     revisePlan(context, { ...system.plan, version: keeper.version });
   }
   const withCopy = needsCopy(context);

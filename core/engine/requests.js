@@ -1,7 +1,7 @@
 import { isOffline } from '../connection.js';
 import { RUN_FOR_MINUTES } from '../limits.js';
 import { withHandChange } from '../plan/holds.js';
-import { plannedMode } from '../plan/outlook.js';
+import { outlookOf, plannedMode } from '../plan/outlook.js';
 import { isAway } from '../plan/plan.js';
 import { scheduleOf } from '../plan/schedules.js';
 import { wantedAt } from '../plan/wanted.js';
@@ -78,8 +78,10 @@ function timerEndOf(change, now) {
   return until;
 }
 
-const canResume = ({ system, now }, zone) =>
-  scheduleOf(system, zone).enabled || isAway(system.plan, now);
+const canResume = (context, zone) =>
+  scheduleOf(context.system, zone).enabled ||
+  isAway(context.system.plan, context.now) ||
+  outlookOf(context.system, zone, context).source === 'override';
 
 /** What a zone's part of a command will mean for the plan. Outlets and valves mean nothing to it. */
 function handChangeOf(context, zone, change, { index, on, targetC }) {

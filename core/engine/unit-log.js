@@ -6,8 +6,8 @@ import { settingsIn } from '../settings.js';
 import { keptIfEqual } from '../system.js';
 import { SECOND, shifted } from '../time.js';
 import { logActivity } from './activity.js';
-import { honourCommand, takeHandChange, unansweredOf } from './hand-changes.js';
-import { holdsCurrentPlan } from './plan-copy.js';
+import { takeHandChange, unansweredOf } from './hand-changes.js';
+import { holdsCurrentPlan } from './link.js';
 
 // What a unit that keeps plans tells in its reports: the copy that it holds, its log of who changed
 // what, and its frost guard.
@@ -16,11 +16,11 @@ const TIME_TOLERANCE = 5 * SECOND;
 
 function takeOwnersCommand(context, { commandId, byHand, at }, skewMs) {
   const command = unansweredOf(context.system).find(({ id }) => id === commandId);
-  const wasTaken = ({ index }) => byHand.some((change) => change.index === index);
-  if (command) honourCommand(context, command, wasTaken, at);
-  else
-    for (const change of byHand)
-      takeHandChange(context, shifted(change, ['timerUntil'], skewMs), at);
+  for (const change of byHand) {
+    // Ours has a timer's end exactly as it was asked for.
+    const ours = command?.byHand.find(({ index }) => index === change.index);
+    takeHandChange(context, ours ?? shifted(change, ['timerUntil'], skewMs), at, command);
+  }
 }
 
 function takeEntry(context, entry, skewMs) {

@@ -17,7 +17,7 @@ function withoutAway(plan, now) {
   const outlives = (hold) => away.from > now || hold?.since >= away.from;
   return withEachZone({ ...plan, away: null }, ({ timer, override, beforeAway }) => ({
     timer: outlives(timer) ? timer : null,
-    override: outlives(override) && !isAway(plan, now) ? override : null,
+    override: outlives(override) ? override : null,
     returnAt: beforeAway && now,
     settledAt: null,
   }));

@@ -1,7 +1,7 @@
 import { clearDetection, raiseDetection } from '../alarms/lifecycle.js';
 import { isOffline } from '../connection.js';
 import { concernsZone, isByHand, sendCommand } from '../engine/commands.js';
-import { holdsCurrentPlan } from '../engine/plan-copy.js';
+import { holdsCurrentPlan } from '../engine/link.js';
 import { zoneShows } from '../settings.js';
 import { zoneByIndex } from '../system.js';
 import { MINUTE, SECOND } from '../time.js';

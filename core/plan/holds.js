@@ -15,7 +15,7 @@ export function overrideEnd(plan, index, at, offsetAt) {
 
 function holdsAfter(plan, change, { at, offsetAt, clockId }) {
   const { timer, override } = zonePlanOf(plan, change.index);
-  const holdUntil = (until) => until && { since: at, until, clockId };
+  const holdUntil = (until) => ({ since: at, until, clockId });
   if (change.resume) return { timer: null, override: null };
   if (change.timerUntil) return { timer: holdUntil(change.timerUntil), override: null };
 
@@ -23,9 +23,10 @@ function holdsAfter(plan, change, { at, offsetAt, clockId }) {
   const keepsTimer = change.on === undefined;
   if (keepsTimer && timer && at < endOfHold(plan, timer)) return {};
   const until = overrideEnd(plan, change.index, at, offsetAt);
+  const stands = until === null || (override && until === endOfHold(plan, override));
   return {
     timer: keepsTimer ? timer : null,
-    override: until === null || until === override?.until ? override : holdUntil(until),
+    override: stands ? override : { ...holdUntil(until), timed: isAway(plan, at) },
   };
 }
 

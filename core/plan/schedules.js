@@ -11,7 +11,7 @@ export const scheduleOf = (system, zone) => zonePlanOf(system.plan, zone.index).
 /** An override of a schedule ends with the slot or the gap in force, wherever that ends now. */
 function refitted(plan, index, { now, offsetAt }) {
   const { override } = zonePlanOf(plan, index);
-  if (!override || override.until <= now || isAway(plan, override.since)) return override;
+  if (!override || override.until <= now || override.timed) return override;
   const until = isAway(plan, now) ? null : overrideEnd(plan, index, now, offsetAt);
   return until && { ...override, until };
 }

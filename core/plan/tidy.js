@@ -12,8 +12,8 @@ export const withNothingSettledAhead = (plan, now) =>
 export function withoutSpent(plan, now) {
   const awayIsOver = plan.away === null || (plan.away.until ?? Infinity) <= now;
   const tidied = withEachZone(plan, (own) => {
-    const { schedule, timer, override, beforeAway, returnAt, settledAt } = own;
-    const isDone = (at) => at <= now && (schedule.enabled || isAway(plan, now) || at <= settledAt);
+    const { timer, override, beforeAway, returnAt, settledAt } = own;
+    const isDone = (at) => at <= now && (isAway(plan, now) || at <= settledAt);
     const returned = awayIsOver && isDone(returnTimeOf(plan, own, now));
     return {
       timer: timer && isDone(endOfHold(plan, timer)) ? null : timer,

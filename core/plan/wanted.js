@@ -31,7 +31,7 @@ function duringSlot({ targetC, coolTargetC = targetC }, zone, mode) {
 export const returnTimeOf = ({ away }, { returnAt }, now) =>
   away?.until != null && away.until <= now ? away.until : returnAt;
 
-/** The end of a timer or of Away, in a zone with no schedule, is wanted until it has been seen. */
+/** The end of a timer or of Away is wanted until it has been seen. */
 function oneOff(plan, zone, now) {
   const own = zonePlanOf(plan, zone.index);
   const isPending = (at) => at !== null && at <= now && at > (own.settledAt ?? 0);
@@ -63,12 +63,14 @@ export function wantedAt(plan, zone, { mode, now, offsetAt }) {
     return { source: 'away', settings: duringAway(away, zone, mode), until: away.until };
   }
   const awayStart = away && away.from > now ? away.from : null;
+  const due = oneOff(plan, zone, now);
   if (!schedule.enabled) {
-    return { source: null, settings: null, ...oneOff(plan, zone, now), until: awayStart };
+    return { source: null, settings: null, ...due, until: awayStart };
   }
   const { slot, until } = periodAt(slotsOf(schedule), now, offsetAt);
-  const settings = slot ? duringSlot(slot, zone, mode) : OFF;
-  return { source: 'schedule', settings, until: earliest([until, awayStart]) };
+  // Between slots too the target goes back, or a tap would heat only to Away's temperature.
+  const settings = slot ? duringSlot(slot, zone, mode) : { ...due?.settings, ...OFF };
+  return { source: 'schedule', settings, once: due?.once, until: earliest([until, awayStart]) };
 }
 
 /** `{at, on, targetC}` of the first change that the plan makes after `wanted`, or null. */

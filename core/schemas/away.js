@@ -1,7 +1,7 @@
 import { instantOfWallTime } from '../time.js';
 import { exactText, record, targetC } from './fields.js';
 
-const TIME = /^(\d{4}-\d\d-\d\d)T\d\d:\d\d(?::\d\d(?:\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/;
+const TIME = /^((?:19|20)\d\d-\d\d-\d\d)T\d\d:\d\d(?::\d\d(?:\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/;
 
 const hasOffset = (time) => Boolean(TIME.exec(time)[2]);
 

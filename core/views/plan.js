@@ -1,4 +1,4 @@
-import { holdsCurrentPlan } from '../engine/plan-copy.js';
+import { holdsCurrentPlan } from '../engine/link.js';
 import { outlookOf } from '../plan/outlook.js';
 import { scheduleOf } from '../plan/schedules.js';
 import { slotsOf } from '../plan/week.js';
@@ -20,7 +20,7 @@ export function zonePlanView(system, zone, host) {
   const { source, once, until, next, lacksCoolTargets } = outlookOf(system, zone, host);
   const { enabled, version } = scheduleOf(system, zone);
   const frostGuard = guardOver(system, zone);
-  const inCharge = once ? null : source;
+  const inCharge = once && !enabled ? null : source;
   const overrides = inCharge === 'override' || (inCharge === 'timer' && enabled);
   return {
     overrideUntil: overrides ? isoLocal(until, host.offsetAt) : null,

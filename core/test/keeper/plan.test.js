@@ -192,3 +192,16 @@ test('a report fits a packet however much has happened in a cut', () => {
   assert.ok(JSON.stringify(home.unit.latest).length < MAX_MESSAGE_BYTES);
   assert.equal(home.unit.latest.plan.log.at(-1).n, 70);
 });
+
+test('of two unanswered timers, the one that the unit took counts', () => {
+  const home = keepingHome();
+  home.send({
+    type: 'command',
+    kind: 'zones',
+    payload: { zones: [{ zoneId: home.idOf(3), runForMinutes: 30 }] },
+  });
+  home.unit.connected = false;
+  home.setZone(3, { runForMinutes: 240 });
+  dropFor(home, MINUTE);
+  assert.equal(home.zone(3).timerUntil, '2027-01-04T06:30:00.000+00:00');
+});

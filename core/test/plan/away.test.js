@@ -77,7 +77,26 @@ test('an end that is past, before the start or no date is refused', () => {
     'invalid',
     /after it starts/,
   );
-  for (const until of ['2027-02-31T10:00', '2027-13-01T10:00', 'Friday']) {
+  for (const until of ['2027-02-31T10:00', '2027-13-01T10:00', '9999-12-31T23:59', 'Friday']) {
     refuses(() => home.away({ until }), 'invalid', /such as/);
   }
+});
+
+test('Away’s temperature does not outlive it in a zone that is between slots', () => {
+  const home = simulatedHome();
+  home.schedule(1, [['18:00', '20:00', 21]]);
+  home.away({ until: '2027-01-04T07:00', heatC: 12 });
+  home.pass(2 * HOUR);
+  has(home.zone(1), { on: false, targetC: 21, controlledBy: 'schedule' });
+});
+
+test('ending Away undoes no change by hand, which can then be resumed', () => {
+  const home = simulatedHome();
+  home.away({});
+  home.setZone(3, { on: true, targetC: 23 });
+  home.send({ type: 'endAway' });
+  home.pass(HOUR);
+  has(home.zone(3), { on: true, targetC: 23, controlledBy: 'override' });
+  home.command('resume', { zoneId: home.idOf(3) });
+  has(home.zone(3), { on: false, targetC: 19, controlledBy: null });
 });

@@ -36,6 +36,13 @@ export class Model {
     return this.away !== null && this.away.from <= time && time < this.away.until;
   }
 
+  /** Whether a zone may still be on its way back from Away. */
+  isJustBack(time) {
+    return [this.awayEnd, this.away?.until].some(
+      (end) => time >= end && time < end + 2 * FOUR_HOURS,
+    );
+  }
+
   /** When a change by hand at `time` gives way. It is for good where the plan has no say. */
   endOfOverride(zone, time) {
     if (this.isAway(time)) return time + FOUR_HOURS;
@@ -64,7 +71,14 @@ export class Model {
       return;
     }
     const [until, mayLastUntil] = window.map((at) => timerUntil ?? this.endOfOverride(zone, at));
-    zone.hold = { since: time, until, mayLastUntil, settings, isTimer: Boolean(timerUntil) };
+    zone.hold = {
+      since: time,
+      until,
+      mayLastUntil,
+      settings,
+      isTimer: Boolean(timerUntil),
+      duringAway: this.isAway(time),
+    };
   }
 
   resume(index) {
@@ -77,17 +91,19 @@ export class Model {
     zone.slots = slots;
     if (!this.#holdAt(zone, time) || zone.hold.isTimer || this.isAway(time)) return;
     if (before !== JSON.stringify(this.#slotAt(zone, time))) zone.hold = null;
-    else if (!this.isAway(zone.hold.since)) {
-      zone.hold.until = zone.hold.mayLastUntil = this.endOfOverride(zone, time);
+    else if (!zone.hold.duringAway) {
+      // A unit that has not got the new slots yet ends it at the old time.
+      zone.hold.mayLastUntil = this.endOfOverride(zone, time);
+      zone.hold.until = Math.min(zone.hold.until, zone.hold.mayLastUntil);
     }
   }
 
   /** With null, Away is ended by hand. */
   setAway(away, time) {
     for (const zone of this.zones.values()) {
-      const hold = this.#holdAt(zone, time, 'mayLastUntil');
-      zone.hold = this.isAway(time) && !hold?.isTimer ? null : hold;
+      zone.hold = this.#holdAt(zone, time, 'mayLastUntil');
     }
+    this.awayEnd = Math.min(time, this.away?.until ?? 0);
     this.away = away;
   }
 

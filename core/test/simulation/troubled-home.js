@@ -114,8 +114,12 @@ class TroubledHome {
 
   wrongClock() {
     const { world, random } = this;
+    // Away follows the clock, so a step of hours onto one of its edges does move zones.
+    const hours = this.isDelicate(3, [world.time - 6 * HOUR, world.time + 4 * HOUR])
+      ? []
+      : [3 * HOUR, -5 * HOUR];
     if (random.chance(0.3)) world.restartServer(-5 * HOUR);
-    else world.stepClock(random.oneOf(365 * DAY, 3 * HOUR, -5 * HOUR, -365 * DAY));
+    else world.stepClock(random.oneOf(365 * DAY, -365 * DAY, ...hours));
     world.pass(random.oneOf(MINUTE, 4 * MINUTE));
     world.stepClock(0);
   }
@@ -174,7 +178,8 @@ class TroubledHome {
     );
 
     world.effects.messages = [];
-    const isSure = ZONES.every((index) => !model.isUnsure(index, world.time));
+    const isSure =
+      !model.isJustBack(world.time) && ZONES.every((index) => !model.isUnsure(index, world.time));
     if (this.passSteadily(NEXT_RETRY).length + steady.length < 2 * ZONES.length || !isSure) return;
     assert.deepEqual(world.effects.messages, [], 'Messages were sent while all was well');
     counts.quietChecks += 1;
