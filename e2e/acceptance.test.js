@@ -137,6 +137,7 @@ browserTest('Anomaly alert', async ({ server, phone }) => {
 
 browserTest('Demo mode', async ({ phone }) => {
   const page = await phone();
+  await sees(page, 'Try demo');
   await page.waitForLoadState('networkidle');
   const calls = [];
   page.on('request', (request) => calls.push(request.url()));

@@ -30,11 +30,11 @@ function store(entries) {
 }
 
 /**
- * A fresh phone with the app's page open; with `owner`, already signed in. `page.problems` collects
- * uncaught errors and the app's console errors and warnings.
+ * A fresh phone with the app's page open; with `owner`, signed in and on the list.
+ * `page.problems` collects uncaught errors and the app's console errors and warnings.
  */
 export async function openPhone(browser, url, options = {}) {
-  const { owner, path = '', theme, prepare, ...settings } = options;
+  const { owner, path = owner ? 'systems' : '', theme, prepare, ...settings } = options;
   const context = await browser.newContext({
     viewport: PHONE,
     locale: 'en-GB',

@@ -1,7 +1,6 @@
 import { allows, countOf, systemStatus } from '@hvac-zone-control/core';
 import { worstOf } from './alarmText';
-import { age } from './spanText';
-import { CONNECTION, SYSTEM_STATUS } from './statusText';
+import { CONNECTION } from './statusText';
 
 // A room outside this range stands out in the list, well before it is an alarm.
 const USUAL_ROOM = { minC: 10, maxC: 32 };
@@ -22,12 +21,6 @@ export function doingText(system) {
   return on ? `${ofAll(on)} on` : 'Every zone is off';
 }
 
-function detailOf({ system, connection, now }) {
-  if (connection === 'online') return SYSTEM_STATUS[systemStatus(system).status].toLowerCase();
-  if (connection === 'fault') return worstOf(system.faults).code;
-  return `${connection === 'offline' ? 'last seen ' : ''}${age(system.lastSeenAt, now)}`;
-}
-
 /** The coldest and the warmest room with a reading, or the only one. */
 function extremeRooms({ zones }) {
   const rooms = zones.filter((zone) => zone.reported && zone.ambientC !== null);
@@ -40,12 +33,14 @@ function roomsTone(rooms) {
   return rooms.some(({ ambientC }) => ambientC > USUAL_ROOM.maxC) ? 'fault' : null;
 }
 
-/** What the list says of a system. `describeRooms` puts its coldest and warmest room into words. */
-export function systemSummary(view, describeRooms) {
+/**
+ * What the list says of a system. `detail` follows its connection, and `describeRooms` puts its
+ * coldest and warmest room into words.
+ */
+export function systemSummary(view, { detail, describeRooms }) {
   const { system, connection, tempUnit } = view;
   const extremes = extremeRooms(system);
   const rooms = describeRooms(extremes, tempUnit);
-  const detail = detailOf(view);
   const alarms = system.activeAlarms;
   const spoken = [
     system.name,

@@ -15,6 +15,7 @@ import { Screen, Title } from '../components/ui/Screen';
 import { Empty, Loading } from '../components/ui/states';
 import { AppText } from '../components/ui/AppText';
 import { useIsTablet } from '../hooks/useIsTablet';
+import { selectGetsAlarms } from '../store/roleSelectors';
 import {
   selectActiveAlarms,
   selectConfirmedSystems,
@@ -36,7 +37,7 @@ function selectSummary(state) {
     alarms && countOf(alarms, 'active alarm'),
     offline && `${countOf(offline, 'system')} offline`,
   ].filter(Boolean);
-  if (troubles.length || !ids.length) return troubles.join(' · ');
+  if (troubles.length || !ids.length || !selectGetsAlarms(state)) return troubles.join(' · ');
   return selectReadOnly(state) ? 'Last known state' : 'Nothing needs attention';
 }
 

@@ -1,7 +1,9 @@
-import { formatDegrees } from '@hvac-zone-control/core';
+import { formatDegrees, systemStatus } from '@hvac-zone-control/core';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { MODE_LOOKS, modeLine } from '../../helpers/statusText';
+import { worstOf } from '../../helpers/alarmText';
+import { age } from '../../helpers/spanText';
+import { MODE_LOOKS, SYSTEM_STATUS, modeLine } from '../../helpers/statusText';
 import { systemSummary } from '../../helpers/systemText';
 import { useSystem } from '../../hooks/useSystem';
 import { size, space } from '../../theme';
@@ -13,6 +15,12 @@ import { AlarmBadge } from './AlarmBadge';
 import { ConnectionLine } from './ConnectionLine';
 import { PowerToggle } from './PowerToggle';
 
+function detailOf({ system, connection, now }) {
+  if (connection === 'online') return SYSTEM_STATUS[systemStatus(system).status].toLowerCase();
+  if (connection === 'fault') return worstOf(system.faults).code;
+  return `${connection === 'offline' ? 'last seen ' : ''}${age(system.lastSeenAt, now)}`;
+}
+
 const namedRooms = (rooms, tempUnit) =>
   rooms.map(({ name, ambientC }) => `${name} ${formatDegrees(ambientC, tempUnit)}`).join(' · ');
 
@@ -20,7 +28,7 @@ function cardOf(view) {
   const { system, connection, canControl } = view;
   const mode = (system.power && MODE_LOOKS[system.mode]) || { icon: 'power', tone: 'caption' };
   return {
-    ...systemSummary(view, namedRooms),
+    ...systemSummary(view, { detail: detailOf(view), describeRooms: namedRooms }),
     line: modeLine(system),
     lit: canControl && system.power,
     modeIcon: mode.icon,

@@ -69,7 +69,7 @@ export function SystemPanel({ systemId, beside, chosenZoneId, onOpenZone }) {
         </TopBar>
         <SystemHero systemId={systemId} />
       </Dusk>
-      <View style={[styles.cards, beside && styles.flush]}>
+      <View style={[styles.cards, controlsSystem && styles.overSky, beside && styles.flush]}>
         {controlsSystem ? <SystemControls systemId={systemId} /> : null}
         <OfflineNote systemId={systemId} />
         <AlarmBanner systemId={systemId} />
@@ -103,10 +103,10 @@ const styles = StyleSheet.create({
   framed: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   cards: {
     gap: space.gap,
-    marginTop: -24,
     paddingHorizontal: space.padding,
     paddingBottom: size.footMessage,
   },
+  overSky: { marginTop: -24 },
   flush: { paddingHorizontal: 2 },
   zonesTop: { marginVertical: -6 },
 });

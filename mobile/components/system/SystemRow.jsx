@@ -17,9 +17,10 @@ function degreeRange(rooms, tempUnit) {
   return [...new Set(ends)].join(' to ');
 }
 
+const modeOf = ({ power, mode }) => [!power && 'off', mode].filter(Boolean).join(', ') || 'on';
+
 const rowOf = (view) => ({
-  ...systemSummary(view, degreeRange),
-  mode: [!view.system.power && 'off', view.system.mode].filter(Boolean).join(', ') || 'on',
+  ...systemSummary(view, { detail: modeOf(view.system), describeRooms: degreeRange }),
   live: view.canControl,
 });
 
@@ -37,7 +38,7 @@ export const SystemRow = memo(function SystemRow({ systemId, onOpen }) {
           <AlarmBadge count={row.alarms} severity={row.severity} />
         </Row>
         <Row wrap style={styles.facts}>
-          <ConnectionLine connection={row.connection} detail={row.mode} />
+          <ConnectionLine connection={row.connection} detail={row.detail} />
           <Row style={styles.rooms}>
             {row.roomsTone ? (
               <Icon name="thermometer-alert" tone={row.roomsTone} size={16} />

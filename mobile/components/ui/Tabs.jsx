@@ -5,7 +5,7 @@ import { Chip } from './buttons';
 import { Touchable } from './Touchable';
 import { AppText } from './AppText';
 
-/** Underlined text tabs. A choice is `{value, label}`. */
+/** Underlined text tabs. A choice is `{value, label}`, with anything to draw `below` it. */
 export function Tabs({ label, choices, value, onChange, kind = 'tab' }) {
   const palette = usePalette();
   return (
@@ -26,6 +26,7 @@ export function Tabs({ label, choices, value, onChange, kind = 'tab' }) {
                 {choice.label}
               </AppText>
             </View>
+            {choice.below}
           </Touchable>
         );
       })}

@@ -8,6 +8,11 @@ import { space } from '../../theme';
 import { TextButton } from '../ui/buttons';
 import { Callout } from '../ui/states';
 
+function wayBackOf({ system: { away }, zone, now }) {
+  if (away && Date.parse(away.from) <= now) return 'Resume Away';
+  return zone.scheduleEnabled ? 'Resume schedule' : 'End override';
+}
+
 function notesOf(view) {
   const { system, zone, canControl, now } = view;
   return {
@@ -15,7 +20,7 @@ function notesOf(view) {
       zone.planFailure &&
       `${failureText(view)} as planned, and keeps trying: ${zone.planFailure.reason}`,
     override: zone.overrideUntil && clockOrDay(zone.overrideUntil, now, system.timeZone),
-    away: Boolean(system.away) && !(Date.parse(system.away.from) > now),
+    wayBack: wayBackOf(view),
     usable: canControl && zone.reported,
     resuming: Boolean(zone.pending?.resuming),
   };
@@ -37,7 +42,7 @@ export function ZoneNotes({ zoneId }) {
           text={`Override until ${notes.override}`}
         >
           <TextButton disabled={!notes.usable} onPress={() => dispatch(resumeSchedule(zoneId))}>
-            {notes.away ? 'Resume Away' : 'Resume schedule'}
+            {notes.wayBack}
           </TextButton>
         </Callout>
       ) : null}

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
 import { vault } from '../../services/vault';
+import { restoreSession } from '../../store/sessionActions';
 import { SESSION, pass, storeFor } from './phone';
 
 export const wait = (ms = 800) => act(() => pass(ms));
@@ -8,7 +9,9 @@ export const wait = (ms = 800) => act(() => pass(ms));
 /** The whole app on a phone, signed in to `server` unless told otherwise. */
 export async function openApp(server, { signedIn = true } = {}) {
   if (signedIn) await vault.write(SESSION);
-  render(<App store={storeFor(server)} />);
+  const store = storeFor(server);
+  store.dispatch(restoreSession());
+  render(<App store={store} />);
   await wait();
   await wait();
 }
