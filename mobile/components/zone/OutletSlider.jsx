@@ -1,11 +1,11 @@
 import { OUTLET_STEP } from '@hvac-zone-control/core';
-import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { steppable } from '../../helpers/keys';
 import { usePalette } from '../../hooks/usePalette';
 import { size } from '../../theme';
 import { Fill, Row } from '../ui/layout';
+import { Slider } from '../ui/Slider';
 import { Spinner } from '../ui/Spinner';
 import { AppText } from '../ui/AppText';
 
