@@ -38,6 +38,8 @@ export function createFollower(storedDone) {
 
   return {
     done: () => done,
+    /** The copy as it stands, with all that has happened here since it came. */
+    plan: () => plan,
     wantedOf,
 
     /** Follows the server's `copy`, or none, with the `log` entries that it does not allow for yet. */

@@ -1,3 +1,4 @@
+import { plausibleReading } from '../alarms/readings.js';
 import { retryWait } from '../limits.js';
 import { listsSetting, sameSetting, setOf, settingsIn, shows, valueIn } from '../settings.js';
 import { shifted } from '../time.js';
@@ -11,6 +12,14 @@ export function createFrostGuard(stored = IDLE_GUARD) {
   let cold = [];
   /** Settings that were written and do not show, each with its `tries` and `dueAt`. */
   let tried = [];
+
+  const sensors = {};
+
+  /** A dead battery or a broken probe can read far below freezing. */
+  const believed = (zone, now) => ({
+    ...zone,
+    ambientC: plausibleReading((sensors[zone.index] ??= {}), zone.ambientC, now),
+  });
 
   const own = (setting) =>
     state.putBack.find((old) => sameSetting(old, setting))?.value ?? valueIn(reading, setting);
@@ -34,7 +43,8 @@ export function createFrostGuard(stored = IDLE_GUARD) {
       return [...openings(reading, zone, own), ...target(lowestTarget(zone))];
     }
     const cameOnWithIt = zone.heldOpen && !state.wereOn.includes(index);
-    if (!holdsAll() && !cameOnWithIt) return [];
+    const switchedByHand = listsSetting(state.byHand, { zone: index, field: 'on' });
+    if (switchedByHand || (!holdsAll() && !cameOnWithIt)) return [];
     const pushed = state.pushed.find((each) => each.index === index);
     return [
       ...(zone.heldOpen ? [] : [{ zone: index, field: 'on', value: false }]),
@@ -44,6 +54,10 @@ export function createFrostGuard(stored = IDLE_GUARD) {
 
   /** `plannedSwitch(index)` is what the plan now wants of a zone's switch, if anything. */
   function settingsToWrite(plannedSwitch) {
+    // A zone that a person has switched on stays on only as long as its timer or override.
+    const hasRunOut = ({ zone, field, value }) =>
+      field === 'on' && value && plannedSwitch(zone) === false;
+    state = { ...state, byHand: state.byHand.filter((setting) => !hasRunOut(setting)) };
     const needed = state.heating.length
       ? [...systemSettings(reading, own), ...reading.zones.flatMap(settingsFor)]
       : [];
@@ -86,7 +100,7 @@ export function createFrostGuard(stored = IDLE_GUARD) {
 
     /** Takes a reading, and the settings in it that a person has just made. */
     observe(latest, byHand, now) {
-      reading = latest;
+      reading = { ...latest, zones: latest.zones.map((zone) => believed(zone, now)) };
       cold = coldZones(cold, reading, now);
       if (!isActive() && cold.length === 0) return;
       if (byHand.length) state = afterHandChange(state, byHand, reading, now);

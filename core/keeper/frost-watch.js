@@ -7,8 +7,6 @@ import { FROST, canHeat, heatsByItself, pushedTarget } from './frost-settings.js
 
 // Longer than a driver goes on showing a zone's last reading, so that one stray value is not enough.
 const COLD_FOR = 70 * SECOND;
-// What a broken probe reads.
-const IMPOSSIBLE_C = -30;
 const HELD_OFF_FOR = 2 * HOUR;
 const GAIN = { atLeastC: 0.2, within: 30 * MINUTE };
 
@@ -28,8 +26,7 @@ export const IDLE_GUARD = {
   heldOff: [],
 };
 
-const isCold = ({ ambientC }) =>
-  ambientC !== null && ambientC > IMPOSSIBLE_C && ambientC < FROST.startC;
+const isCold = ({ ambientC }) => ambientC !== null && ambientC < FROST.startC;
 
 export const listsZone = (list, index) => list.some((item) => item.index === index);
 
@@ -98,9 +95,14 @@ function stopsHeat({ zone: index, field, value }, zone) {
 
 /** A person has made these `settings`. They stand, and a cold zone that they stop is left for a while. */
 export function afterHandChange(guard, settings, reading, now) {
-  const stopped = reading.zones
-    .filter((zone) => isCold(zone) || listsZone(guard.heating, zone.index))
-    .filter((zone) => guard.enabled && settings.some((setting) => stopsHeat(setting, zone)));
+  const isAtRisk = (zone) =>
+    guard.enabled && (isCold(zone) || listsZone(guard.heating, zone.index));
+  // The power and the mode are every zone's, also one that is not cold yet.
+  const holdsOff = (setting, zone) =>
+    stopsHeat(setting, zone) && (setting.zone ? isAtRisk(zone) : reading.zones.some(isAtRisk));
+  const stopped = reading.zones.filter((zone) =>
+    settings.some((setting) => holdsOff(setting, zone)),
+  );
   const others = (list) => list.filter(({ index }) => !listsZone(stopped, index));
   const untouched = (list) => list.filter((old) => !listsSetting(settings, old));
   return {

@@ -14,7 +14,6 @@ import { changesZoneByHand } from './log.js';
 
 // After a start, a server that is there gets this long to bring the right time and a newer plan.
 const WAIT_FOR_SERVER = 5 * SECOND;
-const NO_PLAN = { id: null };
 
 const insist = insisting('Plan');
 
@@ -32,11 +31,11 @@ export function createKeeper(host) {
   const journal = createJournal({ logId: host.logId, ...logged });
   const follower = createFollower(done);
   const guard = createFrostGuard(host.stored.guard);
-  let held = host.stored.plan ?? NO_PLAN;
+  let planId = host.stored.plan?.id ?? null;
   let reading;
 
   const values = () => ({
-    plan: held,
+    plan: { id: planId, copy: planId && follower.plan() },
     guard: guard.state(),
     progress: { ...journal.state(), done: follower.done() },
   });
@@ -44,8 +43,12 @@ export function createKeeper(host) {
   const save = () => saveChanged(values(), clock.now());
   const stamp = () => ({ at: clock.now(), ownClock: clock.isOwn() });
 
-  follower.follow(held.copy, journal.state().log);
-  if (held.copy) guard.enable(held.copy.frostGuard);
+  function follow(copy, log) {
+    follower.follow(copy, log);
+    guard.enable(copy?.frostGuard ?? false);
+  }
+
+  if (planId) follow(host.stored.plan.copy, []);
 
   function begin(write) {
     journal.begin(write);
@@ -59,7 +62,8 @@ export function createKeeper(host) {
     );
     const write = { source: 'app', commandId: id, set, byHand: changes, ...stamp() };
     // A newer copy may be on its way that does not allow for this command.
-    const matters = held.copy && (planVersion !== held.copy.version || follower.isChangedBy(write));
+    const matters =
+      planId && (planVersion !== follower.plan().version || follower.isChangedBy(write));
     return { ...write, logged: Boolean(matters) && changes.length > 0 };
   }
 
@@ -76,7 +80,7 @@ export function createKeeper(host) {
   }
 
   function takeEntry(entry) {
-    if (entry.logged && held.id) {
+    if (entry.logged && planId) {
       journal.append(entry);
       follower.take(entry);
     }
@@ -105,15 +109,14 @@ export function createKeeper(host) {
     takePlan({ id, copy, bootedAt, logSeen }) {
       if (id !== null) {
         insist(typeof id === 'string' && isInstant(bootedAt), 'it has no id or no time');
-        if (copy || id !== held.id) checkPlanCopy(copy);
+        if (copy || id !== planId) checkPlanCopy(copy);
         const byMs = clock.set(bootedAt);
         if (Math.abs(byMs) > SECOND) [journal, guard].forEach((each) => each.shiftTime(byMs));
       }
-      journal.dropUpTo(id === held.id ? (logSeen ?? 0) : Infinity);
-      if (id === null || (copy && (id !== held.id || copy.version >= held.copy.version))) {
-        held = id === null ? NO_PLAN : { id, copy };
-        follower.follow(held.copy, journal.state().log);
-        guard.enable(held.copy?.frostGuard ?? false);
+      journal.dropUpTo(id === planId ? (logSeen ?? 0) : Infinity);
+      if (id === null || (copy && (id !== planId || copy.version >= follower.plan().version))) {
+        planId = id;
+        follow(id && copy, journal.state().log);
       }
       save();
     },
@@ -151,10 +154,9 @@ export function createKeeper(host) {
     /** The `plan` of a report. Only its `time` changes by itself. */
     report() {
       const { logId, log } = journal.state();
-      const { id, copy } = held;
       return {
-        id,
-        version: copy?.version,
+        id: planId,
+        version: follower.plan().version,
         time: clock.now(),
         ownClock: clock.isOwn(),
         logId,

@@ -10,19 +10,15 @@ export const withNothingSettledAhead = (plan, now) =>
 
 /** The plan without what has ended and wants nothing more. It wants the same as before. */
 export function withoutSpent(plan, now) {
+  const isDone = (own, at) => at <= now && (isAway(plan, now) || at <= own.settledAt);
+  const hasReturned = (own) => !own.beforeAway || isDone(own, returnTimeOf(plan, own, now));
   const awayIsOver = plan.away === null || (plan.away.until ?? Infinity) <= now;
-  const tidied = withEachZone(plan, (own) => {
-    const { timer, override, beforeAway, returnAt, settledAt } = own;
-    const isDone = (at) => at <= now && (isAway(plan, now) || at <= settledAt);
-    const returned = awayIsOver && isDone(returnTimeOf(plan, own, now));
-    return {
-      timer: timer && isDone(endOfHold(plan, timer)) ? null : timer,
-      override: override && endOfHold(plan, override) <= now ? null : override,
-      beforeAway: returned ? null : beforeAway,
-      returnAt: returned ? null : returnAt,
-    };
-  });
-  const isSpent =
-    plan.away && awayIsOver && Object.values(tidied.zones).every((own) => !own.beforeAway);
-  return isSpent ? { ...tidied, away: null } : tidied;
+  const awayIsSpent = awayIsOver && Object.values(plan.zones).every(hasReturned);
+  const tidied = withEachZone(plan, (own) => ({
+    timer: own.timer && isDone(own, endOfHold(plan, own.timer)) ? null : own.timer,
+    override: own.override && endOfHold(plan, own.override) <= now ? null : own.override,
+    beforeAway: awayIsSpent ? null : own.beforeAway,
+    returnAt: awayIsSpent ? null : own.returnAt,
+  }));
+  return plan.away && awayIsSpent ? { ...tidied, away: null } : tidied;
 }

@@ -156,3 +156,32 @@ test('a zone that cannot close takes its lowest target, and more if the cold roo
 test('a unit that keeps no plan has no guard to switch on', () => {
   refuses(() => simulatedHome().send({ type: 'editSystem', frostGuard: true }), 'unsupported');
 });
+
+test('a reading that no room could give neither starts the guard nor keeps it going', () => {
+  const home = keepingHome();
+  reads(home, 5, -19);
+  assert.equal(switches(home), '110100');
+  reads(home, 3, 6);
+  reads(home, 3, -40);
+  assert.equal(switches(home), '110100');
+});
+
+test('a timer in a zone that the guard holds off runs at the zone’s own target, and ends', () => {
+  const home = keepingHome();
+  home.unit.atWall({ power: false });
+  home.unit.change(setHeaterDead, true);
+  reads(home, 3, 3);
+  home.setZone(5, { runForMinutes: 30 });
+  home.pass(29 * MINUTE);
+  has(home.zone(5), { on: true, targetC: 20 });
+  home.pass(2 * MINUTE);
+  assert.equal(switches(home), '001000');
+});
+
+test('power off by hand also holds the guard off rooms that get cold later', () => {
+  const home = keepingHome();
+  reads(home, 3, 6);
+  home.command('power', { power: false });
+  reads(home, 5, 6);
+  assert.equal(home.state.power, false);
+});

@@ -68,6 +68,17 @@ test('a timer ends, or stays ended, if the link is cut just after its command', 
   assert.deepEqual([home.unit.zone(3).on, home.unit.zone(5).on], [false, true]);
 });
 
+test('a restart does not bring back a timer’s end that is done', () => {
+  const home = keepingHome();
+  home.setZone(3, { runForMinutes: 30 });
+  home.pass(HOUR);
+  home.setZone(3, { on: true });
+  home.unit.connected = false;
+  home.unit.own.restart();
+  home.pass(MINUTE);
+  assert.equal(home.unit.zone(3).on, true);
+});
+
 test('a restart applies only the changes not yet done', () => {
   const home = morningHome();
   home.unit.connected = false;

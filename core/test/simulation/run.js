@@ -11,20 +11,24 @@ if (![count, firstSeed].every((number) => Number.isInteger(number) && number > 0
 
 const totals = { failures: 0 };
 
-function tally(live) {
+function tally(seed, live) {
   try {
     for (const [name, number] of Object.entries(live()))
       totals[name] = (totals[name] ?? 0) + number;
   } catch (error) {
-    console.error(error);
+    console.error(`Seed ${seed} failed:`, error);
     totals.failures += 1;
     process.exitCode = 1;
   }
 }
 
 for (let seed = firstSeed; seed < firstSeed + count; seed++) {
-  tally(() => ({ homeWeeks: 1, ...liveTroubled({ seed, keepsPlans: seed % 2 === 0, weeks: 1 }) }));
+  tally(seed, () => ({
+    homeWeeks: 1,
+    ...liveTroubled({ seed, keepsPlans: seed % 2 === 0, weeks: 1 }),
+  }));
   const days = [30, 5, 10][seed % 3];
-  if (seed % 25 === 0) tally(() => ({ daysCutOff: days, twinChecks: liveAsTwins({ seed, days }) }));
+  if (seed % 25 === 0)
+    tally(seed, () => ({ daysCutOff: days, twinChecks: liveAsTwins({ seed, days }) }));
 }
 console.table(totals);

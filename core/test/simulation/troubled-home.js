@@ -203,12 +203,5 @@ class TroubledHome {
 }
 
 /** Returns how many `spells` of trouble there were, and how many checks of each kind. */
-export function liveTroubled({ seed, keepsPlans, weeks }) {
-  const home = new TroubledHome(seed, keepsPlans);
-  try {
-    return home.live(weeks);
-  } catch (cause) {
-    const time = new Date(home.world.time).toISOString();
-    throw new Error(`Seed ${seed} failed at ${time}`, { cause });
-  }
-}
+export const liveTroubled = ({ seed, keepsPlans, weeks }) =>
+  new TroubledHome(seed, keepsPlans).live(weeks);

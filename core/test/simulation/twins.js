@@ -65,7 +65,7 @@ export function liveAsTwins({ seed, days }) {
     for (const world of twins) world.pass(ms);
     for (const world of twins) world.unit.run();
     const [ours, theirs] = twins.map((world) => settingsIn(world.unit.equipment()));
-    assert.deepEqual({ seed, at: cutOff.time, theirs }, { seed, at: cutOff.time, theirs: ours });
+    assert.deepEqual(theirs, ours);
     checks += 1;
   }
 
