@@ -1,4 +1,6 @@
-import { formatTemperature } from '@hvac-zone-control/core';
+import { FROST, inTempUnit } from '@hvac-zone-control/core';
 
-export const frostGuardText = (tempUnit) =>
-  `Heats any room that falls under ${formatTemperature(7, tempUnit).replace('.0', '')}, even with the power off, during Away, or with no network.`;
+export function frostGuardText(tempUnit) {
+  const limit = `${Math.round(inTempUnit(FROST.startC, tempUnit))}\u00a0°${tempUnit}`;
+  return `Heats any room that falls under ${limit}, even with the power off, during Away, or with no network.`;
+}

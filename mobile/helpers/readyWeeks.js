@@ -9,7 +9,7 @@ const READY_WEEKS = [
   {
     name: 'Out on weekdays',
     icon: 'briefcase-outline',
-    note: 'Weekdays 06:30–08:30 and 17:00–22:30\nWeekends 08:00–23:00',
+    note: '06:30–08:30 and 17:00–22:30\nWeekends 08:00–23:00',
     slots: [
       ...on(WORKDAYS, '06:30', '08:30'),
       ...on(WORKDAYS, '17:00', '22:30'),

@@ -1,12 +1,14 @@
 import moment from 'moment';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { dateAfter } from '../../helpers/awayForm';
+import { useFirstFew } from '../../hooks/useAfterFirstPaint';
 import { usePalette } from '../../hooks/usePalette';
 import { radius, space } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
-const DAYS_OFFERED = 29;
+const DAYS_AHEAD = Array.from({ length: 29 }, (_, days) => days);
+const IN_VIEW = 7;
 const NO_DATE = { date: null, label: 'No date', above: 'No', below: 'date' };
 
 function dayAfter(wallNow, days) {
@@ -19,7 +21,7 @@ function dayAfter(wallNow, days) {
 /** The next four weeks, so that most return dates are one tap. `value` is a date, or null. */
 export function ReturnDays({ wallNow, value, onChange }) {
   const palette = usePalette();
-  const days = Array.from({ length: DAYS_OFFERED }, (_, count) => dayAfter(wallNow, count));
+  const days = useFirstFew(DAYS_AHEAD, IN_VIEW).map((ahead) => dayAfter(wallNow, ahead));
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled">
       <View role="radiogroup" aria-label="Return day" style={styles.days}>

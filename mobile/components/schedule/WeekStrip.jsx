@@ -4,8 +4,8 @@ import { WEEKDAYS } from '../../helpers/timeText';
 import { usePalette } from '../../hooks/usePalette';
 import { radius, space } from '../../theme';
 import { AppText } from '../ui/AppText';
-import { Card } from '../ui/layout';
-import { Touchable } from '../ui/Touchable';
+import { Card, Fill } from '../ui/layout';
+import { Tabs } from '../ui/Tabs';
 
 const HOUR_HEIGHT = 6;
 const TEXT_HEIGHT = 14;
@@ -42,6 +42,22 @@ function SlotBar({ slot, schedule: { enabled, slots }, cooling, tempUnit }) {
 /** The whole week, a day to a column from midnight down to midnight. Each is also that day's tab. */
 export function WeekStrip({ schedule, weekday, onChoose, ...look }) {
   const palette = usePalette();
+  const columnOf = (value) => (
+    <View
+      aria-hidden
+      style={[
+        styles.track,
+        { backgroundColor: value === weekday ? palette.track : palette.raised },
+      ]}
+    >
+      {schedule.slots
+        .filter((slot) => slot.weekday === value)
+        .map((slot) => (
+          <SlotBar key={slot.id} slot={slot} schedule={schedule} {...look} />
+        ))}
+    </View>
+  );
+  const days = WEEKDAYS.map((day) => ({ ...day, below: columnOf(day.value) }));
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.hours}>
@@ -51,37 +67,9 @@ export function WeekStrip({ schedule, weekday, onChoose, ...look }) {
           </SmallText>
         ))}
       </View>
-      <View role="tablist" aria-label="Weekday" style={styles.days}>
-        {WEEKDAYS.map((day) => {
-          const chosen = day.value === weekday;
-          return (
-            <Touchable
-              key={day.value}
-              role="tab"
-              label={day.label}
-              aria-selected={chosen}
-              onPress={() => onChoose(day.value)}
-              style={styles.day}
-            >
-              <View style={[styles.name, { borderColor: chosen ? palette.text : palette.clear }]}>
-                <AppText kind="note" tone={chosen ? 'text' : 'caption'} maxFontSizeMultiplier={1.2}>
-                  {day.label}
-                </AppText>
-              </View>
-              <View
-                aria-hidden
-                style={[styles.track, { backgroundColor: chosen ? palette.track : palette.raised }]}
-              >
-                {schedule.slots
-                  .filter((slot) => slot.weekday === day.value)
-                  .map((slot) => (
-                    <SlotBar key={slot.id} slot={slot} schedule={schedule} {...look} />
-                  ))}
-              </View>
-            </Touchable>
-          );
-        })}
-      </View>
+      <Fill>
+        <Tabs label="Weekday" kind="note" choices={days} value={weekday} onChange={onChoose} />
+      </Fill>
     </Card>
   );
 }
@@ -96,9 +84,13 @@ const styles = StyleSheet.create({
   hours: { width: 16, height: 24 * HOUR_HEIGHT },
   hour: { position: 'absolute', marginTop: -TEXT_HEIGHT / 2 },
   small: { fontSize: 10, lineHeight: TEXT_HEIGHT },
-  days: { flex: 1, flexDirection: 'row' },
-  day: { flex: 1, minWidth: 0, gap: space.tight, paddingHorizontal: 2 },
-  name: { alignSelf: 'center', borderBottomWidth: 2, paddingBottom: 2 },
-  track: { height: 24 * HOUR_HEIGHT, borderRadius: radius.field, overflow: 'hidden' },
+  track: {
+    alignSelf: 'stretch',
+    marginTop: space.tight,
+    marginHorizontal: 2,
+    height: 24 * HOUR_HEIGHT,
+    borderRadius: radius.field,
+    overflow: 'hidden',
+  },
   bar: { position: 'absolute', left: 0, right: 0, alignItems: 'center', justifyContent: 'center' },
 });
