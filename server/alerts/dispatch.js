@@ -59,5 +59,5 @@ export function dispatchJob({ db, now, log }, channels) {
     return true;
   }
 
-  return { what: 'make notices of alarms', every: 200, run };
+  return { what: 'make notices of alarms', every: 500, run };
 }

@@ -59,7 +59,8 @@ export function SubscribeSheet({ serverUrl, topic, link, opened, connected, onOp
       <Detail name="Topic" value={topic} />
       <Detail name="Use another server" value={serverUrl} />
       <AppText kind="caption" tone="caption">
-        Anyone with the topic can read your alarms. It is shown only now.
+        Anyone with the topic can read your alarms. It is shown only now. If ntfy does not connect,
+        remove its older Zone Control subscriptions.
       </AppText>
     </Sheet>
   );

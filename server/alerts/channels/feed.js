@@ -18,6 +18,11 @@ export async function endFeed(tx, userId, why, now) {
   await feeds.insertFeedNotice(tx, feed.id, notice);
 }
 
+export const endAllFeeds = (db, why, now) =>
+  alertsTransaction(db, async (tx) => {
+    for (const { userId } of await feeds.feedHolders(tx)) await endFeed(tx, userId, why, now);
+  });
+
 /** The phone feed: notices wait on this server for the ntfy app, which holds a connection to it. */
 export async function feedChannel(services) {
   const { db, now, limits, attempt } = services;

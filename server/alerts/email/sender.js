@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createMutex } from '../../mutex.js';
 import { alertsTransaction } from '../../storage/alerts/outbox.js';
 import { messageOf } from './messages.js';
@@ -7,6 +8,7 @@ import { connectSmtp } from './smtp.js';
 // Each goes to another account, so one slow mailbox takes up one connection at most.
 const MAILS_AT_ONCE = 8;
 const MAILS_LOOKED_AT = 4 * MAILS_AT_ONCE;
+const WHILE_SENDING_EVERY = 100;
 
 /** Sends the stored mails. Nothing else waits for the SMTP server, and no transaction does. */
 export async function startSender(services) {
@@ -56,8 +58,14 @@ export async function startSender(services) {
     claimed.forEach(send);
   }
 
-  const run = () => exclusively('mails', () => saveProgress().then(sendDue));
-  jobs.push({ what: 'send emails', every: 100, run });
+  async function run() {
+    await exclusively('mails', () => saveProgress().then(sendDue));
+    if (sendings.size === 0) return false;
+    await sleep(WHILE_SENDING_EVERY);
+    return true;
+  }
+
+  jobs.push({ what: 'send emails', every: 500, run });
   events.on('stopping', () =>
     exclusively('mails', async () => {
       stopping.abort();

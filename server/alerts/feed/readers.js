@@ -28,7 +28,7 @@ export async function createReaders({ db, now, limits, jobs, events }) {
   }
 
   jobs.push(
-    { what: 'wake the readers of feeds', every: 100, run: wakeReaders },
+    { what: 'wake the readers of feeds', every: 500, run: wakeReaders },
     { what: 'note which feeds are read', every: SECOND, run: saveUse },
   );
   events.on('stopping', () => {

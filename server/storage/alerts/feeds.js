@@ -12,6 +12,9 @@ export const feedByTopic = (db, topicHash) =>
     topicHash,
   ]);
 
+export const feedHolders = (db) =>
+  db.all('SELECT user_id AS "userId" FROM feeds WHERE ended_at IS NULL');
+
 export async function unendedAmong(db, feedIds) {
   const sql = `SELECT id FROM feeds WHERE id ${LISTED} AND ended_at IS NULL`;
   return (await db.all(sql, [JSON.stringify(feedIds)])).map(({ id }) => id);
