@@ -8,6 +8,7 @@ import { Card, Fill } from '../ui/layout';
 import { Tabs } from '../ui/Tabs';
 
 const HOUR_HEIGHT = 6;
+const DAY_HEIGHT = 24 * HOUR_HEIGHT;
 const TEXT_HEIGHT = 14;
 // The alpha channel of a hex colour.
 const FAINTER = 'A6';
@@ -39,25 +40,33 @@ function SlotBar({ slot, schedule: { enabled, slots }, cooling, tempUnit }) {
   );
 }
 
-/** The whole week, a day to a column from midnight down to midnight. Each is also that day's tab. */
-export function WeekStrip({ schedule, weekday, onChoose, ...look }) {
+function DayColumns({ schedule, weekday, ...look }) {
   const palette = usePalette();
-  const columnOf = (value) => (
-    <View
-      aria-hidden
-      style={[
-        styles.track,
-        { backgroundColor: value === weekday ? palette.track : palette.raised },
-      ]}
-    >
-      {schedule.slots
-        .filter((slot) => slot.weekday === value)
-        .map((slot) => (
-          <SlotBar key={slot.id} slot={slot} schedule={schedule} {...look} />
-        ))}
+  return (
+    <View aria-hidden style={styles.columns}>
+      {WEEKDAYS.map(({ value }) => (
+        <View
+          key={value}
+          style={[
+            styles.column,
+            { backgroundColor: value === weekday ? palette.track : palette.raised },
+          ]}
+        >
+          {schedule.slots
+            .filter((slot) => slot.weekday === value)
+            .map((slot) => (
+              <SlotBar key={slot.id} slot={slot} schedule={schedule} {...look} />
+            ))}
+        </View>
+      ))}
     </View>
   );
-  const days = WEEKDAYS.map((day) => ({ ...day, below: columnOf(day.value) }));
+}
+
+/** The whole week: under each day's tab, a column from midnight down to midnight. */
+export function WeekStrip({ weekday, onChoose, ...columns }) {
+  // The columns lie over the tabs, so that a tap on one chooses its day but its text is no tab's name.
+  const days = WEEKDAYS.map((day) => ({ ...day, below: <View style={styles.underColumn} /> }));
   return (
     <Card style={styles.card}>
       <View aria-hidden style={styles.hours}>
@@ -69,6 +78,7 @@ export function WeekStrip({ schedule, weekday, onChoose, ...look }) {
       </View>
       <Fill>
         <Tabs label="Weekday" kind="note" choices={days} value={weekday} onChange={onChoose} />
+        <DayColumns weekday={weekday} {...columns} />
       </Fill>
     </Card>
   );
@@ -81,14 +91,22 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gap,
     paddingVertical: space.gap,
   },
-  hours: { width: 16, height: 24 * HOUR_HEIGHT },
+  hours: { width: 16, height: DAY_HEIGHT },
   hour: { position: 'absolute', marginTop: -TEXT_HEIGHT / 2 },
   small: { fontSize: 10, lineHeight: TEXT_HEIGHT },
-  track: {
-    alignSelf: 'stretch',
-    marginTop: space.tight,
+  underColumn: { height: DAY_HEIGHT + space.tight },
+  columns: {
+    position: 'absolute',
+    bottom: 0,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    pointerEvents: 'none',
+  },
+  column: {
+    flex: 1,
+    height: DAY_HEIGHT,
     marginHorizontal: 2,
-    height: 24 * HOUR_HEIGHT,
     borderRadius: radius.field,
     overflow: 'hidden',
   },
