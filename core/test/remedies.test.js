@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { MINUTE, MODES, remedyFor, setAmbient, zoneStatus } from '../index.js';
+import { HOUR, MINUTE, MODES, remedyFor, setAmbient, zoneStatus } from '../index.js';
 import { has } from './support/checks.js';
-import { simulatedHome } from './support/units.js';
+import { keepingHome } from './support/keeping-unit.js';
+import { restartWith, simulatedHome } from './support/units.js';
 
 const alarmsIn = (home, code, indexes, evidence = {}) =>
   indexes.map((index) => ({
@@ -33,17 +34,7 @@ function setAtWall(home, { power, mode, ...zone }) {
   home.unit.atWall({ power, mode, zones: [{ index: 3, ...zone }] });
 }
 
-function restartAlarm(home, before, after) {
-  const changes = Object.keys(before)
-    .filter((field) => before[field] !== after[field])
-    .map((field) => ({
-      zoneId: ['power', 'mode'].includes(field) ? null : home.idOf(3),
-      field,
-      from: before[field],
-      to: after[field],
-    }));
-  return alarmsIn(home, 'S04', [null], { changes });
-}
+const activeOf = (home, code) => home.state.alarms.filter((alarm) => alarm.code === code);
 
 test('Heat now heats the room whatever the power, mode, switch, valve and outlet', () => {
   const types = fc.constantFrom('ducted', 'floor_gen2');
@@ -82,26 +73,28 @@ test('Heat now is not offered where the mode is wrong and cannot be set', () => 
   });
 });
 
-test('Heat now takes over the power and mode that the frost guard has set', () => {
-  const home = simulatedHome();
-  setAtWall(home, { on: true, targetC: 10 });
-  const { state } = home;
-  state.zones[2].frostGuard = 'heating';
-  const { commands } = remedyFor(state, alarmsIn(home, 'Z05', [3]), 'C');
-  assert.deepEqual(
-    commands.map(({ kind }) => kind),
-    ['mode', 'power', 'zones'],
-  );
-  has(commands[2].payload.zones[0], { on: true, targetC: 18 });
+test('Heat now goes on heating once the frost guard has let go, also during Away', () => {
+  for (const away of [false, true]) {
+    const home = keepingHome();
+    setAtWall(home, { power: false, mode: 'cool', outlets: [{ index: 1, outputPct: 0 }] });
+    if (away) home.send({ type: 'setAway' });
+    home.unit.change(setAmbient, 3, 2);
+    home.pass(16 * MINUTE);
+    assert.equal(home.zone(3).frostGuard, 'heating');
+    press(home, activeOf(home, 'Z05'));
+    home.pass(3 * HOUR);
+    has(home.zone(3), { frostGuard: null, on: true, targetC: 18, demand: 'heat' });
+  }
 });
 
-test('Put back restores every setting, from any power and mode', () => {
+test('Put back restores every setting from any power and mode, which ends the alarm', () => {
   fc.assert(
-    fc.property(settings, settings, (before, after) => {
+    fc.property(settings, settings, (before, { power, mode, ...zone }) => {
       const home = simulatedHome();
-      setAtWall(home, after);
-      press(home, restartAlarm(home, before, after));
-      has({ ...home.state, ...home.zone(3) }, { ...before });
+      setAtWall(home, before);
+      restartWith(home, { power, mode, zones: [{ index: 3, ...zone }] });
+      if (home.active.length) press(home, activeOf(home, 'S04'));
+      has({ ...home.state, ...home.zone(3) }, { ...before, activeAlarms: 0 });
     }),
     { seed: 4, numRuns: 80 },
   );
@@ -109,8 +102,9 @@ test('Put back restores every setting, from any power and mode', () => {
 
 test('Put back leaves what somebody has set since', () => {
   const home = simulatedHome();
-  setAtWall(home, { on: true, targetC: 23 });
-  press(home, restartAlarm(home, { on: false, targetC: 19 }, { on: true, targetC: 28 }));
+  restartWith(home, { zones: [{ index: 3, on: true, targetC: 28 }] });
+  setAtWall(home, { targetC: 23 });
+  press(home, activeOf(home, 'S04'));
   has(home.zone(3), { on: false, targetC: 23 });
 });
 
