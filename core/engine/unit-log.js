@@ -23,7 +23,7 @@ function takeOwnersCommand(context, { commandId, byHand, at }, skewMs) {
   }
 }
 
-function takeEntry(context, entry, skewMs) {
+function takeEntry(context, entry, { skewMs, wasCurrent }) {
   const { source, set } = entry;
   const at = Math.min(context.now, entry.at + skewMs);
   if (source === 'app') {
@@ -33,8 +33,7 @@ function takeEntry(context, entry, skewMs) {
   logActivity(context, { source, at }, settingsIn(set));
   for (const change of handChangesIn(settingsIn(set))) {
     if (source === 'wall') takeHandChange(context, change, at);
-    else if (source !== 'frost_guard' && holdsCurrentPlan(context.system))
-      settleZone(context, change.index, at);
+    else if (source !== 'frost_guard' && wasCurrent) settleZone(context, change.index, at);
   }
 }
 
@@ -72,13 +71,11 @@ export function takeUnitsLog(context, { plan }, changes, { madeAt, returned }) {
     copiedAt: known?.copiedAt ?? 0,
     sent: returned ? null : (known?.sent ?? null),
   });
+  const wasCurrent = holdsCurrentPlan(system);
   for (const entry of entries) {
     // An entry from before the unit restarted on its own clock has the right time already.
-    takeEntry(
-      context,
-      entry,
-      isSkewed && entry.ownClock === plan.ownClock ? madeAt - plan.time : 0,
-    );
+    const skewMs = isSkewed && entry.ownClock === plan.ownClock ? madeAt - plan.time : 0;
+    takeEntry(context, entry, { skewMs, wasCurrent });
   }
   const logged = entries.filter(({ source }) => source !== 'app');
   return changes.filter((change) => !logged.some(({ set }) => accountsFor(set, change, system)));

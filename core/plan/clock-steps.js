@@ -1,4 +1,4 @@
-import { MINUTE } from '../time.js';
+import { MINUTE, shifted } from '../time.js';
 import { withEachZone } from './plan.js';
 
 // Two servers' clocks never agree exactly.
@@ -8,7 +8,7 @@ const SURELY_AHEAD = MINUTE;
 function withHoldsMoved(plan, shiftOf, { clock }) {
   function moved(hold) {
     const byMs = hold && shiftOf(hold);
-    return byMs ? { since: hold.since + byMs, until: hold.until + byMs, clockId: clock.id } : hold;
+    return byMs ? { ...shifted(hold, ['since', 'until'], byMs), clockId: clock.id } : hold;
   }
   return withEachZone(plan, ({ timer, override }) => ({
     timer: moved(timer),

@@ -7,7 +7,7 @@ import { zoneByIndex } from '../system.js';
 import { MINUTE, SECOND } from '../time.js';
 import { withNoHoldAhead } from './clock-steps.js';
 import { outlookOf } from './outlook.js';
-import { revisePlan } from './plan.js';
+import { revisePlan, zonePlanOf } from './plan.js';
 import { nextTry, retriesFor } from './retries.js';
 import { withNothingSettledAhead, withSettled, withoutSpent } from './tidy.js';
 
@@ -91,7 +91,8 @@ export function followPlan(context) {
 export function settleZone(context, index, at) {
   const { system } = context;
   const zone = zoneByIndex(system, index);
-  if (!zone || !outlookOf(system, zone, context).once) return;
+  const { timer, beforeAway } = zonePlanOf(system.plan, index);
+  if (!zone || (!timer && !beforeAway)) return;
   system.plan = withSettled(system.plan, index, at);
   zone.wanted = null;
 }
