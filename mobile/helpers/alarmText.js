@@ -1,8 +1,5 @@
 export const raisedLast = (a, b) => Date.parse(b.raisedAt) - Date.parse(a.raisedAt);
 
-export const placeOf = (alarm, systemName) =>
-  alarm.zoneName ? `${systemName} · ${alarm.zoneName}` : systemName;
-
 export const worstOf = (alarms) => alarms.find((alarm) => alarm.severity === 'fault') ?? alarms[0];
 
 export const SEVERITY_LOOKS = {
@@ -12,7 +9,8 @@ export const SEVERITY_LOOKS = {
 
 // An entry is what core's `groupAlarms` gives: one alarm, or the same one in several zones.
 
-export const placeOfEntry = (entry, systemName) => placeOf({ zoneName: entry.zones }, systemName);
+export const placeOfEntry = (entry, systemName) =>
+  entry.zones ? `${systemName} · ${entry.zones}` : systemName;
 
 /** When the first of an entry's alarms was raised, and when the last one cleared. */
 export function timesOfEntry({ alarms }) {

@@ -37,21 +37,27 @@ export function sampleWrite({ systemId, at, power, mode, fancoilSpeed, zones }) 
   return [UPSERT, [systemId, at, powerBit, mode, fancoilSpeed, ...texts]];
 }
 
-/** A system's samples in a period, oldest first, with only the zones of `indexes`. */
-export async function samplesIn(db, systemId, { from, until }, indexes = ZONE_INDEXES) {
-  const columns = indexes.map((index) => ({ index, name: columnOf(index) }));
-  const rows = await db.all(
-    `SELECT at, power, mode, fancoil_speed, ${columns.map(({ name }) => name)} FROM samples
-     WHERE system_id = ? AND at BETWEEN ? AND ? ORDER BY at`,
+const rowsIn = (db, columns, systemId, { from, until }) =>
+  db.all(
+    `SELECT at, ${columns} FROM samples WHERE system_id = ? AND at BETWEEN ? AND ? ORDER BY at`,
     [systemId, from, until],
   );
-  return rows.map((row) => ({
+
+const zonesFrom = (index, text) => (text === null ? [] : [zoneFrom(index, text)]);
+
+/** A system's samples in a period, oldest first. */
+export async function samplesIn(db, systemId, period) {
+  return (await rowsIn(db, COLUMNS, systemId, period)).map((row) => ({
     at: row.at,
     power: row.power === null ? null : Boolean(row.power),
     mode: row.mode,
     fancoilSpeed: row.fancoil_speed,
-    zones: columns
-      .filter(({ name }) => row[name] !== null)
-      .map(({ index, name }) => zoneFrom(index, row[name])),
+    zones: ZONE_INDEXES.flatMap((index) => zonesFrom(index, row[columnOf(index)])),
   }));
+}
+
+/** The same with only one zone, and none of the system's settings. */
+export async function zoneSamplesIn(db, systemId, period, index) {
+  const rows = await rowsIn(db, `${columnOf(index)} AS text`, systemId, period);
+  return rows.map(({ at, text }) => ({ at, zones: zonesFrom(index, text) }));
 }

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { it } from 'node:test';
 import fc from 'fast-check';
 import { openDatabase } from '../../server/storage/database.js';
-import { sampleWrite, samplesIn } from '../../server/storage/samples.js';
+import { sampleWrite, samplesIn, zoneSamplesIn } from '../../server/storage/samples.js';
 import { onBothBackends } from '../support/backends.js';
 import { insertReleasedSamples, releasedTables } from '../support/released-samples.js';
 
@@ -45,7 +45,7 @@ onBothBackends('Samples', {}, (context) => {
     await db.runAll(samples.map((sample) => sampleWrite({ systemId: 'home', ...sample })));
     assert.deepEqual(await samplesIn(db, 'home', ALL_TIME), samples);
     assert.deepEqual(
-      (await samplesIn(db, 'home', ALL_TIME, [5])).map(({ zones }) => zones),
+      (await zoneSamplesIn(db, 'home', ALL_TIME, 5)).map(({ zones }) => zones),
       samples.map(({ zones }) => zones.filter(({ index }) => index === 5)),
     );
   });

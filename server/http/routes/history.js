@@ -17,7 +17,7 @@ import {
 } from '#core';
 import { calendarOf } from '../../calendar.js';
 import { activityBefore } from '../../storage/records.js';
-import { samplesIn } from '../../storage/samples.js';
+import { samplesIn, zoneSamplesIn } from '../../storage/samples.js';
 import { historyCsv } from '../history-csv.js';
 
 const rangeField = choice('The range', Object.keys(HISTORY_RANGES));
@@ -41,7 +41,7 @@ export const HISTORY_ROUTES = [
         'Zone',
       );
       const period = historyPeriod(range, clock.now);
-      const samples = await samplesIn(services.db, system.id, period, [index]);
+      const samples = await zoneSamplesIn(services.db, system.id, period, index);
       return historyView(system, zoneId, range, samples, clock);
     },
   },
@@ -74,7 +74,7 @@ export const HISTORY_ROUTES = [
       const period = runtimePeriod(range, clock);
       const rows = [];
       for (const zone of zonesAskedFor(system, zoneId)) {
-        const samples = await samplesIn(services.db, system.id, period, [zone.index]);
+        const samples = await zoneSamplesIn(services.db, system.id, period, zone.index);
         rows.push(...runtimeView(system, zone, range, samples, clock));
         await letOthersRun();
       }
