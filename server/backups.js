@@ -1,11 +1,12 @@
 import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
+import { endAllFeeds } from './alerts/channels/feed.js';
 import { reasonOf, setupProblem } from './errors.js';
 import { withDatabase } from './operator.js';
 import { packUnitFiles, restoreSqlite } from './storage/sqlite-backup.js';
 
 // Any of these may have been ended since the backup was taken, and must not work again.
-const ACCESS_TABLES = ['sessions', 'api_tokens', 'invitations', 'mail_links', 'feeds'];
+const ACCESS_TABLES = ['sessions', 'api_tokens', 'invitations', 'mail_links'];
 
 // Written under another name first, so that a file with the name asked for is always whole.
 async function writeBackup(db, settings, file) {
@@ -38,9 +39,14 @@ export async function backup(settings, path) {
 }
 
 const endAllAccess = (settings) =>
-  withDatabase(settings, {}, (db) =>
-    db.runAll(ACCESS_TABLES.map((table) => [`DELETE FROM ${table}`, []])),
-  );
+  withDatabase(settings, {}, async (db) => {
+    await db.runAll(ACCESS_TABLES.map((table) => [`DELETE FROM ${table}`, []]));
+    await endAllFeeds(
+      db,
+      'The server was restored from a backup, which ends this feed.',
+      Date.now(),
+    );
+  });
 
 async function restorePostgres(settings, file) {
   const { inUse } = await withDatabase(settings, { asItIs: true }, (db) =>

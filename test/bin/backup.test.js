@@ -52,7 +52,9 @@ it('brings no session, API token, invitation or feed back to life', async (t) =>
   const stranger = await server.signUp();
   await stranger.call('POST', '/invitations/accept', { code });
   assert.deepEqual(await stranger.get('/systems'), []);
-  assert.equal((await server.anonymous.call('GET', `/${topic}/json?poll=1`)).status, 404);
+  const feed = await fetch(`${server.url}/${topic}/json?poll=1`);
+  assert.match(await feed.text(), /restored from a backup, which ends this feed/);
+  assert.equal((await (await signIn(server.url, owner)).get('/me/alerts')).feed, null);
 });
 
 it('changes nothing while the server runs, or for a file that is no whole backup', async (t) => {
