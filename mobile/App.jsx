@@ -23,7 +23,7 @@ export const FONTS = {
   MaterialDesignIcons,
 };
 
-function ThemedApp() {
+function ThemedApp({ children }) {
   const dispatch = useDispatch();
   const phoneScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const choice = useSelector((state) => state.preferences.theme);
@@ -31,22 +31,24 @@ function ThemedApp() {
   const [fontsLoaded, fontError] = useFonts(FONTS);
 
   useEffect(() => {
-    dispatch(restoreSession());
-  }, [dispatch]);
+    if (!restored) dispatch(restoreSession());
+  }, [dispatch, restored]);
 
   return (
     <PaperProvider theme={themes[choice === 'system' ? phoneScheme : choice]}>
-      <AppShell>{restored && (fontsLoaded || fontError) ? <RootNavigator /> : null}</AppShell>
+      <AppShell>{restored && (fontsLoaded || fontError) ? children : null}</AppShell>
     </PaperProvider>
   );
 }
 
-export default function App({ store }) {
+export default function App({ store, getOpeningState }) {
   return (
     <Provider store={store}>
       <GestureRoot>
         <SafeAreaProvider>
-          <ThemedApp />
+          <ThemedApp>
+            <RootNavigator getOpeningState={getOpeningState} />
+          </ThemedApp>
         </SafeAreaProvider>
       </GestureRoot>
     </Provider>

@@ -1,4 +1,5 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
@@ -12,20 +13,20 @@ import { linkingFor } from './linking';
 import { MainTabs } from './MainTabs';
 import { createStackNavigator } from './navigators';
 import { useLinkAfterSignIn } from './useLinkAfterSignIn';
-import { useOpeningState } from './useOpeningState';
 
 const Stack = createStackNavigator();
 
 const DOCUMENT_TITLE = { formatter: () => 'Zone Control' };
 
-export function RootNavigator() {
+export function RootNavigator({ getOpeningState }) {
+  const [openingState] = useState(getOpeningState);
   const signedOut = useSelector((state) => state.session.mode === 'signedOut');
   const navigation = useNavigationContainerRef();
   const followLink = useLinkAfterSignIn(navigation);
   return (
     <NavigationContainer
       ref={navigation}
-      initialState={useOpeningState()}
+      initialState={openingState}
       theme={useTheme().navigation}
       linking={Platform.OS === 'web' ? linkingFor(signedOut) : undefined}
       documentTitle={DOCUMENT_TITLE}
