@@ -55,7 +55,7 @@ export const changePassword =
   (passwords) =>
   async (dispatch, getState, { connection, services }) => {
     const { serverUrl } = await services.vault.read();
-    const credentials = { email: getState().session.user.email, password: passwords.newPassword };
+    const credentials = { email: getState().session.user?.email, password: passwords.newPassword };
     await sendOrFindOut({
       send: () => connection.client.changePassword(passwords),
       findOut: () => dispatch(opensAccount(serverUrl, credentials)),
@@ -67,7 +67,7 @@ export const changePassword =
 export const deleteAccount =
   (password) =>
   async (dispatch, getState, { services }) => {
-    const { email } = getState().session.user;
+    const email = getState().session.user?.email;
     const session = await services.vault.read();
     // A client of its own: the server closes the live socket first, which cancels the session's calls.
     const client = services.createHttpClient({ ...session, onUnauthorized: ignore });
