@@ -16,7 +16,10 @@ export async function register(services, { email, password, invitation: code }, 
   const { db, now, attempt, settings } = services;
   const byInvitation = settings.signUp === 'invited';
   const wrongCode = () =>
-    new Refusal(byInvitation ? 'sign_up_closed' : 'wrong_code', WRONG_INVITATION);
+    new Refusal(
+      byInvitation ? 'sign_up_closed' : 'wrong_code',
+      `${WRONG_INVITATION}. If you made your account with it, sign in`,
+    );
 
   const invitation = code && (await lookUpInvitation(services, code, { address }));
   if (code && !invitation) throw wrongCode();

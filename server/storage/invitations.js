@@ -1,15 +1,20 @@
+import { DAY, INVITATION_DAYS } from '#core';
 import { GRANT, grantValues, withGrant } from './members.js';
 
 const OPEN = `SELECT id, system_id AS "systemId", ${GRANT}, expires_at AS "expiresAt"
-  FROM invitations WHERE expires_at > ?`;
+  FROM invitations WHERE expires_at > ? AND expires_at < ?`;
 
-export const openInvitations = async (db, systemId, now) =>
-  (await db.all(`${OPEN} AND system_id = ? ORDER BY created_at, id`, [now, systemId])).map(
-    withGrant,
-  );
+// One that was dated by a clock far ahead would otherwise stay open until then.
+const expiriesOpenAt = (now) => [now, now + (INVITATION_DAYS + 1) * DAY];
+
+const openWhere = async (db, condition, value, now) =>
+  (await db.all(`${OPEN} AND ${condition}`, [...expiriesOpenAt(now), value])).map(withGrant);
+
+export const openInvitations = (db, systemId, now) =>
+  openWhere(db, 'system_id = ? ORDER BY created_at, id', systemId, now);
 
 export const invitationByCode = async (db, codeHash, now) =>
-  (await db.all(`${OPEN} AND code_hash = ?`, [now, codeHash])).map(withGrant)[0];
+  (await openWhere(db, 'code_hash = ?', codeHash, now))[0];
 
 export const insertInvitation = (db, invitation, codeHash, now) =>
   db.run(

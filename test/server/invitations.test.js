@@ -106,6 +106,16 @@ onBothBackends('Invitations', options, (context) => {
     }
   });
 
+  it('is not kept open by a clock that was a year ahead', async () => {
+    const { server } = context;
+    const home = await server.home({ raw: true });
+    server.clock.step(365 * DAY);
+    const invitation = await invite(home);
+    server.clock.step(-365 * DAY);
+    server.clock.skip(30 * DAY);
+    assertRefused(await accept(await server.signUp(), invitation), 422, 'wrong_code');
+  });
+
   it('keeps no code or token readable', async () => {
     const { server } = context;
     const home = await server.home();
