@@ -102,6 +102,20 @@ browserTest('Away for all systems names the one that failed', async ({ server, p
   assert.deepEqual(await away(), [false, false]);
 });
 
+browserTest('Away for all systems leaves an Away that is already set', async (world) => {
+  const { owner, system } = await world.server.home();
+  const cabin = await owner.pair(await world.server.standIn(), { name: 'Cabin' });
+  const { away } = await owner.put(`/systems/${cabin.id}/away`, { heatC: 12 });
+  const page = await world.phone({ owner, path: 'systems' });
+  await tap(page, 'All away');
+  await sees(page, 'already set for Cabin stays');
+  await returnIn(page, 3);
+  await tap(page, 'Set Away');
+  await seesNo(page, 'Hold a temperature');
+  assert.ok((await owner.state(system)).away.until);
+  assert.deepEqual((await owner.state(cabin)).away, away);
+});
+
 browserTest('the frost guard is asked about once, and named in the offline note', async (world) => {
   const home = await homeOnPhone(world);
   const { page, owner, system } = home;

@@ -6,9 +6,9 @@ import { isElsewhere, zoneLabel } from '../../helpers/timeText';
 import { setAway } from '../../store/awayActions';
 import { selectConfirmedSystems, selectServerNow, selectTempUnit } from '../../store/selectors';
 import { AppText } from '../ui/AppText';
-import { CheckChips } from '../ui/CheckChips';
 import { FormDialog } from '../ui/formDialogs';
 import { AwayFields } from './AwayFields';
+import { AwaySystems } from './AwaySystems';
 import { AwayWarnings } from './AwayWarnings';
 
 const selectThisMinute = (state) => Math.floor(selectServerNow(state) / MINUTE) * MINUTE;
@@ -33,6 +33,8 @@ export function AwayDialog({ systemIds, onClose }) {
   const away = only?.away;
   const cools = systems.some(canCool);
   const chosenIn = (values) => systems.filter(({ id }) => values.systemIds.includes(id));
+  // A week's holiday must not end the Away of a cabin that is shut for the winter.
+  const tickedAtFirst = systems.filter((system) => system === only || !system.away);
   const wallNow = homeNow(systems[0], now);
 
   return (
@@ -40,7 +42,10 @@ export function AwayDialog({ systemIds, onClose }) {
       title="Away"
       submitLabel={away ? 'Save' : 'Set Away'}
       schema={awayFormSchema(wallNow, tempUnit)}
-      initialValues={{ systemIds, ...awayValues(only, { now, cools, tempUnit }) }}
+      initialValues={{
+        systemIds: tickedAtFirst.map(({ id }) => id),
+        ...awayValues(only, { now, cools, tempUnit }),
+      }}
       basis={JSON.stringify(away)}
       changedNote="Someone else has just changed Away. Save again to use yours."
       onSubmit={(values) =>
@@ -52,16 +57,7 @@ export function AwayDialog({ systemIds, onClose }) {
         <>
           <AwayWarnings systems={chosenIn(form.values)} />
           <AwayFields form={form} wallNow={wallNow} cools={cools} tempUnit={tempUnit} />
-          {systems.length > 1 ? (
-            <CheckChips
-              form={form}
-              name="systemIds"
-              choices={[
-                { label: 'All systems', values: systemIds },
-                ...systems.map(({ id, name }) => ({ label: name, values: [id] })),
-              ]}
-            />
-          ) : null}
+          {systems.length > 1 ? <AwaySystems form={form} systems={systems} /> : null}
           <AppText kind="caption" tone="caption">
             {`Afterwards each zone returns to its schedule, or to how it was.${clockNote(systems)}`}
           </AppText>
