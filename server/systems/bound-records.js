@@ -25,6 +25,6 @@ export function boundRecords({ db, events, jobs }) {
       if (await trimBatch(db, kind, id, RECORDS_KEPT[kind])) toTrim.add(id);
       return toTrim.size > 0;
     };
-    jobs.push({ what: `trim systems’ ${kind}`, every: 250, run });
+    jobs.push({ what: `trim systems’ ${kind}`, every: 500, run });
   }
 }

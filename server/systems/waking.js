@@ -25,5 +25,5 @@ export function wakeSystems({ db, clock, systems, jobs }) {
     return due.length + next.length === BATCH_SYSTEMS;
   }
 
-  jobs.push({ what: 'wake systems', every: 100, run });
+  jobs.push({ what: 'wake systems', every: 250, run });
 }
