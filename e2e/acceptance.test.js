@@ -136,9 +136,14 @@ browserTest('Anomaly alert', async ({ server, phone }) => {
 });
 
 browserTest('Demo mode', async ({ phone }) => {
-  const page = await phone();
-  await sees(page, 'Try demo');
-  await page.waitForLoadState('networkidle');
+  // The page has loaded once it has looked for a newer version of itself.
+  let loaded;
+  const page = await phone({
+    prepare: (each) => {
+      loaded = each.waitForResponse('**/app/index.html');
+    },
+  });
+  await Promise.all([loaded, sees(page, 'Try demo')]);
   const calls = [];
   page.on('request', (request) => calls.push(request.url()));
   page.on('websocket', (socket) => calls.push(socket.url()));
