@@ -49,7 +49,7 @@ export const ZONE_STATUS = {
     'caption',
     'The equipment rests a few minutes between runs, then starts by itself.',
   ),
-  idle: look('Waiting for the unit', 'timer-sand'),
+  idle: look('Waiting to start', 'timer-sand'),
   unreported: look('Not reported by the unit', 'help'),
 };
 
