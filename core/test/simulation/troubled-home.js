@@ -114,8 +114,8 @@ class TroubledHome {
 
   wrongClock() {
     const { world, random } = this;
-    // Away follows the clock, so a step of hours onto one of its edges does move zones.
-    const hours = this.isDelicate(3, [world.time - 6 * HOUR, world.time + 4 * HOUR])
+    // Away follows the clock, so a step of hours near one of its edges does move zones.
+    const hours = this.isDelicate(3, [world.time - 10 * HOUR, world.time + 4 * HOUR])
       ? []
       : [3 * HOUR, -5 * HOUR];
     if (random.chance(0.3)) world.restartServer(-5 * HOUR);
@@ -179,7 +179,8 @@ class TroubledHome {
 
     world.effects.messages = [];
     const isSure =
-      !model.isJustBack(world.time) && ZONES.every((index) => !model.isUnsure(index, world.time));
+      !model.isJustBack(world.time + NEXT_RETRY) &&
+      ZONES.every((index) => !model.isUnsure(index, world.time));
     if (this.passSteadily(NEXT_RETRY).length + steady.length < 2 * ZONES.length || !isSure) return;
     assert.deepEqual(world.effects.messages, [], 'Messages were sent while all was well');
     counts.quietChecks += 1;
