@@ -21,7 +21,7 @@ export function outboxWrites({ system, before, effects }) {
 }
 
 /** The job that turns the outbox into notices, and gives them to the channels in the same commit. */
-export function dispatchJob({ db, now, log }, channels) {
+export function dispatchJob({ db, now, clock, log }, channels) {
   async function tell(tx, system, batch) {
     for (const { id, tempUnit } of await audienceOf(tx, system.id, now())) {
       const level = await alertLevelOf(tx, id);
@@ -36,7 +36,7 @@ export function dispatchJob({ db, now, log }, channels) {
     const system = await systemById(tx, systemId);
     if (!system) return outbox.deleteAlertState(tx, systemId);
     const stored = await outbox.alertStateOf(tx, systemId);
-    const { batch, ...next } = pace(stored, { news, system, now: now() });
+    const { batch, ...next } = pace(stored, { news, system, ...clock.read() });
     if (batch) await tell(tx, system, batch);
     return outbox.saveAlertState(tx, systemId, next);
   }

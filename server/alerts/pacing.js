@@ -15,12 +15,15 @@ const firstState = (now) => ({
   summaryAt: null,
 });
 
-/** A copy of the state for use at `now`. If the clock was set back, its times go back with it. */
-function stateAt(state, now) {
-  const moved = (time) => time && time - Math.max(0, state.at - now);
+/** A copy of the state for use at `now`. If the clock was set, its times move with it. */
+function stateAt(state, now, { id, stepMs }) {
+  // Only the process that saved it knows of steps since. Any can see that it lies ahead.
+  const step = state.clock?.id === id ? stepMs - state.clock.stepMs : 0;
+  const moved = (time) => time && time + Math.min(step, now - state.at);
   return {
     ...state,
     at: now,
+    clock: { id, stepMs },
     entries: state.entries.map((entry) => ({
       ...entry,
       remindAt: moved(entry.remindAt),
@@ -67,8 +70,8 @@ function takeBatch(state, tracked, now) {
  * Returns that `batch` or null, the next `state`, and when (`dueAt`) and how pressingly (`rank`)
  * to ask again.
  */
-export function pace(stored, { news, system, now }) {
-  const state = stateAt(stored ?? firstState(now), now);
+export function pace(stored, { news, system, now, clock }) {
+  const state = stateAt(stored ?? firstState(now), now, clock);
   const tracked = new Map(state.entries.map((entry) => [causeOf(entry.alarm), entry]));
   for (const each of news) trackNews(tracked, each, now);
   state.leftOut += forgetExcess(tracked);

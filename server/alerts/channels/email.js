@@ -1,7 +1,7 @@
 import { Refusal, isoUtc } from '#core';
 import { newToken } from '../../secrets.js';
 import * as mailboxes from '../../storage/alerts/mailboxes.js';
-import { insertMail, withdrawMails } from '../../storage/alerts/mails.js';
+import { insertMail, retryMailsNow, withdrawMails } from '../../storage/alerts/mails.js';
 import { alertsTransaction } from '../../storage/alerts/outbox.js';
 import { trimMails } from '../../storage/alerts/trim.js';
 import { holderOfLink } from '../email/links.js';
@@ -31,6 +31,8 @@ export async function emailChannel(services) {
 
     async enqueue(tx, userId, notice) {
       if (!settings.smtpUrl || (await mailboxes.mailboxOf(tx, userId))?.status !== 'on') return;
+      // Or an alarm's end could overtake the alarm, which waits for its next try.
+      await retryMailsNow(tx, userId);
       await insertMail(tx, userId, 'alert', notice);
       await trimMails(tx, notice.systemId, userId, limits.noticesPerSystem);
     },

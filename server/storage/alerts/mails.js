@@ -29,6 +29,9 @@ export const claimMail = async (db, { id, dueAt }, until) =>
 export const postponeMail = (db, id, dueAt, failures) =>
   db.run('UPDATE mails SET due_at = ?, failures = ? WHERE id = ?', [dueAt, failures, id]);
 
+export const retryMailsNow = (db, userId) =>
+  db.run('UPDATE mails SET due_at = 0 WHERE user_id = ? AND failures > 0', [userId]);
+
 export const deleteMail = (db, id) => db.run('DELETE FROM mails WHERE id = ?', [id]);
 
 /** Drops an account's unsent mails of one kind, and ends the links in those that were sent. */

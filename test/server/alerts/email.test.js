@@ -127,6 +127,17 @@ onBothBackends('Alerts by email', { env: smtp.env, limits }, (context) => {
     assert.ok(!smtp.inboxOf(member).items.some(about('E03')));
   });
 
+  it('lets no mail overtake one that waits for its next try', async () => {
+    const { owner, unit, inbox } = await mailedHome();
+    smtp.down = true;
+    await unit.report(E03);
+    await alertsWhen(owner, ({ email }) => email.failure);
+    smtp.down = false;
+    await owner.post('/me/alerts/test');
+    assert.match((await inbox.next()).subject, /E03/);
+    assert.match((await inbox.next()).subject, /Test/);
+  });
+
   it('holds up no other mail, feed, command or stop for a mailbox that stalls', async () => {
     const [slow, other] = [await mailedHome(), await mailedHome()];
     const feed = await subscribe(slow.owner);
@@ -143,7 +154,7 @@ onBothBackends('Alerts by email', { env: smtp.env, limits }, (context) => {
   });
 
   it('limits confirmations and tests, and makes alerts past the limit wait', async () => {
-    const { server, owner, unit, inbox } = await mailedHome();
+    const { server, owner, unit, system, inbox } = await mailedHome();
     const ask = (count, path) => times(count, () => owner.call('POST', path));
     assert.deepEqual(tally(await ask(6, '/me/alerts/email')), { 202: 4, 429: 2 });
     assert.deepEqual(tally(await ask(11, '/me/alerts/test')), { 202: 10, 429: 1 });
@@ -151,6 +162,8 @@ onBothBackends('Alerts by email', { env: smtp.env, limits }, (context) => {
     await inbox.next(about('E03'));
     server.clock.skip(10 * MINUTE);
     await alertsWhen(owner, ({ email }) => /too many/.test(email.failure));
+    // Or a reminder could take the next hour's one mail.
+    await owner.post(`/systems/${system.id}/alarms/ack`);
     server.clock.skip(HOUR);
     await inbox.next(about('· Unit offline'));
     assert.doesNotMatch(server.log(), /"level":"error"/);

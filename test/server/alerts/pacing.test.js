@@ -13,7 +13,8 @@ function createWatched() {
 
   function run(news) {
     const stored = last.state && JSON.parse(JSON.stringify(last.state));
-    last = pace(stored, { news, system: { alarms: [...alarms.values()] }, now });
+    const clock = { id: 'process', stepMs: now - start - passed };
+    last = pace(stored, { news, system: { alarms: [...alarms.values()] }, now, clock });
     assert.ok(last.dueAt === null || last.dueAt > now, 'Nothing may stay due');
     const what = last.batch?.entries.map(({ untold, alarm }) => `${untold} ${alarm.code}`);
     if (what) told.push([passed, ...what]);
@@ -141,10 +142,12 @@ describe('The pace of notices', () => {
     assert.ok(home.told[1].includes('raised E03'));
   });
 
-  it('keeps its waits when the clock is set back', () => {
+  it('keeps its waits when the clock is set forward and back', () => {
     const home = createWatched();
     ['E03', 'W01'].forEach(home.raise);
-    home.stepClock(-365 * DAY);
+    home.stepClock(365 * DAY);
+    home.pass(30 * SECOND);
+    home.stepClock(-400 * DAY);
     home.pass(HOUR);
     assert.deepEqual(home.told.slice(1), [
       [MINUTE, 'raised W01'],
