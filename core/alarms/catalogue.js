@@ -29,6 +29,9 @@ export const severityOfFault = ({ code, severity }) =>
 /** Whether someone who asked for urgent alarms only is told: faults, S01 and Z08. */
 export const isUrgent = (alarm) => alarm.severity === 'fault' || entryOf(alarm).urgent === true;
 
+/** Whether the cause comes and goes by design, so that only its first time is news. */
+export const isCycling = (alarm) => entryOf(alarm).cycling === true;
+
 /** An alarm's words, with temperatures in the owner's unit. */
 export function describeAlarm(alarm, tempUnit) {
   const { title, message, nextStep } = entryOf(alarm);

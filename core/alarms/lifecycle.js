@@ -1,6 +1,6 @@
 import { MAX_FAULTS } from '../limits.js';
 import { MINUTE } from '../time.js';
-import { DETECTED_CODES, isUrgent } from './catalogue.js';
+import { DETECTED_CODES, isCycling, isUrgent } from './catalogue.js';
 import { THRESHOLDS } from './thresholds.js';
 
 // A system holds its active alarms and those that could still reopen. The host keeps the history.
@@ -29,10 +29,12 @@ function updateEvidence(system, alarm, evidence) {
 }
 
 // A time far ahead was stamped by a wrong clock, and must not keep an alarm's return quiet.
-const endedLately = (alarm, now) => Math.abs(now - alarm.clearedAt) <= THRESHOLDS.reopenWithin;
+const endedLately = (alarm, now) =>
+  Math.abs(now - alarm.clearedAt) <=
+  (isCycling(alarm) ? THRESHOLDS.reopenCyclingWithin : THRESHOLDS.reopenWithin);
 
 export const canReopen = (alarm, now) =>
-  endedLately(alarm, now) && !(isUrgent(alarm) && alarm.acknowledged);
+  endedLately(alarm, now) && (isCycling(alarm) || !(isUrgent(alarm) && alarm.acknowledged));
 
 /** Now, or just after: history is paged by time, so no two alarms of a system share one. */
 function unusedTime({ system, now }) {
@@ -93,12 +95,12 @@ function withWorst(evidence, earlier, worstOf) {
 }
 
 export function raiseDetection(context, code, zoneId, facts, news) {
-  const { severity, worst } = DETECTED_CODES[code];
+  const { severity, worst, cycling } = DETECTED_CODES[code];
   const known = knownDetection(context.system, code, zoneId);
-  const continues = known && (isActive(known) || canReopen(known, context.now));
-  const evidence = worst
-    ? withWorst(facts, continues ? known.evidence : null, worst(facts))
-    : facts;
+  const earlier =
+    known && (isActive(known) || canReopen(known, context.now)) ? known.evidence : null;
+  const evidence = worst ? withWorst(facts, earlier, worst(facts)) : { ...facts };
+  if (cycling) evidence.times = (earlier?.times ?? 0) + (earlier && isActive(known) ? 0 : 1);
   raise(context, { origin: 'server', code, zoneId, severity, evidence }, news);
 }
 

@@ -19,26 +19,17 @@ function supplyOf({ power, mode }, zone) {
   return zone.learned?.lastCall ?? null;
 }
 
-/** Through walls and doors, other rooms may take this one as far as their own targets. */
-function furthestTarget({ zones }, zone, supply) {
-  const further = supply === 'cool' ? Math.min : Math.max;
-  return zones.reduce(
-    (furthestC, { on, targetC }) =>
-      on && targetC !== null ? further(furthestC, targetC) : furthestC,
-    zone.targetC,
-  );
-}
-
 /** What the rules may know of a zone at one report. */
 export function roomOf({ system, now, offsetAt }, zone, elapsed) {
   const call = callOf(system, zone);
-  const supply = supplyOf(system, zone);
   const callers = system.zones.reduce(
     (count, other) => count + (other === zone || (other.demand && other.ambientC !== null) ? 1 : 0),
     0,
   );
   const outputPct = outputOf(system, zone);
   return {
+    zone,
+    zones: system.zones,
     ambientC: zone.ambientC,
     targetC: zone.targetC,
     targetStepC: zone.targetRange?.stepC,
@@ -47,15 +38,13 @@ export function roomOf({ system, now, offsetAt }, zone, elapsed) {
     sensorFault: system.faults.some(
       (fault) => fault.zone === zone.index && SENSOR_FAULTS.includes(fault.code),
     ),
-    supply,
-    furthestTargetC: furthestTarget(system, zone, supply),
+    supply: supplyOf(system, zone),
     on: system.power && zone.on,
     resting: system.resting,
     // `demand` is the unit's own word, and undefined if it gives none. `call` may be inferred.
     demand: zone.demand,
     call,
     heated: isHeated(system, zone),
-    heldOpen: Boolean(zone.spill || zone.heldOpen),
     outputPct,
     callers,
     getsLessAir: call !== null && getsLessAir(zone.learned?.[call], outputPct, callers),

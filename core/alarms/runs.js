@@ -42,11 +42,11 @@ function isGaining({ watch: { run }, ambientC }) {
   return progressedJustNow || towards(run.call, run.lowC, ambientC) > noiseC;
 }
 
-function endRun(zone, run, callers) {
+function endRun(zone, run, { callers, now }) {
   zone.watch.run = undefined;
   if (run.ms < MINUTE) return;
   const usual = learnFrom(zone.learned?.[run.call], run, zone.ambientC, callers);
-  zone.learned = { ...zone.learned, [run.call]: usual, lastCall: run.call };
+  zone.learned = { ...zone.learned, [run.call]: usual, lastCall: run.call, lastCallAt: now };
 }
 
 /**
@@ -62,8 +62,7 @@ export function followRun(zone, room, zones, alarmed) {
 
   const run = watch.run ? extendRun(watch.run, room) : beginRun(room);
   if (alarmed) run.alarmed = true;
-  if (!served || run.call !== call || run.outputPct !== outputPct)
-    return endRun(zone, run, callers);
+  if (!served || run.call !== call || run.outputPct !== outputPct) return endRun(zone, run, room);
   watch.run = run;
 
   // With more zones on the duct than usual, each gets less, and the others say whether the equipment

@@ -2,6 +2,7 @@ import { DAY, HOUR, MINUTE } from '../time.js';
 
 export const THRESHOLDS = {
   reopenWithin: 10 * MINUTE,
+  reopenCyclingWithin: DAY,
   reading: { minC: -15, maxC: 55, jumpC: 8, jumpWithin: 15 * MINUTE, repeatC: 2 },
   S01: { after: 5 * MINUTE, earlierOutages: 5 },
   S02: { commands: 3, reportGap: 45 * 1000 },
@@ -58,11 +59,13 @@ export const THRESHOLDS = {
     pastC: 0.5,
     riseC: 2.5,
     after: 8 * HOUR,
-    farC: 7.5,
+    farC: 7,
     afterIfFar: 2 * HOUR,
     weatherRate: 0.1,
     nearPeakC: 0.3,
     fadedC: 1,
+    alongC: 1,
+    callWithin: 2 * HOUR,
     recoveryC: 2,
   },
   keepForMissingZone: 30 * DAY,

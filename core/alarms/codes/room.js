@@ -99,10 +99,11 @@ export const ROOM_CODES = {
   Z08: {
     severity: 'warning',
     urgent: true,
+    cycling: true,
     worst: () => Math.min,
     title: (_evidence, ended) => (ended ? 'Frost guard heated' : 'Frost guard is heating'),
     message: (evidence, tempUnit, ended) =>
-      `The room got so cold that the unit began to heat it. ${readings(evidence, tempUnit, ended, 'lowest')}`,
+      `The room got so cold that the unit began to heat it${evidence.times > 1 ? `, ${evidence.times} times so far` : ''}. ${readings(evidence, tempUnit, ended, 'lowest')}`,
     nextStep: 'Find out why the room got so cold: an open window, or heating that was left off.',
   },
 };

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, MINUTE, advance, alarmNews, readReport } from '../../index.js';
+import { DAY, HOUR, MINUTE, advance, alarmNews, readReport, setAmbient } from '../../index.js';
+import { keepingHome } from '../support/keeping-unit.js';
 import { scriptedHome } from '../support/units.js';
 
 function newsOf(home, faults) {
@@ -34,6 +35,22 @@ test('acknowledging is no news, of an active alarm or of one long ended', () => 
     const { effects } = advance(home.system, { type: 'acknowledge', alarm }, home.host);
     assert.deepEqual(alarmNews(home.system, effects), { raised: [], reopened: [], ended: [] });
   }
+});
+
+test('a frost guard that heats every few hours is one alarm, and news only the first time', () => {
+  const home = keepingHome();
+  for (let time = 1; time <= 3; time++) {
+    const before = home.system;
+    home.unit.change(setAmbient, 3, 6);
+    home.pass(2 * MINUTE);
+    const { raised, reopened } = alarmNews(before, { alarms: home.system.alarms });
+    assert.deepEqual([home.active, raised.length + reopened.length], [['Z08'], time === 1 ? 1 : 0]);
+    home.send({ type: 'acknowledge' });
+    home.unit.change(setAmbient, 3, 9.5);
+    home.pass(HOUR);
+  }
+  assert.deepEqual([home.notices, home.active], [['Z08'], []]);
+  assert.match(home.textOf('Z08').message, /3 times so far/);
 });
 
 test('a report that changes no alarm leaves the stored alarms and faults as they are', () => {

@@ -90,3 +90,34 @@ test('a room that is warmed by its neighbour, up to that one’s target, raises 
   home.pass(DAY);
   assert.deepEqual(home.notices, []);
 });
+
+test('a cold front in cool mode raises nothing, where it takes every room along', () => {
+  const home = ductedHome({ mode: 'cool', rooms: [{}, {}] });
+  home.pass(2 * HOUR);
+  home.house.outsideC = 10;
+  home.pass(30 * HOUR);
+  assert.ok(home.zone(1).ambientC < 13);
+  assert.deepEqual(home.notices, []);
+});
+
+test('a cold front in cool mode raises nothing, where the equipment had long stood idle', () => {
+  const home = ductedHome({ mode: 'cool' });
+  for (const [outsideC, hours] of [
+    [37, 2],
+    [21, 6],
+    [10, 30],
+  ]) {
+    home.house.outsideC = outsideC;
+    home.pass(hours * HOUR);
+  }
+  assert.deepEqual(home.notices, []);
+});
+
+test('a stuck damper is noticed while its neighbour keeps to its target', () => {
+  const home = ductedHome({ rooms: [{ stuckOpen: true, outputPct: 70 }, {}] });
+  minutesUntil(home, 'Z07', 36);
+  assert.deepEqual(
+    home.history.map(({ code, zoneId }) => [code, zoneId]),
+    [['Z07', home.idOf(1)]],
+  );
+});
