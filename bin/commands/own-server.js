@@ -1,4 +1,5 @@
 import { startServer } from '../../server/server.js';
+import { lockFolder } from './folder-lock.js';
 import { stopRequested } from './signals.js';
 
 /**
@@ -8,11 +9,12 @@ import { stopRequested } from './signals.js';
  */
 export async function withOwnServer(settings, startUnits) {
   const stopping = stopRequested();
+  const unlock = lockFolder(settings.dataDir);
   const server = await startServer(settings, { logDestination: process.stderr });
   // The embedded relay is this very process, reached by an address that its certificate lacks.
   const tls = { rejectUnauthorized: Boolean(settings.brokerUrl) };
   const relay = { relayUrl: server.relayUrl, tls };
-  const closers = [server.stop];
+  const closers = [unlock, server.stop];
   try {
     await startUnits({ server, relay, stopping, atStop: (close) => closers.push(close) });
     await stopping;

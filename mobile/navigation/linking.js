@@ -32,6 +32,8 @@ const config = {
 
 export const stateAt = (path) => getStateFromPath(path, config);
 
+export const welcomeWith = (next) => ({ routes: [{ name: 'Welcome', params: { next } }] });
+
 /** On the web each screen has an address under /app/, so Back and reload work. */
 export const linkingFor = (signedOut) => ({
   prefixes: [],
@@ -39,6 +41,6 @@ export const linkingFor = (signedOut) => ({
   getStateFromPath(path) {
     const state = stateAt(path);
     const needsSignIn = signedOut && state?.routes[0].name === 'Main';
-    return needsSignIn ? { routes: [{ name: 'Welcome', params: { next: path } }] } : state;
+    return needsSignIn ? welcomeWith(path) : state;
   },
 });

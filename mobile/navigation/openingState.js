@@ -2,7 +2,17 @@ import { Platform } from 'react-native';
 import { selectSystemIds } from '../store/selectors';
 import { stateAt } from './linking';
 
-const openedByLink = () => Platform.OS === 'web' && /^\/app\/./.test(window.location.pathname);
+function stateOnSystem(id) {
+  const path = `/app/systems/${id}`;
+  if (Platform.OS === 'web') {
+    const openedByLink = /^\/app\/./.test(window.location.pathname);
+    if (openedByLink) return undefined;
+    // For the browser's own Back.
+    window.history.replaceState(null, '', '/app/systems');
+    window.history.pushState(null, '', path);
+  }
+  return stateAt(path);
+}
 
 /**
  * Returns the function that gives the navigation's first state: the only system, if there is just
@@ -15,6 +25,5 @@ export function watchOpeningState(store) {
     ids = selectSystemIds(store.getState());
     if (store.getState().session.mode !== 'starting') stop();
   });
-  return () =>
-    ids.length === 1 && !openedByLink() ? stateAt(`/app/systems/${ids[0]}`) : undefined;
+  return () => (ids.length === 1 ? stateOnSystem(ids[0]) : undefined);
 }

@@ -1,6 +1,9 @@
 import { useRef } from 'react';
 import { useStore } from 'react-redux';
-import { stateAt } from './linking';
+import { stateAt, welcomeWith } from './linking';
+
+// Where a QR code, an invitation and an alert lead.
+const LINKED_SCREENS = ['AddSystem', 'Join', 'Alarms'];
 
 /**
  * Returns a listener for changes of screen. Once the user has signed in, it follows the link that
@@ -9,15 +12,26 @@ import { stateAt } from './linking';
 export function useLinkAfterSignIn(navigation) {
   const store = useStore();
   const next = useRef();
-  return function followLink() {
-    const { mode } = store.getState().session;
-    if (mode === 'signedOut') {
-      const route = navigation.getCurrentRoute();
-      if (route.name === 'Welcome') next.current = route.params?.next;
-      return;
-    }
-    const state = mode === 'signedIn' && typeof next.current === 'string' && stateAt(next.current);
+  const openLink = useRef();
+
+  function whileSignedOut(route) {
+    if (route.name !== 'Welcome') return;
+    next.current = route.params?.next;
+    // The link was opened with a session that turned out to have ended.
+    if (openLink.current) navigation.resetRoot(welcomeWith(openLink.current));
+    openLink.current = undefined;
+  }
+
+  function whileSignedIn(route) {
+    openLink.current = LINKED_SCREENS.includes(route.name) ? route.path : undefined;
+    const state = typeof next.current === 'string' && stateAt(next.current);
     next.current = undefined;
     if (state) navigation.resetRoot(state);
+  }
+
+  return function followLink() {
+    const { mode } = store.getState().session;
+    if (mode === 'signedOut') whileSignedOut(navigation.getCurrentRoute());
+    if (mode === 'signedIn') whileSignedIn(navigation.getCurrentRoute());
   };
 }

@@ -51,6 +51,14 @@ it('takes one of several first sign-ups, and says how to let phones in', async (
   assert.deepEqual(answers.map(({ status }) => status).sort(), [201, 403, 403, 403]);
 });
 
+it('refuses to run twice on one folder', async (t) => {
+  const { start, env } = await homeFor(t);
+  await start();
+  const second = await runCli(['home', '--driver', 'stand-in'], { ...env, HVAC_PORT: '0' });
+  assert.equal(second.code, 1);
+  assert.match(second.stderr, /already running on/);
+});
+
 it('waits for a controller that is away at the start', async (t) => {
   const { controller, start, url } = await homeFor(t);
   controller.intercept = (_request, response) => Boolean(response.destroy());
