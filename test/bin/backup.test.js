@@ -52,7 +52,8 @@ it('brings no session, API token, invitation or feed back to life', async (t) =>
   const stranger = await server.signUp();
   await stranger.call('POST', '/invitations/accept', { code });
   assert.deepEqual(await stranger.get('/systems'), []);
-  const feed = await fetch(`${server.url}/${topic}/json?poll=1`);
+  // As a phone asks that is catching up from the last message that it had.
+  const feed = await fetch(`${server.url}/${topic}/json?poll=1&since=0123456789ab`);
   assert.match(await feed.text(), /restored from a backup, which ends this feed/);
   assert.equal((await (await signIn(server.url, owner)).get('/me/alerts')).feed, null);
 });
