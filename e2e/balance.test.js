@@ -19,7 +19,7 @@ browserTest(
     await sees(row(page, 'Study'), 'Ran in 24 h');
     assert.match(
       await row(page, 'Study').innerText(),
-      /18\.2°\sTarget 21\.0°\s25 min\sRan in 24 h\s2\.8 °C\sShort on average/,
+      /18\.2°\sTarget 21\.0°\s25 min\sRan in 24 h\s2\.8 °C\sShort, on avg/,
     );
     assert.match(await row(page, 'Kitchen').innerText(), /\s0 min\s.*\s0\.1 °C/);
     await slide(slider(page, 'Study, Outlet 2'), 100);

@@ -1,5 +1,5 @@
 import { listOf } from '../alarms/codes/phrases.js';
-import { TARGET_RANGE } from '../limits.js';
+import { OUTLET_STEP, TARGET_RANGE } from '../limits.js';
 import { fitTarget, formatTemperature } from '../temperature.js';
 import { canSetMode, modeCommand, powerCommand, zonesCommand, zonesOf } from './commands.js';
 
@@ -7,7 +7,7 @@ const HEAT_NOW_C = 18;
 
 /** The valve and outlets that must be opened for a zone to get heat. */
 function openingOf(state, zone) {
-  // The frost guard shuts again what it opened itself.
+  // The frost guard shuts again what it opened itself, unless a person sets it too.
   const guarded = zone.frostGuard === 'heating';
   const hasValve = state.type === 'floor_gen2' && zone.valveOpen !== null;
   const adjustable = zone.outlets.filter((outlet) => outlet.adjustable);
@@ -15,7 +15,10 @@ function openingOf(state, zone) {
   const opening = {};
   if (hasValve && (guarded || !zone.valveOpen)) opening.valveOpen = true;
   if (adjustable.length && (guarded || shut)) {
-    opening.outlets = adjustable.map(({ id }) => ({ outletId: id, outputPct: 100 }));
+    opening.outlets = adjustable.map(({ id, outputPct }) => ({
+      outletId: id,
+      outputPct: shut ? 100 : Math.ceil(outputPct / OUTLET_STEP) * OUTLET_STEP,
+    }));
   }
   return opening;
 }
@@ -28,12 +31,14 @@ function heatingOf(state, zone) {
   return { ...change, targetC: fitTarget(Math.max(ownC, HEAT_NOW_C), zone.targetRange) };
 }
 
-function describeHeating(state, { power, mode, changes }, tempUnit) {
+function describeHeating(state, { guarded, power, mode, changes }, tempUnit) {
   const isCold = (zone) => changes.some(({ zoneId }) => zoneId === zone.id);
   const rooms = changes.map(({ zoneId, targetC }) => {
     const { name } = state.zones.find(({ id }) => id === zoneId);
     return targetC === undefined ? name : `${name} to ${formatTemperature(targetC, tempUnit)}`;
   });
+  if (guarded)
+    return `Heat now takes over from the frost guard and heats ${listOf(rooms)}. Zones that the guard held off may be heated too.`;
   const steps = [
     power && 'turns the power on',
     mode && `sets ${mode} mode`,
@@ -65,7 +70,7 @@ export function heatNow(state, alarms, tempUnit) {
   }
   return {
     label: 'Heat now',
-    note: describeHeating(state, { power, mode, changes }, tempUnit),
+    note: describeHeating(state, { guarded, power, mode, changes }, tempUnit),
     commands: [
       mode && modeCommand(mode),
       power && powerCommand(true),

@@ -15,7 +15,7 @@ const switchSystemOff = (state, why) =>
   state.power
     ? {
         label: 'Switch system off',
-        note: `${why}, so only the power can stop it. That stops every zone.`,
+        note: `${why}, so only the power can stop it. That stops every zone${state.frostGuard ? '' : ', and no frost guard is on'}.`,
         commands: [powerCommand(false)],
         done: `${state.name} switched off`,
       }

@@ -87,6 +87,18 @@ test('Heat now goes on heating once the frost guard has let go, also during Away
   }
 });
 
+test('Heat now keeps the owner’s balance of outlets under the frost guard', () => {
+  const home = keepingHome();
+  setAtWall(home, { power: false });
+  home.unit.change(setAmbient, 4, 2);
+  home.pass(16 * MINUTE);
+  assert.match(press(home, activeOf(home, 'Z05')).note, /takes over from the frost guard/);
+  assert.deepEqual(
+    home.zone(4).outlets.map(({ outputPct }) => outputPct),
+    [80, 60],
+  );
+});
+
 test('Put back restores every setting from any power and mode, which ends the alarm', () => {
   fc.assert(
     fc.property(settings, settings, (before, { power, mode, ...zone }) => {

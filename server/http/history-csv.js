@@ -6,11 +6,15 @@ import { samplesIn } from '../storage/samples.js';
 
 // A spreadsheet runs a name such as "=A1", and turns "007", "1/2", "May 2" or "true" into a value,
 // quoted or not. One that splits at semicolons would start a new cell inside a name.
-const LOOKS_LIKE_A_VALUE =
-  /^[\p{N}\p{P}\p{Sm}\p{Sc}]|^(true|false)$|^(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*[\W\d]*\d$/iu;
+const LOOKS_LIKE_A_VALUE = /^[\p{N}\p{P}\p{Sm}\p{Sc}]|^(true|false)$/iu;
+const LOOKS_LIKE_A_DATE =
+  /^(jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sep(t|tember)?|oct(ober)?|(nov|dec)(ember)?)[\W\d]*\d$/i;
 
 const asText = (name) =>
-  (LOOKS_LIKE_A_VALUE.test(name) ? `'${name}` : name).replace(/;(?=[\s"]*[=+\-@])/g, ";'");
+  (LOOKS_LIKE_A_VALUE.test(name) || LOOKS_LIKE_A_DATE.test(name) ? `'${name}` : name).replace(
+    /;(?=[\s"]*[=+\-@])/g,
+    ";'",
+  );
 
 // Spreadsheets take this form for a date and time, and one with a T or an offset for text.
 const dateAndTime = (isoTime) => isoTime.slice(0, 16).replace('T', ' ');

@@ -89,7 +89,7 @@ onBothBackends('History', {}, (context) => {
       ['true', "'true"],
       ['a;=A1', "a;'=A1"],
       ['Hall, "big"', '"Hall, ""big"""'],
-      ['Mary’s room 2', 'Mary’s room 2'],
+      ['Marketing 2', 'Marketing 2'],
       ['台所 🍳', '台所 🍳'],
     ]) {
       await owner.patch(`/zones/${system.zones[0].id}`, { name });

@@ -44,7 +44,7 @@ export function OutletFigures({ zoneId, lastDay }) {
           <Figure
             value={lastDay.shortC === null ? '–' : formatDifference(lastDay.shortC, tempUnit)}
             tone={lastDay.shortC >= NOTABLY_SHORT_C ? 'warning' : 'text'}
-            caption="Short on average"
+            caption="Short, on avg."
             style={styles.short}
           />
         </>
@@ -55,7 +55,7 @@ export function OutletFigures({ zoneId, lastDay }) {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', paddingBottom: space.gap },
-  room: { flex: 28 },
-  ran: { flex: 34 },
-  short: { flex: 38 },
+  room: { flex: 31 },
+  ran: { flex: 36 },
+  short: { flex: 33 },
 });
