@@ -1,4 +1,4 @@
-import { found, isOwnersCommand } from '#core';
+import { commandIdOf, found, isOwnersCommand } from '#core';
 import { recordWrites } from '../storage/records.js';
 import { removeSystem } from '../storage/removal.js';
 import { systemById } from '../storage/systems.js';
@@ -8,7 +8,8 @@ import { PRIORITY, createQueue } from './queue.js';
 const TICK = { type: 'tick' };
 
 function priorityOf({ result }) {
-  if (!result) return PRIORITY.routine;
+  // Nothing times out while a unit's answer to its plan waits, and a whole fleet may answer at once.
+  if (!result || result.id.startsWith(commandIdOf('plan', ''))) return PRIORITY.routine;
   return isOwnersCommand(result.id) ? PRIORITY.owner : PRIORITY.answer;
 }
 
