@@ -27,7 +27,8 @@ function SlotBar({ slot, schedule: { enabled, slots }, cooling, tempUnit }) {
   const height = Math.max(2, topOf(slot.end) - top - 1);
   const targetOf = (some) => (cooling && some.coolTargetC) || some.targetC;
   const targetC = targetOf(slot);
-  const isTurnedDown = targetC !== (cooling ? Math.min : Math.max)(...slots.map(targetOf));
+  const strongestC = (cooling ? Math.min : Math.max)(...slots.map(targetOf));
+  const isTurnedDown = Math.abs(targetC - strongestC) > 1;
   const fill = (cooling ? palette.coolingFill : palette.accentFill) + (isTurnedDown ? FAINTER : '');
   return (
     <View style={[styles.bar, { top, height, backgroundColor: enabled ? fill : palette.caption }]}>
