@@ -102,10 +102,11 @@ browserTest('Away for all systems names the one that failed', async ({ server, p
   assert.deepEqual(await away(), [false, false]);
 });
 
-browserTest('Away for all systems leaves an Away that is already set', async (world) => {
+browserTest('a holiday for all systems leaves an earlier Away as it is', async (world) => {
   const { owner, system } = await world.server.home();
   const cabin = await owner.pair(await world.server.standIn(), { name: 'Cabin' });
   const { away } = await owner.put(`/systems/${cabin.id}/away`, { heatC: 12 });
+  world.server.clock.skip(DAY);
   const page = await world.phone({ owner, path: 'systems' });
   await tap(page, 'All away');
   await sees(page, 'already set for Cabin stays');
@@ -113,6 +114,9 @@ browserTest('Away for all systems leaves an Away that is already set', async (wo
   await tap(page, 'Set Away');
   await seesNo(page, 'Hold a temperature');
   assert.ok((await owner.state(system)).away.until);
+  await tap(page, "I'm back");
+  await sees(page, 'Away has ended');
+  assert.equal((await owner.state(system)).away, null);
   assert.deepEqual((await owner.state(cabin)).away, away);
 });
 

@@ -1,4 +1,4 @@
-import { formatDegrees, isCoolingMode } from '@hvac-zone-control/core';
+import { HOUR, formatDegrees, isCoolingMode } from '@hvac-zone-control/core';
 import { shallowEqual, useSelector } from 'react-redux';
 import { isAwayUpcoming } from '../../helpers/awayForm';
 import { clockOrDay } from '../../helpers/timeText';
@@ -52,9 +52,17 @@ const selectAwayNow = (state) =>
     (system) => system.away && !isAwayUpcoming(system, selectServerNow(state)),
   );
 
-/** For the list: one return for every system whose Away has begun. */
+/** Coming home from a holiday must not heat a cabin that was shut for the winter before it. */
+function selectLeftLast(state) {
+  const systems = selectAwayNow(state);
+  const startOf = ({ away }) => Date.parse(away.from);
+  const latest = Math.max(...systems.map(startOf));
+  return systems.filter((system) => latest - startOf(system) < HOUR);
+}
+
+/** For the list: one return for the systems that were left together last. */
 export function AwayAllBanner() {
-  const systems = useSelector(selectAwayNow, shallowEqual);
+  const systems = useSelector(selectLeftLast, shallowEqual);
   if (!systems.length) return null;
   const names = systems.map(({ name }) => name);
   const which = names.length > 2 ? `${names.length} systems` : names.join(' and ');
