@@ -23,7 +23,7 @@ function takeOwnersCommand(context, { commandId, byHand, at }, skewMs) {
   }
 }
 
-function takeEntry(context, entry, { skewMs, wasCurrent }) {
+function takeEntry(context, entry, skewMs) {
   const { source, set } = entry;
   const at = Math.min(context.now, entry.at + skewMs);
   if (source === 'app') {
@@ -31,10 +31,8 @@ function takeEntry(context, entry, { skewMs, wasCurrent }) {
     return;
   }
   logActivity(context, { source, at }, settingsIn(set));
-  for (const change of handChangesIn(settingsIn(set))) {
-    if (source === 'wall') takeHandChange(context, change, at);
-    else if (source !== 'frost_guard' && wasCurrent) settleZone(context, change.index, at);
-  }
+  if (source !== 'wall') return;
+  for (const change of handChangesIn(settingsIn(set))) takeHandChange(context, change, at);
 }
 
 function takeGuard(context, guard) {
@@ -71,11 +69,12 @@ export function takeUnitsLog(context, { plan }, changes, { madeAt, returned }) {
     copiedAt: known?.copiedAt ?? 0,
     sent: returned ? null : (known?.sent ?? null),
   });
-  const wasCurrent = holdsCurrentPlan(system);
+  if (holdsCurrentPlan(system))
+    for (const { index, at } of plan.settled) settleZone(context, index, Math.min(at, madeAt));
   for (const entry of entries) {
     // An entry from before the unit restarted on its own clock has the right time already.
     const skewMs = isSkewed && entry.ownClock === plan.ownClock ? madeAt - plan.time : 0;
-    takeEntry(context, entry, { skewMs, wasCurrent });
+    takeEntry(context, entry, skewMs);
   }
   const logged = entries.filter(({ source }) => source !== 'app');
   return changes.filter((change) => !logged.some(({ set }) => accountsFor(set, change, system)));

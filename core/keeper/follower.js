@@ -42,6 +42,12 @@ export function createFollower(storedDone) {
     plan: () => plan,
     wantedOf,
 
+    /** When each zone was last seen as the end of a timer or of Away wanted it. */
+    settled: () =>
+      Object.entries(plan.zones)
+        .filter(([, { settledAt }]) => settledAt !== null)
+        .map(([index, { settledAt }]) => ({ index: Number(index), at: settledAt })),
+
     /** Follows the server's `copy`, or none, with the `log` entries that it does not allow for yet. */
     follow(copy, log) {
       offsetAt = copy && calendarFrom(copy.offsets);

@@ -161,6 +161,8 @@ export function createKeeper(host) {
         ownClock: clock.isOwn(),
         logId,
         log,
+        // With nothing in the log, the server can see that for itself.
+        settled: log.length ? follower.settled() : undefined,
         guard: guard.report(),
       };
     },

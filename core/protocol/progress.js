@@ -69,6 +69,7 @@ export function readProgress(plan) {
     ownClock: plan.ownClock === true,
     logId: idOrNull(plan.logId),
     log: listOf(plan.log, MAX_LOG_ENTRIES).filter(isEntry).map(readEntry),
+    settled: withIndex(plan.settled, MAX_ZONES).filter(({ at }) => isInstant(at)),
     guard: isRecord(plan.guard) ? readGuard(plan.guard) : null,
   };
 }
