@@ -38,6 +38,12 @@ async function tourDemo(page, stop) {
   await open(page, 'Home');
   await sees(page, 'All off');
   await stop('demo-system');
+  await tap(page, 'Away');
+  await stop('demo-away');
+  await tap(page, 'Cancel');
+  await tap(page, 'Save preset');
+  await stop('demo-save-preset');
+  await tap(page, 'Cancel');
   await open(page, 'Living room');
   await tap(page, 'Raise target');
   await sees(page, 'Override until');
@@ -80,6 +86,9 @@ async function tourDemo(page, stop) {
 async function tourNewAccount(page, stop) {
   await sees(page, 'No systems yet');
   await stop('no-systems');
+  await tap(page, 'Enter an invitation');
+  await stop('join');
+  await tap(page, 'Back');
   await tap(page, 'Add system');
   await fill(page, { Serial: 'AB-12' });
   await tap(page, 'Add');
@@ -108,6 +117,10 @@ async function tourCrowdedAccount(page, stop, { unit }) {
   await open(page, LONG_NAME);
   await sees(page, 'All off');
   await stop('eight-zones');
+  await open(page, 'People');
+  await sees(page, 'owner@example.com');
+  await stop('people');
+  await tap(page, 'Back');
   unit.silence();
   await toggle(page, 'W'.repeat(30)).click();
   await tap(page, 'All off');

@@ -10,7 +10,7 @@ export function Dusk({ style, children }) {
     <View style={[styles.sky, style]}>
       <LinearGradient
         colors={[skyTop, skyLow, background]}
-        locations={[0, 0.74, 1]}
+        locations={[0, 0.8, 1]}
         style={StyleSheet.absoluteFill}
       />
       {children}

@@ -58,7 +58,7 @@ export function SystemPanel({ systemId, beside, chosenZoneId, onOpenZone }) {
   const room = (beside ? 0.55 : 1) * width - 2 * space.padding;
   const columns = Math.max(
     1,
-    Math.min(room > 560 ? 3 : 2, Math.floor(room / (NARROWEST_CARD * fontScale))),
+    Math.min(zoneIds.length, room > 560 ? 3 : 2, Math.floor(room / (NARROWEST_CARD * fontScale))),
   );
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
