@@ -77,6 +77,8 @@ onBothBackends('Accounts', {}, (context) => {
       owner.call('POST', '/auth/login', { email: owner.email, password: 'no' }),
     );
     server.clock.step(-365 * DAY);
+    // It must see the step before the day passes, as it would in a real day.
+    server.services.clock.read();
     server.clock.skip(DAY);
     assert.deepEqual(await owner.get('/me'), (await signIn(server.url, owner)).user);
   });

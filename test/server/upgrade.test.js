@@ -14,6 +14,9 @@ import { until } from '../support/wait.js';
 // overridden until 09:00, zone 2 has a frost alarm, and zone 3 runs on a timer until 08:30.
 const fixture = (name) => new URL(`../fixtures/1.0.0/${name}`, import.meta.url);
 
+// An alarm's message is worded anew from its evidence, which is compared.
+const NOT_STORED = ['serverTime', 'message'];
+
 async function oldSqlite(t) {
   const dir = await dirFor(t);
   await copyFile(fixture('hvac.sqlite'), sqliteFile(dir));
@@ -43,7 +46,7 @@ onBothBackends('A database of release 1.0.0', {}, (context) => {
   it('answers as it did, and its timer, override and alarm run their course', async (t) => {
     const { savedAt, token, systemId, answers, ...saved } = JSON.parse(
       await readFile(fixture(context.shared ? 'postgres.json' : 'sqlite.json')),
-      (key, value) => (key === 'serverTime' ? undefined : value),
+      (key, value) => (NOT_STORED.includes(key) ? undefined : value),
     );
     const clock = createClock();
     clock.skipTo(savedAt);

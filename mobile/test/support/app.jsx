@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../App';
+import { watchOpeningState } from '../../navigation/openingState';
 import { vault } from '../../services/vault';
-import { restoreSession } from '../../store/sessionActions';
 import { SESSION, pass, storeFor } from './phone';
 
 export const wait = (ms = 800) => act(() => pass(ms));
@@ -10,8 +10,7 @@ export const wait = (ms = 800) => act(() => pass(ms));
 export async function openApp(server, { signedIn = true } = {}) {
   if (signedIn) await vault.write(SESSION);
   const store = storeFor(server);
-  store.dispatch(restoreSession());
-  render(<App store={store} />);
+  render(<App store={store} getOpeningState={watchOpeningState(store)} />);
   await wait();
   await wait();
 }
