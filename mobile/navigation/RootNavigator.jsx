@@ -9,7 +9,7 @@ import {
   ResetPasswordScreen,
   StopEmailScreen,
 } from '../screens/mailLinkScreens';
-import { linkingFor } from './linking';
+import { linking } from './linking';
 import { MainTabs } from './MainTabs';
 import { createStackNavigator } from './navigators';
 import { useLinkAfterSignIn } from './useLinkAfterSignIn';
@@ -19,23 +19,27 @@ const Stack = createStackNavigator();
 const DOCUMENT_TITLE = { formatter: () => 'Zone Control' };
 
 export function RootNavigator({ getOpeningState }) {
-  const [openingState] = useState(getOpeningState);
   const signedOut = useSelector((state) => state.session.mode === 'signedOut');
   const navigation = useNavigationContainerRef();
-  const followLink = useLinkAfterSignIn(navigation);
+  const { link, followLink } = useLinkAfterSignIn(navigation);
+  const [openingState] = useState(getOpeningState);
   return (
     <NavigationContainer
       ref={navigation}
       initialState={openingState}
       theme={useTheme().navigation}
-      linking={Platform.OS === 'web' ? linkingFor(signedOut) : undefined}
+      linking={Platform.OS === 'web' ? linking : undefined}
       documentTitle={DOCUMENT_TITLE}
       onReady={followLink}
       onStateChange={followLink}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
         {signedOut ? (
-          <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+          <Stack.Screen
+            name="Welcome"
+            getComponent={() => WelcomeScreen}
+            initialParams={link && { next: link }}
+          />
         ) : (
           <Stack.Screen name="Main" component={MainTabs} />
         )}

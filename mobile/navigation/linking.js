@@ -32,15 +32,5 @@ const config = {
 
 export const stateAt = (path) => getStateFromPath(path, config);
 
-export const welcomeWith = (next) => ({ routes: [{ name: 'Welcome', params: { next } }] });
-
 /** On the web each screen has an address under /app/, so Back and reload work. */
-export const linkingFor = (signedOut) => ({
-  prefixes: [],
-  config,
-  getStateFromPath(path) {
-    const state = stateAt(path);
-    const needsSignIn = signedOut && state?.routes[0].name === 'Main';
-    return needsSignIn ? welcomeWith(path) : state;
-  },
-});
+export const linking = { prefixes: [], config };

@@ -1,37 +1,37 @@
-import { useRef } from 'react';
-import { useStore } from 'react-redux';
-import { stateAt, welcomeWith } from './linking';
+import { useRef, useState } from 'react';
+import { Platform } from 'react-native';
+import { useSelector, useStore } from 'react-redux';
+import { stateAt } from './linking';
 
-// Where a QR code, an invitation and an alert lead.
-const LINKED_SCREENS = ['AddSystem', 'Join', 'Alarms'];
+/** The address at which the page was opened, if it needs a session. */
+function openedLink() {
+  if (Platform.OS !== 'web') return undefined;
+  const path = window.location.pathname + window.location.search;
+  return stateAt(path)?.routes[0].name === 'Main' ? path : undefined;
+}
 
 /**
- * Returns a listener for changes of screen. Once the user has signed in, it follows the link that
- * Welcome held as `next`.
+ * Keeps the link that opened the app, as from a QR code or an alert, until a session proves good.
+ * Returns that `link`, for Welcome to hold as `next`, and a listener for changes of screen that
+ * follows it once the user has signed in.
  */
 export function useLinkAfterSignIn(navigation) {
   const store = useStore();
+  const [link, setLink] = useState(openedLink);
+  const isServed = useSelector((state) => Boolean(link) && state.link.server === 'up');
+  if (isServed) setLink(undefined);
   const next = useRef();
-  const openLink = useRef();
 
-  function whileSignedOut(route) {
-    if (route.name !== 'Welcome') return;
-    next.current = route.params?.next;
-    // The link was opened with a session that turned out to have ended.
-    if (openLink.current) navigation.resetRoot(welcomeWith(openLink.current));
-    openLink.current = undefined;
-  }
-
-  function whileSignedIn(route) {
-    openLink.current = LINKED_SCREENS.includes(route.name) ? route.path : undefined;
-    const state = typeof next.current === 'string' && stateAt(next.current);
-    next.current = undefined;
-    if (state) navigation.resetRoot(state);
-  }
-
-  return function followLink() {
+  function followLink() {
     const { mode } = store.getState().session;
-    if (mode === 'signedOut') whileSignedOut(navigation.getCurrentRoute());
-    if (mode === 'signedIn') whileSignedIn(navigation.getCurrentRoute());
-  };
+    const route = navigation.getCurrentRoute();
+    if (route.name === 'Welcome') next.current = route.params?.next;
+    else if (mode === 'signedIn') {
+      const state = typeof next.current === 'string' && stateAt(next.current);
+      next.current = undefined;
+      if (state) navigation.resetRoot(state);
+    }
+  }
+
+  return { link, followLink };
 }
