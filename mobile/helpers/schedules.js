@@ -18,8 +18,8 @@ export const hoursOf = (slot) => `${slot.start}–${slot.end}`;
 
 export function targetsOf({ targetC, coolTargetC }, tempUnit) {
   const target = formatTemperature(targetC, tempUnit);
-  if (coolTargetC == null) return target;
-  return `heat to ${target}, cool to ${formatTemperature(coolTargetC, tempUnit)}`;
+  if (coolTargetC == null) return [target];
+  return [`heat to ${target}`, `cool to ${formatTemperature(coolTargetC, tempUnit)}`];
 }
 
 /** A slot to start from: up to two free hours of a day whose `slots` are in order. */

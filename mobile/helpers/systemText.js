@@ -42,12 +42,13 @@ export function systemSummary(view, { detail, describeRooms }) {
   const extremes = extremeRooms(system);
   const rooms = describeRooms(extremes, tempUnit);
   const alarms = system.activeAlarms;
+  // In the order shown, so that voice control finds a system by the words on it.
   const spoken = [
     system.name,
     CONNECTION[connection].label,
     detail,
-    alarms && countOf(alarms, 'active alarm'),
     rooms,
+    alarms && countOf(alarms, 'active alarm'),
   ];
   return {
     name: system.name,

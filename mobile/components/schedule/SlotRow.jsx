@@ -1,22 +1,28 @@
-import { formatDegrees, formatTemperature } from '@hvac-zone-control/core';
 import { StyleSheet, View } from 'react-native';
 import { hoursOf, targetsOf } from '../../helpers/schedules';
 import { MODE_LOOKS } from '../../helpers/statusText';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/buttons';
-import { Icon } from '../ui/Icon';
-import { Card, Fill, Row } from '../ui/layout';
+import { Card, Row } from '../ui/layout';
 import { Touchable } from '../ui/Touchable';
 
-function ModeTarget({ mode, celsius, tempUnit }) {
-  const { icon, tone } = MODE_LOOKS[mode];
-  return (
-    <Row style={styles.target}>
-      <Icon name={icon} tone={tone} size={16} />
-      <AppText kind="label" tone={tone}>
-        {formatDegrees(celsius, tempUnit)}
+function Targets({ slot, tempUnit }) {
+  const [heat, cool] = targetsOf(slot, tempUnit);
+  if (!cool)
+    return (
+      <AppText kind="label" tone="accent">
+        {heat}
       </AppText>
-    </Row>
+    );
+  return (
+    <View style={styles.targets}>
+      <AppText kind="note" tone={MODE_LOOKS.heat.tone}>
+        {heat}
+      </AppText>
+      <AppText kind="note" tone={MODE_LOOKS.cool.tone}>
+        {cool}
+      </AppText>
+    </View>
   );
 }
 
@@ -25,25 +31,14 @@ export function SlotRow({ slot, tempUnit, disabled, onEdit, onDelete }) {
     <Card style={styles.card}>
       <Row>
         <Touchable
-          label={`Edit ${hoursOf(slot)}, ${targetsOf(slot, tempUnit)}`}
+          label={`Edit ${hoursOf(slot)}, ${targetsOf(slot, tempUnit).join(', ')}`}
           disabled={disabled}
           onPress={onEdit}
           style={styles.edit}
         >
-          <Row>
-            <Fill>
-              <AppText kind="heading">{hoursOf(slot)}</AppText>
-            </Fill>
-            {slot.coolTargetC == null ? (
-              <AppText kind="label" tone="accent">
-                {formatTemperature(slot.targetC, tempUnit)}
-              </AppText>
-            ) : (
-              <View>
-                <ModeTarget mode="heat" celsius={slot.targetC} tempUnit={tempUnit} />
-                <ModeTarget mode="cool" celsius={slot.coolTargetC} tempUnit={tempUnit} />
-              </View>
-            )}
+          <Row wrap style={styles.words}>
+            <AppText kind="heading">{hoursOf(slot)}</AppText>
+            <Targets slot={slot} tempUnit={tempUnit} />
           </Row>
         </Touchable>
         <IconButton
@@ -61,5 +56,6 @@ export function SlotRow({ slot, tempUnit, disabled, onEdit, onDelete }) {
 const styles = StyleSheet.create({
   card: { paddingRight: 4 },
   edit: { flex: 1 },
-  target: { columnGap: 4 },
+  words: { justifyContent: 'space-between' },
+  targets: { alignItems: 'flex-end' },
 });

@@ -43,27 +43,25 @@ export const SystemCard = memo(function SystemCard({ systemId, onOpen }) {
   return (
     <Card style={styles.card}>
       <Touchable label={card.spoken} onPress={() => onOpen(systemId)} style={styles.top}>
-        <Row style={styles.name}>
-          <Fill>
-            <AppText kind="heading">{card.name}</AppText>
-          </Fill>
-          <AlarmBadge count={card.alarms} severity={card.severity} />
-        </Row>
-        <ConnectionLine connection={card.connection} detail={card.detail} />
-        {card.rooms ? (
-          <Row style={styles.rooms}>
-            <Icon
-              name={card.roomsTone ? 'thermometer-alert' : 'thermometer'}
-              tone={roomsTone}
-              size={16}
-            />
-            <Fill>
-              <AppText kind="note" tone={roomsTone}>
-                {card.rooms}
-              </AppText>
-            </Fill>
-          </Row>
-        ) : null}
+        <Fill style={styles.words}>
+          <AppText kind="heading">{card.name}</AppText>
+          <ConnectionLine connection={card.connection} detail={card.detail} />
+          {card.rooms ? (
+            <Row style={styles.rooms}>
+              <Icon
+                name={card.roomsTone ? 'thermometer-alert' : 'thermometer'}
+                tone={roomsTone}
+                size={16}
+              />
+              <Fill>
+                <AppText kind="note" tone={roomsTone}>
+                  {card.rooms}
+                </AppText>
+              </Fill>
+            </Row>
+          ) : null}
+        </Fill>
+        <AlarmBadge count={card.alarms} severity={card.severity} />
       </Touchable>
       <Rule />
       <Row style={styles.foot}>
@@ -81,12 +79,13 @@ const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   top: {
     flexGrow: 1,
-    gap: 4,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.tight,
     paddingTop: space.tight,
     paddingBottom: 6,
-    justifyContent: 'flex-start',
   },
-  name: { alignItems: 'flex-start' },
+  words: { gap: 4 },
   rooms: { columnGap: 4, marginLeft: -4 },
   foot: { minHeight: size.touch },
 });

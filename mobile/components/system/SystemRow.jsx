@@ -6,7 +6,7 @@ import { useSystem } from '../../hooks/useSystem';
 import { radius, space } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { Card, Row } from '../ui/layout';
+import { Card, Fill, Row } from '../ui/layout';
 import { Touchable } from '../ui/Touchable';
 import { AlarmBadge } from './AlarmBadge';
 import { ConnectionLine } from './ConnectionLine';
@@ -31,23 +31,21 @@ export const SystemRow = memo(function SystemRow({ systemId, onOpen }) {
   return (
     <Card style={styles.row}>
       <Touchable label={row.spoken} onPress={() => onOpen(systemId)} style={styles.words}>
-        <Row>
-          <AppText kind="label" style={styles.name}>
-            {row.name}
-          </AppText>
-          <AlarmBadge count={row.alarms} severity={row.severity} />
-        </Row>
-        <Row wrap style={styles.facts}>
-          <ConnectionLine connection={row.connection} detail={row.detail} />
-          <Row style={styles.rooms}>
-            {row.roomsTone ? (
-              <Icon name="thermometer-alert" tone={row.roomsTone} size={16} />
-            ) : null}
-            <AppText kind="note" tone={row.roomsTone ?? (row.live ? 'text' : 'caption')}>
-              {row.rooms}
-            </AppText>
+        <Fill>
+          <AppText kind="label">{row.name}</AppText>
+          <Row wrap style={styles.facts}>
+            <ConnectionLine connection={row.connection} detail={row.detail} />
+            <Row style={styles.rooms}>
+              {row.roomsTone ? (
+                <Icon name="thermometer-alert" tone={row.roomsTone} size={16} />
+              ) : null}
+              <AppText kind="note" tone={row.roomsTone ?? (row.live ? 'text' : 'caption')}>
+                {row.rooms}
+              </AppText>
+            </Row>
           </Row>
-        </Row>
+        </Fill>
+        <AlarmBadge count={row.alarms} severity={row.severity} />
       </Touchable>
       {row.switchable ? <PowerToggle systemId={systemId} label={`${row.name} power`} /> : null}
     </Card>
@@ -62,8 +60,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gap,
     paddingVertical: 3,
   },
-  words: { flex: 1 },
-  name: { flexShrink: 1, minWidth: 0 },
+  words: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: space.tight },
   rooms: { columnGap: 2 },
   facts: { justifyContent: 'space-between' },
 });
