@@ -67,7 +67,7 @@ export function createRelayLink({ relayUrl, serial, secret, tls }) {
       clientId: serial,
       username: serial,
       password: secret,
-      keepalive: 20,
+      keepalive: 30,
       connectTimeout: 10 * SECOND,
       reconnectPeriod: 0,
     });
@@ -108,10 +108,10 @@ export function createRelayLink({ relayUrl, serial, secret, tls }) {
       connect();
     },
 
-    /** A report that cannot go now is dropped: the one sent on reconnecting replaces it. */
+    /** A report that is lost is replaced by the one sent on reconnecting, so it needs no receipt. */
     send(report) {
       if (link.status !== 'connected') return;
-      client.publish(reportTopic(serial), JSON.stringify(report), { qos: 1 }, ignore);
+      client.publish(reportTopic(serial), JSON.stringify(report), { qos: 0 }, ignore);
     },
 
     async close() {

@@ -2,8 +2,8 @@ import { REPORT_INTERVAL } from '#core';
 import { systemOf } from './system-parts.js';
 import { partWrites, rowsBySerials, systemUpdate } from './systems.js';
 
-// About 30 MB.
-const REMEMBERED = 2000;
+// With thousands, clearing away their earlier values costs more than reading them again.
+const REMEMBERED = 200;
 
 /**
  * Each report puts off the time at which its unit would count as offline, and storing that means

@@ -70,6 +70,8 @@ export function createQueue(commit) {
     } catch (error) {
       for (const task of [...batch.values()].flat()) task.reject(error);
     }
+    // A Map holds on to what it has deleted until a full collection, here a fleet's reports.
+    for (const tasks of batch.values()) tasks.length = 0;
     if (!wasUrgent) routineAt = performance.now();
     running = null;
     schedule();
@@ -92,9 +94,7 @@ export function createQueue(commit) {
       if (!waiting.has(serial)) waiting.set(serial, []);
       const tasks = waiting.get(serial);
       if (tasks.length >= MAX_WAITING_PER_SYSTEM) throw new Unavailable();
-      // Settled tasks linger until a full collection, and a fleet's results would fill the heap.
-      const settle = task.needsResult ? resolve : (result) => resolve(Boolean(result));
-      tasks.push({ eventFor: task.eventFor, priority: task.priority, resolve: settle, reject });
+      tasks.push({ eventFor: task.eventFor, priority: task.priority, resolve, reject });
       lines[task.priority].add(serial);
       schedule();
     });

@@ -43,14 +43,14 @@ export function createSystems(services) {
     async request({ id, serial }, event) {
       // The unit may have been removed and paired anew, by someone else.
       const eventFor = ({ system }) => (system.id === id ? event : null);
-      const task = { eventFor, priority: PRIORITY.owner, needsResult: true };
+      const task = { eventFor, priority: PRIORITY.owner };
       const outcome = found(await queue.add(serial, task), 'System');
       // The relay writes at the end of this round of the event loop. The unit is told first.
       if (outcome.effects.messages.length) await new Promise(setImmediate);
       return outcome;
     },
 
-    /** Resolves to false if the unit has no system. */
+    /** Resolves to null if the unit has no system. */
     takeReport(serial, report) {
       const receivedAt = clock.steady();
       // Commands' deadlines are worked out from this uptime, so it must allow for the wait here.
