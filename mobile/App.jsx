@@ -1,8 +1,3 @@
-import { Manrope_400Regular } from '@expo-google-fonts/manrope/400Regular';
-import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
-import { Manrope_600SemiBold } from '@expo-google-fonts/manrope/600SemiBold';
-import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
-import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { useFonts } from 'expo-font';
 import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
@@ -11,24 +6,17 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch, useSelector } from 'react-redux';
 import { AppShell } from './components/shell/AppShell';
 import { GestureRoot } from './components/shell/GestureRoot';
+import { FONT_FILES } from './fontFiles';
 import { RootNavigator } from './navigation/RootNavigator';
 import { restoreSession } from './store/sessionActions';
 import { themes } from './theme';
-
-export const FONTS = {
-  Manrope_400Regular,
-  Manrope_500Medium,
-  Manrope_600SemiBold,
-  Manrope_700Bold,
-  MaterialDesignIcons,
-};
 
 function ThemedApp({ children }) {
   const dispatch = useDispatch();
   const phoneScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const choice = useSelector((state) => state.preferences.theme);
   const restored = useSelector((state) => state.session.mode !== 'starting');
-  const [fontsLoaded, fontError] = useFonts(FONTS);
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
 
   useEffect(() => {
     if (!restored) dispatch(restoreSession());
@@ -41,7 +29,7 @@ function ThemedApp({ children }) {
   );
 }
 
-export default function App({ store, getOpeningState }) {
+export function App({ store, getOpeningState }) {
   return (
     <Provider store={store}>
       <GestureRoot>

@@ -24,7 +24,8 @@ function apiErrorOf(failure) {
  * After `close()` every call, also one under way, fails as cancelled.
  */
 export function createHttpClient({ serverUrl, token, onUnauthorized }) {
-  const http = axios.create({ baseURL: serverUrl, timeout: COMMAND_TIMEOUT });
+  // We use no cookies, and each request would wait while the browser looks for one.
+  const http = axios.create({ baseURL: serverUrl, timeout: COMMAND_TIMEOUT, withXSRFToken: false });
   const session = new AbortController();
 
   http.interceptors.request.use((request) => {

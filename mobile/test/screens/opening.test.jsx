@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import App from '../../App';
+import { App } from '../../App';
 import { watchOpeningState } from '../../navigation/openingState';
 import { cache } from '../../services/cache';
 import { vault } from '../../services/vault';

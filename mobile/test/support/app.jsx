@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import App from '../../App';
+import { App } from '../../App';
 import { watchOpeningState } from '../../navigation/openingState';
 import { vault } from '../../services/vault';
 import { SESSION, pass, storeFor } from './phone';
