@@ -5,6 +5,7 @@ import { COMMAND_ROUTES } from './commands.js';
 import { HEALTH_ROUTES } from './health.js';
 import { HISTORY_ROUTES } from './history.js';
 import { PEOPLE_ROUTES } from './people.js';
+import { PLAN_ROUTES } from './plan.js';
 import { PRESET_ROUTES } from './presets.js';
 import { SYSTEM_ROUTES } from './systems.js';
 import { TOKEN_ROUTES } from './tokens.js';
@@ -20,6 +21,7 @@ export const ROUTES = [
   ...ACCOUNT_ROUTES,
   ...SYSTEM_ROUTES,
   ...ZONE_ROUTES,
+  ...PLAN_ROUTES,
   ...COMMAND_ROUTES,
   ...PRESET_ROUTES,
   ...ALARM_ROUTES,

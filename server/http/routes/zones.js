@@ -1,5 +1,4 @@
 import { nameSchema } from '#core';
-import { PLAN_ROUTES } from './plan.js';
 import { stateAfter } from './state-after.js';
 
 export const ZONE_ROUTES = [
@@ -17,5 +16,4 @@ export const ZONE_ROUTES = [
     body: nameSchema,
     ...stateAfter(({ params, body }) => ({ type: 'renameOutlet', ...params, ...body })),
   },
-  ...PLAN_ROUTES,
 ];
