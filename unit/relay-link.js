@@ -8,6 +8,8 @@ const LONGEST_RETRY = 15 * SECOND;
 // A connection that lasts less than this was no success: two units may be sharing a serial.
 const STEADY_AFTER = 5 * SECOND;
 const REFUSED_CODES = [2, 4, 5];
+// Nothing is ever sent again: a lost command times out, and a lost report is replaced.
+const NO_RECEIPTS = { qos: 0 };
 
 const ignore = () => undefined;
 
@@ -60,7 +62,7 @@ export function createRelayLink({ relayUrl, serial, secret, tls }) {
     retryTimer = setTimeout(connect, wait * (0.5 + Math.random() / 2));
   }
 
-  // A new client each time: one that reconnects would send its old, unacknowledged reports again.
+  // A new client each time: one that reconnects would send the reports that it had queued.
   function connect() {
     const own = mqtt.connect(address, {
       ...tls,
@@ -81,7 +83,7 @@ export function createRelayLink({ relayUrl, serial, secret, tls }) {
     });
     own.on('message', (_topic, payload) => link.emit('command', payload));
     own.once('connect', () => {
-      own.subscribe(commandTopic(serial), { qos: 1 }, (error) => {
+      own.subscribe(commandTopic(serial), NO_RECEIPTS, (error) => {
         if (error) return own.emit('error', error);
         connectedAt = performance.now();
         setStatus('connected', `Connected to the relay at ${address} as ${serial}`);
@@ -108,10 +110,10 @@ export function createRelayLink({ relayUrl, serial, secret, tls }) {
       connect();
     },
 
-    /** A report that is lost is replaced by the one sent on reconnecting, so it needs no receipt. */
+    /** A report that cannot go now is dropped: the one sent on reconnecting replaces it. */
     send(report) {
       if (link.status !== 'connected') return;
-      client.publish(reportTopic(serial), JSON.stringify(report), { qos: 0 }, ignore);
+      client.publish(reportTopic(serial), JSON.stringify(report), NO_RECEIPTS, ignore);
     },
 
     async close() {
