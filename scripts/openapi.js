@@ -29,7 +29,7 @@ function answerSchema(fields) {
 function inputSchema({ type, fields, innerType, oneOf, nullable, tests }) {
   // The one field with no type of its own is a command's payload, which depends on its kind.
   if (type === 'mixed') {
-    const payloadOf = ([title, schema]) => ({ title, ...inputSchema(schema.describe()) });
+    const payloadOf = ([title, schema]) => ({ title, ...inputSchema(schema.describe({})) });
     return { anyOf: Object.entries(payloadSchemas).map(payloadOf) };
   }
   const { min, max } = Object.assign({}, ...tests.map(({ params }) => params));

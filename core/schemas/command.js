@@ -1,4 +1,4 @@
-import { mixed } from 'yup';
+import { lazy, mixed } from 'yup';
 import { MAX_OUTLETS, MAX_ZONES, RUN_FOR_MINUTES } from '../limits.js';
 import { Refusal } from '../refusal.js';
 import { OUTLET_SETTINGS, SETTINGS, SYSTEM_SETTINGS, ZONE_SETTINGS } from '../settings.js';
@@ -7,6 +7,7 @@ import {
   exactNumber,
   exactText,
   flag,
+  isRecord,
   isoTime,
   list,
   parse,
@@ -52,6 +53,16 @@ const zoneChange = record(
   'A zone change',
 );
 
+// Most changes have one setting, and yup takes as long over each that is absent.
+const narrowed = new Map();
+const givenZoneChange = lazy((change) => {
+  if (!isRecord(change)) return zoneChange;
+  const given = Object.keys(zoneChange.fields).filter((key) => key === 'zoneId' || key in change);
+  const name = given.join();
+  if (!narrowed.has(name)) narrowed.set(name, zoneChange.pick(given));
+  return narrowed.get(name);
+});
+
 const payload = (shape) => record(shape, 'The payload');
 
 export const payloadSchemas = {
@@ -60,7 +71,12 @@ export const payloadSchemas = {
   ),
   zones: payload({
     zones: needed(
-      within(list(zoneChange, 'zones', MAX_ZONES), 1, MAX_ZONES, `Change 1 to ${MAX_ZONES} zones`),
+      within(
+        list(givenZoneChange, 'zones', MAX_ZONES),
+        1,
+        MAX_ZONES,
+        `Change 1 to ${MAX_ZONES} zones`,
+      ),
       'zones',
     ),
   }),

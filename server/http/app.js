@@ -90,7 +90,7 @@ export async function createApp(services, webRoot) {
   registerFeedRoutes(app, services);
   await registerOneClickStop(app, services);
   // A browser cannot give a socket a header, so the token is its first message.
-  const wsHandler = (socket) => serveSocket(services, socket);
+  const wsHandler = (socket, request) => serveSocket(services, socket, request.socket);
   app.get('/live', { wsHandler }, () => {
     throw new Refusal('invalid', 'Open this address as a WebSocket');
   });

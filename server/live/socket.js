@@ -15,7 +15,7 @@ function tokenIn(message) {
 }
 
 /** One client of `/live`, from its greeting until it goes. */
-export function serveSocket(services, socket) {
+export function serveSocket(services, socket, connection) {
   const { now, limits, live, log } = services;
   let token;
   let ready = false;
@@ -37,6 +37,9 @@ export function serveSocket(services, socket) {
     close: (code) => socket.close(code),
     send(text) {
       if (!ready) return;
+      // A state and the command that it confirms leave in one packet.
+      connection.cork();
+      process.nextTick(() => connection.uncork());
       socket.send(text);
       dropIfSlow();
     },

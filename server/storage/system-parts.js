@@ -19,12 +19,15 @@ export const readingsOf = ({ revision, link, commands, resting, zones }) => ({
 const NOT_SETTINGS = new Set(['plan', ...Object.keys(readingsOf({ zones: [] }))]);
 const NOT_ZONE_SETTINGS = new Set(Object.keys(readingsOfZone({})));
 
-const without = (value, fields) =>
-  Object.fromEntries(Object.entries(value).filter(([field]) => !fields.has(field)));
+// JSON leaves out what is undefined.
+const blanksFor = (fields) => Object.fromEntries([...fields].map((field) => [field, undefined]));
+const BLANKS = blanksFor(NOT_SETTINGS);
+const ZONE_BLANKS = blanksFor(NOT_ZONE_SETTINGS);
 
 export const settingsOf = (system) => ({
-  ...without(system, NOT_SETTINGS),
-  zones: system.zones.map((zone) => without(zone, NOT_ZONE_SETTINGS)),
+  ...system,
+  ...BLANKS,
+  zones: system.zones.map((zone) => ({ ...zone, ...ZONE_BLANKS })),
 });
 
 // The rules replace what they change, so there is no need to look inside a field.
