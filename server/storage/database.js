@@ -17,8 +17,10 @@ function queriesThrough(execute) {
   };
 }
 
-// `pool.withConnection(work)` calls `work` with the `execute(queries)` of one connection.
-function databaseOn(pool, dialect) {
+// `pool.withConnection(work, synced)` calls `work` with the `execute(queries)` of one connection.
+function databaseOn(pool, dialect, { synced }) {
+  const withConnection = (work) => pool.withConnection(work, synced);
+
   async function transact(execute, work) {
     const tx = queriesThrough(execute);
     /** Holds off every other transaction that locks the same key, in any process. */
@@ -35,8 +37,8 @@ function databaseOn(pool, dialect) {
     }
   }
 
-  const transaction = (work) => pool.withConnection((execute) => transact(execute, work));
-  const alone = queriesThrough((queries) => pool.withConnection((execute) => execute(queries)));
+  const transaction = (work) => withConnection((execute) => transact(execute, work));
+  const alone = queriesThrough((queries) => withConnection((execute) => execute(queries)));
   return {
     ...alone,
     /** `work` must use only the `tx` that it is given: SQLite has one connection. */
@@ -70,5 +72,10 @@ export async function openDatabase(settings, { onOutage = ignore, mustExist, asI
     if (error instanceof Refusal) throw error;
     throw setupProblem(`Cannot open the database at ${dialect.location}: ${reasonOf(error)}`);
   }
-  return { ...databaseOn(pool, dialect), close };
+  return {
+    ...databaseOn(pool, dialect, { synced: true }),
+    /** On SQLite, its commits do not wait for the disk: they outlast a kill, but maybe no power cut. */
+    unsynced: databaseOn(pool, dialect, { synced: false }),
+    close,
+  };
 }

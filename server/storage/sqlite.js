@@ -45,14 +45,23 @@ function poolOfOne(connection, outage) {
   }
   const execute = (queries) => queries.map(executeOne);
 
+  let isSyncing = true;
+  function setSyncing(synced) {
+    if (synced !== isSyncing) connection.exec(`PRAGMA synchronous = ${synced ? 'FULL' : 'NORMAL'}`);
+    isSyncing = synced;
+  }
+
   // Only a lone query or the start of a transaction can meet the lock, so nothing is done twice.
-  async function withConnection(work, giveUpAt = performance.now() + LOCK_WAIT) {
+  async function withConnection(work, synced, giveUpAt = performance.now() + LOCK_WAIT) {
     try {
-      return await exclusively(connection, () => work(execute));
+      return await exclusively(connection, () => {
+        setSyncing(synced);
+        return work(execute);
+      });
     } catch (error) {
       if (/^SQLITE_BUSY/.test(error.code) && performance.now() < giveUpAt) {
         await sleep(LOCK_RETRY);
-        return withConnection(work, giveUpAt);
+        return withConnection(work, synced, giveUpAt);
       }
       throw OUTAGE.test(error.code) || !connection.open ? outage(error) : error;
     }

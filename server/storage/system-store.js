@@ -7,10 +7,13 @@ const REMEMBERED = 200;
 
 /**
  * Each report puts off the time at which its unit would count as offline, and storing that means
- * rewriting an index. A wake that comes early does no harm, so it stays until it is about to come.
+ * rewriting an index. A wake that comes early does no harm, so it stays until it is about to come, or
+ * for longer while a command is waiting on the commit.
  */
-function wakeToStore(wanted, stored, now) {
-  const mayStay = stored !== null && stored <= wanted && stored > now + 1.5 * REPORT_INTERVAL;
+function wakeToStore({ system, effects, wakeAt: wanted }, stored, now) {
+  const isUrgent = system.commands.length + effects.commands.length > 0;
+  const soon = now + (isUrgent ? 0 : 1.5 * REPORT_INTERVAL);
+  const mayStay = stored !== null && stored <= wanted && stored > soon;
   return mayStay ? stored : wanted;
 }
 
@@ -21,6 +24,14 @@ async function write(db, changes) {
   await db.runAll(written.flatMap(({ others }) => others));
   return written;
 }
+
+/**
+ * Readings come again with the next report, and a command under way has timed out by the time the
+ * power is back. But no zone may be switched on with its timer's end at risk.
+ */
+const mustOutlastPowerCut = ({ stored, others }) =>
+  others.length > 0 ||
+  stored.system.commands.some(({ byHand }) => byHand.some(({ timerUntil }) => timerUntil));
 
 // A row that cannot be read must cost only its own system.
 function loadedFrom(serial, row) {
@@ -50,8 +61,9 @@ export function createSystemStore({ db, now, settings }, writesFor) {
 
   function changeOf({ loaded, outcomes }) {
     const { serial, stored: before } = loaded;
-    const { system, wakeAt } = outcomes.at(-1);
-    const stored = { system, wakeAt: wakeToStore(wakeAt, before.wakeAt, now()) };
+    const last = outcomes.at(-1);
+    const { system } = last;
+    const stored = { system, wakeAt: wakeToStore(last, before.wakeAt, now()) };
     return {
       serial,
       stored,
@@ -76,9 +88,10 @@ export function createSystemStore({ db, now, settings }, writesFor) {
         .filter(({ outcomes }) => outcomes.length > 0)
         .map(changeOf)
         .sort((a, b) => (a.serial < b.serial ? -1 : 1));
+      const database = changes.some(mustOutlastPowerCut) ? db : db.unsynced;
       const written = await (changes.length > 1 || changes[0]?.others.length
-        ? db.transaction((tx) => write(tx, changes))
-        : write(db, changes));
+        ? database.transaction((tx) => write(tx, changes))
+        : write(database, changes));
 
       written.forEach(remember);
       const outdated = runs
