@@ -155,7 +155,7 @@
  * @property {?Hold} timer Kept past its end, until the zone has been seen off.
  * @property {?Hold} override
  * @property {?{on: boolean, targetC: ?number}} beforeAway What it returns to. A schedule decides its switch.
- * @property {?number} returnAt When an Away was ended or replaced by hand.
+ * @property {?number} returnAt When the last Away ended or was replaced.
  * @property {?number} settledAt When it was seen as the end of a timer or of Away wanted it.
  *
  * @typedef {object} Hold

@@ -28,7 +28,7 @@ function duringSlot({ targetC, coolTargetC = targetC }, zone, mode) {
 }
 
 /** When a zone goes back to what it had before Away, as far as that is known at `now`. */
-export const returnTimeOf = ({ away }, { returnAt }, now) =>
+const returnTimeOf = ({ away }, { returnAt }, now) =>
   away?.until != null && away.until <= now ? away.until : returnAt;
 
 /** The end of a timer or of Away is wanted until it has been seen. */

@@ -43,6 +43,21 @@ test('a clock that runs past the end of Away, or past its start, changes neither
   }
 });
 
+test('a clock that is set back does not bring back an Away that has ended', () => {
+  const home = simulatedHome();
+  home.away({ until: isoUtc(home.now + 2 * HOUR) });
+  home.pass(HOUR);
+  // This zone's return waits for its override, which outlasts the Away.
+  home.setZone(3, { on: true });
+  home.pass(2 * HOUR);
+  home.step(-YEAR);
+  home.pass(MINUTE);
+  assert.deepEqual([home.zone(1).on, home.state.away], [true, null]);
+  home.step(YEAR);
+  home.pass(3 * HOUR);
+  assert.deepEqual([home.zone(1).on, home.zone(3).on], [true, false]);
+});
+
 test('a server that starts hours behind leaves the zones alone, and raises no S01', () => {
   const home = simulatedHome();
   home.schedule(1, [['06:00', '08:00', 21]]);
