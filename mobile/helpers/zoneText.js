@@ -16,8 +16,8 @@ export function zoneLook(system, zone) {
   if (zone.pending?.on !== undefined) return ZONE_STATUS[status === 'off' ? 'offByHand' : status];
   if (zone.frostGuard === 'heating' && status !== 'fault') return ZONE_STATUS.frostHeating;
   if (zone.frostGuard === 'held' && status === 'off') return ZONE_STATUS.frostHeld;
-  // A plan that turns a room down means it to drift there.
-  if (status === 'wrongMode' && ['schedule', 'away'].includes(zone.controlledBy)) {
+  // Whoever turns a room down for a while means it to drift there.
+  if (status === 'wrongMode' && ['schedule', 'away', 'override'].includes(zone.controlledBy)) {
     return ZONE_STATUS[zone.ambientC > zone.targetC ? 'warmEnough' : 'coolEnough'];
   }
   const whyOff = status === 'off' && !zone.planFailure && WHY_OFF[zone.controlledBy];

@@ -29,6 +29,7 @@ test.each([
   [{ on: false, controlledBy: 'schedule', planFailure: { on: true } }, 'Off'],
   [{ on: false, frostGuard: 'held' }, 'Off for the frost guard'],
   [{ targetC: 12, controlledBy: 'away' }, 'Warm enough'],
+  [{ targetC: 12, controlledBy: 'override' }, 'Warm enough'],
   [{ demand: 'heat', frostGuard: 'heating' }, 'Frost guard heating'],
 ])('a zone with %j reads %j', (zone, label) => {
   expect(zoneLook(SYSTEM, { ...ZONE, ...zone }).label).toBe(label);
