@@ -31,12 +31,6 @@ export function afterClockStep(plan, { stepMs, wasRight }, host) {
     : moved;
 }
 
-export const hasStampAhead = (plan, now) =>
-  Object.values(plan.zones).some(
-    ({ timer, override, settledAt }) =>
-      timer?.since > now || override?.since > now || settledAt > now,
-  );
-
 /** A hold that a wrong clock dated in the future starts now, or it would last until then. */
 export function withNoHoldAhead(plan, host) {
   const shiftOf = ({ since }) => (since > host.now + SURELY_AHEAD ? host.now - since : 0);

@@ -5,7 +5,7 @@ import { holdsCurrentPlan } from '../engine/link.js';
 import { zoneShows } from '../settings.js';
 import { zoneByIndex } from '../system.js';
 import { MINUTE, SECOND } from '../time.js';
-import { hasStampAhead, withNoHoldAhead } from './clock-steps.js';
+import { withNoHoldAhead } from './clock-steps.js';
 import { outlookOf } from './outlook.js';
 import { revisePlan, zonePlanOf } from './plan.js';
 import { nextTry, retriesFor } from './retries.js';
@@ -77,9 +77,7 @@ function watchFailures(context, online) {
 export function followPlan(context) {
   const { system, now, clock } = context;
   if (clock.behind) return;
-  if (hasStampAhead(system.plan, now)) {
-    revisePlan(context, withNothingSettledAhead(withNoHoldAhead(system.plan, context), now));
-  }
+  revisePlan(context, withNothingSettledAhead(withNoHoldAhead(system.plan, context), now));
   lookAhead(context);
   const hadRetries = system.retries.length > 0;
   findDifferences(context);
