@@ -8,4 +8,4 @@ export const systemIdOf = (zoneOrOutletId) => zoneOrOutletId.replace(/_z\d+(_o\d
 // A command's id begins with its source, so any server can tell who waits for an answer.
 export const commandIdOf = (source, unique) => `${source}_${unique}`;
 
-export const isOwnersCommand = (id) => id.startsWith(commandIdOf('app', ''));
+export const isCommandFrom = (source, id) => id.startsWith(commandIdOf(source, ''));

@@ -1,4 +1,4 @@
-import { commandIdOf, found, isOwnersCommand } from '#core';
+import { found, isCommandFrom } from '#core';
 import { recordWrites } from '../storage/records.js';
 import { removeSystem } from '../storage/removal.js';
 import { systemById } from '../storage/systems.js';
@@ -9,8 +9,8 @@ const TICK = { type: 'tick' };
 
 function priorityOf({ result }) {
   // Nothing times out while a unit's answer to its plan waits, and a whole fleet may answer at once.
-  if (!result || result.id.startsWith(commandIdOf('plan', ''))) return PRIORITY.routine;
-  return isOwnersCommand(result.id) ? PRIORITY.owner : PRIORITY.answer;
+  if (!result || isCommandFrom('plan', result.id)) return PRIORITY.routine;
+  return isCommandFrom('app', result.id) ? PRIORITY.owner : PRIORITY.answer;
 }
 
 /** Hosts the rules: every event for a system goes through here. */
